@@ -1,0 +1,30 @@
+import chroma from 'chroma-js';
+
+export interface Palette {
+  /** The sky, from top to bottom. */
+  zenith: string;
+  sky: string;
+  horizon: string;
+  /** Scenery at middle distance. */
+  midtone: string;
+  /** The darkest colour: foreground silhouettes and the ground under the name. */
+  shadow: string;
+  /** The lightest colour: sun, moon, lamps and the name. */
+  light: string;
+  accent: string;
+}
+
+export function mixColors(from: string, to: string, ratio: number): string {
+  return chroma.mix(from, to, ratio, 'oklab').hex();
+}
+
+export function setAlpha(color: string, alpha: number): string {
+  return chroma(color).alpha(alpha).hex();
+}
+
+/** Aerial perspective: `depth` 0 is the horizon's haze, 0.5 the midtone and 1 the foreground. */
+export function getDepthColor(palette: Palette, depth: number): string {
+  return depth < 0.5
+    ? mixColors(palette.horizon, palette.midtone, depth * 2)
+    : mixColors(palette.midtone, palette.shadow, depth * 2 - 1);
+}
