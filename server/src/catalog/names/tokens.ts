@@ -1,0 +1,44 @@
+import {splitWords} from './normalize.js';
+
+export interface Token {
+  word: string;
+  start: number;
+  end: number;
+  /** The source text between the previous token and this one. */
+  gap: string;
+  /** Whether the source has a capital here that the start of a sentence does not explain. */
+  isCapitalized: boolean;
+}
+
+const SOURCE_WORD = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*(?:['‘’ʼ`´]\p{L}+)*|&/gu;
+const SENTENCE_END = /[.!?\n]/;
+
+/** Splits prose into the words of `normalizeName`, each with its offsets into `text`. */
+export function tokenizeText(text: string): Token[] {
+  const hasLowerCase = /\p{Ll}/u.test(text);
+  const tokens: Token[] = [];
+  for (const {0: source, index: start} of text.matchAll(SOURCE_WORD)) {
+    const word = splitWords(source).join('');
+    if (word === '') continue;
+    const gap = text.slice(tokens.at(-1)?.end ?? 0, start);
+    const isSentenceStart = tokens.length === 0 || SENTENCE_END.test(gap);
+    const hasCapital = hasLowerCase && /^\p{Lu}/u.test(source) && !/^I(?:$|['’])/.test(source);
+    const isCapitalized = hasCapital && !isSentenceStart;
+    tokens.push({word, start, end: start + source.length, gap, isCapitalized});
+  }
+  return tokens;
+}
+
+/** A run of tokens, from index `first` to index `last` inclusive. */
+export interface Span {
+  first: number;
+  last: number;
+}
+
+export function isOverlapping(a: Span, b: Span): boolean {
+  return a.first <= b.last && b.first <= a.last;
+}
+
+export function getWords(tokens: Token[], {first, last}: Span): string[] {
+  return tokens.slice(first, last + 1).map(token => token.word);
+}
