@@ -37,3 +37,8 @@ export interface CatalogTitle {
   /** The feed's own energy label, from 1 to 5. */
   energy: number | null;
 }
+
+/** Orders by code unit, which depends on neither the host's locale nor the database's collation. */
+export function compareTitleIds(first: CatalogTitle, second: CatalogTitle): number {
+  return first.id < second.id ? -1 : Number(first.id > second.id);
+}
