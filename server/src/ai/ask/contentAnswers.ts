@@ -1,6 +1,6 @@
 import {getCanonicalWord, splitWords} from '../../catalog/names/normalize.js';
 import {CONTENT_RATINGS} from '../../catalog/vocabulary.js';
-import {UNRATED_LEVEL} from '../../ranking/titleAttributes.js';
+import {UNRATED_LEVEL} from '../../ranking/indexing/titleAttributes.js';
 import {formatList} from '../genreWording.js';
 import {getMoodLevel, hasTag, joinSentences, type Subject} from './subject.js';
 
