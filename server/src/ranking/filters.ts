@@ -1,7 +1,7 @@
 import type {Catalog} from '../catalog/catalog.js';
 import {CONTENT_RATINGS, GENRES, KINDS, SERVICES} from '../catalog/vocabulary.js';
 import type {Preferences} from '../routes/schemas.js';
-import {createMask, UNRATED_LEVEL} from './titleAttributes.js';
+import {createMask, UNRATED_LEVEL} from './indexing/titleAttributes.js';
 
 export type TitleFilters = Omit<Preferences, 'tasteProfile'>;
 export type TitlePredicate = (titleIndex: number) => boolean;

@@ -1,13 +1,51 @@
 import type {Catalog} from '../catalog/catalog.js';
+import {GENRES} from '../catalog/vocabulary.js';
+import {sortByDescendingScore, takeAllowed} from './candidates.js';
 import type {TitlePredicate} from './filters.js';
-import {listGenreTitles} from './lists.js';
+import {createMask, PG_LEVEL, R_LEVEL, UNRATED_LEVEL} from './indexing/titleAttributes.js';
+import {createSimilarity} from './similarity.js';
+import {isForChildren} from './titleTraits.js';
 
+const CANDIDATES_BY_GENRE = 100;
+const FRIGHTENING_GENRE_MASK = createMask(GENRES, ['Horror', 'Thriller']);
+
+/** False for a title that is rated for adults, or is horror or a thriller not known to be mild. */
+export function isFamilySafe(catalog: Catalog, titleIndex: number): boolean {
+  const {contentLevels, genreMasks} = catalog.ranking.attributes;
+  const level = contentLevels[titleIndex];
+  const isRatedForAdults = level >= R_LEVEL && level !== UNRATED_LEVEL;
+  const isFrightening = (genreMasks[titleIndex] & FRIGHTENING_GENRE_MASK) !== 0;
+  return level <= PG_LEVEL || !(isRatedForAdults || isFrightening);
+}
+
+/** The allowed titles most like `titleIndex`, best first. A longer list extends a shorter one. */
 export function findSimilarTitles(
   catalog: Catalog,
   titleIndex: number,
   isAllowed: TitlePredicate,
   limit: number,
 ): number[] {
-  const [genre] = catalog.titles[titleIndex].genres;
-  return listGenreTitles(catalog, genre, index => index !== titleIndex && isAllowed(index), limit);
+  const {attributes, quality, titlesByAppeal} = catalog.ranking;
+  const isFamilyTitle =
+    isForChildren(catalog, titleIndex) ||
+    (catalog.titles[titleIndex].genres.includes('Family') && isFamilySafe(catalog, titleIndex));
+  const isEligible: TitlePredicate = index =>
+    index !== titleIndex && isAllowed(index) && (!isFamilyTitle || isFamilySafe(catalog, index));
+
+  // The best titles of the same genres fill the list of a title that has little text.
+  const genreMask = attributes.genreMasks[titleIndex];
+  const genreCandidates = takeAllowed(
+    titlesByAppeal,
+    index =>
+      (genreMask === 0 || (attributes.genreMasks[index] & genreMask) !== 0) && isEligible(index),
+    CANDIDATES_BY_GENRE,
+  );
+  const {candidates, getScore} = createSimilarity(catalog, [titleIndex], isEligible);
+  const scoredTitles = [...new Set([...candidates, ...genreCandidates])].map(index => ({
+    titleIndex: index,
+    score: getScore(index) * quality.availability[index],
+  }));
+  return sortByDescendingScore(scoredTitles)
+    .slice(0, limit)
+    .map(scoredTitle => scoredTitle.titleIndex);
 }

@@ -1,14 +1,15 @@
-import type {CatalogTitle} from '../catalog/catalogTitle.js';
-import {GENRES, KINDS, SERVICES} from '../catalog/vocabulary.js';
+import type {CatalogTitle} from '../../catalog/catalogTitle.js';
+import {CONTENT_RATINGS, GENRES, KINDS, SERVICES} from '../../catalog/vocabulary.js';
 import {forEachYielding} from './forEachYielding.js';
 
-/** The fields that filters read, by `titleIndex`, packed so that a scan touches no title object. */
+/** The fields that filters and scores read, by `titleIndex`, packed so that a scan touches no title object. */
 export interface TitleAttributes {
   kindMasks: Uint8Array;
   genreMasks: Uint32Array;
   serviceMasks: Uint16Array;
   /** The index in `CONTENT_RATINGS`, or a higher level for an adults-only or unrated title. */
   contentLevels: Uint8Array;
+  years: Uint16Array;
   /** `Infinity` where the runtime is unknown. */
   runtimes: Float32Array;
   /** Epoch milliseconds. */
@@ -29,6 +30,8 @@ const CONTENT_LEVEL_BY_ADVISORY = new Map([
   ['TV-MA', 3],
   ['NC-17', 4],
 ]);
+export const PG_LEVEL = CONTENT_RATINGS.indexOf('PG');
+export const R_LEVEL = CONTENT_RATINGS.indexOf('R');
 export const UNRATED_LEVEL = 5;
 
 /** Sets one bit for each of `values`, at its index in `vocabulary`. */
@@ -44,6 +47,7 @@ export async function buildTitleAttributes(
     genreMasks: new Uint32Array(titles.length),
     serviceMasks: new Uint16Array(titles.length),
     contentLevels: new Uint8Array(titles.length),
+    years: new Uint16Array(titles.length),
     runtimes: new Float32Array(titles.length),
     releaseTimes: new Float64Array(titles.length),
   };
@@ -53,6 +57,7 @@ export async function buildTitleAttributes(
     attributes.serviceMasks[titleIndex] = createMask(SERVICES, title.services);
     attributes.contentLevels[titleIndex] =
       CONTENT_LEVEL_BY_ADVISORY.get(title.advisory?.toUpperCase() ?? '') ?? UNRATED_LEVEL;
+    attributes.years[titleIndex] = title.year;
     attributes.runtimes[titleIndex] = title.runtimeMinutes || Infinity;
     attributes.releaseTimes[titleIndex] = title.releaseDate
       ? Date.parse(title.releaseDate)

@@ -3,12 +3,12 @@ import {readFileSync} from 'node:fs';
 import {parse} from 'csv-parse/sync';
 import {z} from 'zod';
 
-import type {CatalogTitle} from '../catalog/catalogTitle.js';
-import {normalizeName} from '../catalog/names/normalize.js';
-import {KINDS, MOODS} from '../catalog/vocabulary.js';
+import type {CatalogTitle} from '../../catalog/catalogTitle.js';
+import {getNameKey} from '../../catalog/names/normalize.js';
+import {KINDS, MOODS} from '../../catalog/vocabulary.js';
 import {forEachYielding} from './forEachYielding.js';
 
-const LABELS_URL = new URL('../../data/editorial-labels.tsv', import.meta.url);
+const LABELS_URL = new URL('../../../data/editorial-labels.tsv', import.meta.url);
 const MAX_MOOD_GRADE = 9;
 
 /** Converts `cozy:9 funny:7` to scores from 0 to 1, in the order of `MOODS`. */
@@ -41,7 +41,7 @@ export function loadEditorialLabels(): EditorialLabel[] {
 }
 
 function getLabelKey({kind, name}: Pick<CatalogTitle, 'kind' | 'name'>): string {
-  return `${kind} ${normalizeName(name).replaceAll(' ', '')}`;
+  return `${kind} ${getNameKey(name)}`;
 }
 
 /**

@@ -1,0 +1,152 @@
+import type {Catalog} from '../catalog/catalog.js';
+import {GENRES} from '../catalog/vocabulary.js';
+import {
+  getTitlesByVibe,
+  sortByDescendingScore,
+  takeAllowed,
+  type ScoredTitle,
+} from './candidates.js';
+import {diversify} from './diversify.js';
+import type {TitlePredicate} from './filters.js';
+import {createMask} from './indexing/titleAttributes.js';
+import type {Taste} from './taste.js';
+import {getMoodScore, MOOD_THRESHOLD} from './titleTraits.js';
+import {createVibeScorer, type TitleScorer, type Vibe} from './vibeScore.js';
+
+export interface DeckRequest {
+  vibe: Vibe;
+  guestVibe: Vibe | undefined;
+  taste: Taste;
+  isAllowed: TitlePredicate;
+  isChildFriendly: boolean;
+}
+
+export interface DeckEntry extends ScoredTitle {
+  /** The title was chosen for lying outside the viewer's usual genres. */
+  isExploration: boolean;
+}
+
+const MAIN_POOL_SIZE = 120;
+const SIDE_POOL_SIZE = 20;
+/** Side pools search this much of a vibe's list. Past it, titles no longer have the mood. */
+const MAX_SIDE_SCAN_SHARE = 0.1;
+const MIN_SIDE_SCAN_LENGTH = 1000;
+/** The share of its score that a title gains at full affinity, or loses at full aversion. */
+const TASTE_INFLUENCE = 0.5;
+const PICKS_PER_EXPLORATION = 5;
+/** With a guest, the worse served of the two viewers decides most of the score. */
+const LOWER_SCORE_SHARE = 0.7;
+
+function createDeckScorer({ranking}: Catalog, {vibe, guestVibe, taste}: DeckRequest): TitleScorer {
+  const getHostScore = createVibeScorer(ranking, vibe);
+  const getTasteFactor: TitleScorer = titleIndex =>
+    1 + TASTE_INFLUENCE * taste.getAffinity(titleIndex);
+  if (!guestVibe) {
+    return titleIndex => getHostScore(titleIndex) * getTasteFactor(titleIndex);
+  }
+  const getGuestScore = createVibeScorer(ranking, guestVibe);
+  return titleIndex => {
+    const hostScore = getHostScore(titleIndex) * getTasteFactor(titleIndex);
+    const guestScore = getGuestScore(titleIndex);
+    return (
+      LOWER_SCORE_SHARE * Math.min(hostScore, guestScore) +
+      (1 - LOWER_SCORE_SHARE) * Math.max(hostScore, guestScore)
+    );
+  };
+}
+
+/** The best allowed titles for `vibe` that also pass `isMatch`. */
+function takeSidePool(
+  catalog: Catalog,
+  vibe: Vibe,
+  isAllowed: TitlePredicate,
+  isMatch: TitlePredicate,
+): number[] {
+  const scanLength = Math.max(MIN_SIDE_SCAN_LENGTH, MAX_SIDE_SCAN_SHARE * catalog.titles.length);
+  const titleIndexes = getTitlesByVibe(catalog, vibe).subarray(0, scanLength);
+  return takeAllowed(titleIndexes, index => isMatch(index) && isAllowed(index), SIDE_POOL_SIZE);
+}
+
+function hasMood(catalog: Catalog, titleIndex: number, {mood}: Vibe): boolean {
+  return getMoodScore(catalog, titleIndex, mood) >= MOOD_THRESHOLD;
+}
+
+/** The head of the vibe's list, and titles further down that the taste or the guest may lift. */
+function collectCandidates(catalog: Catalog, request: DeckRequest, count: number): Set<number> {
+  const {vibe, guestVibe, taste, isAllowed} = request;
+  const {genreMasks} = catalog.ranking.attributes;
+  const pools = [takeAllowed(getTitlesByVibe(catalog, vibe), isAllowed, MAIN_POOL_SIZE + count)];
+  for (const genre of taste.usualGenres) {
+    const genreMask = createMask(GENRES, [genre]);
+    pools.push(
+      takeSidePool(catalog, vibe, isAllowed, index => (genreMasks[index] & genreMask) !== 0),
+    );
+  }
+  if (guestVibe) {
+    pools.push(
+      takeSidePool(catalog, vibe, isAllowed, index => hasMood(catalog, index, guestVibe)),
+      takeSidePool(catalog, guestVibe, isAllowed, index => hasMood(catalog, index, vibe)),
+    );
+  }
+  const candidates = new Set<number>();
+  pools.forEach(pool => pool.forEach(titleIndex => candidates.add(titleIndex)));
+  return candidates;
+}
+
+/** Titles that have the requested moods and none of the viewer's usual genres. */
+function collectExplorationCandidates(catalog: Catalog, request: DeckRequest): number[] {
+  const {vibe, guestVibe = vibe, taste, isAllowed} = request;
+  if (taste.usualGenres.length === 0) {
+    return [];
+  }
+  const {genreMasks} = catalog.ranking.attributes;
+  const usualMask = createMask(GENRES, taste.usualGenres);
+  return takeSidePool(
+    catalog,
+    vibe,
+    isAllowed,
+    index =>
+      genreMasks[index] !== 0 &&
+      (genreMasks[index] & usualMask) === 0 &&
+      hasMood(catalog, index, vibe) &&
+      hasMood(catalog, index, guestVibe),
+  );
+}
+
+/** Selects `count` titles, by descending score. There are fewer only if fewer are allowed. */
+export function selectDeck(catalog: Catalog, request: DeckRequest, count: number): DeckEntry[] {
+  const getScore = createDeckScorer(catalog, request);
+  const scoreTitle = (titleIndex: number): ScoredTitle => ({
+    titleIndex,
+    score: getScore(titleIndex),
+  });
+  const candidates = [...collectCandidates(catalog, request, count)].map(scoreTitle);
+  const selected: ScoredTitle[] = [];
+  const select = (pool: ScoredTitle[], limit: number): ScoredTitle[] => {
+    const additions = diversify(catalog, pool, limit, {
+      isChildFriendly: request.isChildFriendly,
+      selected,
+    });
+    selected.push(...additions);
+    return additions;
+  };
+
+  const explorationCount = Math.floor(count / PICKS_PER_EXPLORATION);
+  select(candidates, count - explorationCount);
+  const explorations = select(
+    collectExplorationCandidates(catalog, request).map(scoreTitle),
+    explorationCount,
+  );
+  select(candidates, count - selected.length);
+  if (selected.length < count) {
+    // Only repeated franchises are left, and they are better than a short deck.
+    const remaining = candidates.filter(({titleIndex}) =>
+      selected.every(entry => entry.titleIndex !== titleIndex),
+    );
+    selected.push(...sortByDescendingScore(remaining).slice(0, count - selected.length));
+  }
+  return sortByDescendingScore(selected).map(entry => ({
+    ...entry,
+    isExploration: explorations.includes(entry),
+  }));
+}

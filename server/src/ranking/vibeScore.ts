@@ -1,0 +1,38 @@
+import {MOODS, type Mood} from '../catalog/vocabulary.js';
+import type {RankingIndex} from './rankingIndex.js';
+
+/** One viewer's request. A mood list has no energy. */
+export interface Vibe {
+  mood: Mood;
+  energy?: number;
+}
+
+export type TitleScorer = (titleIndex: number) => number;
+
+/** The multiplier for a title whose energy is 0 to 4 levels from the requested one. */
+const ENERGY_FACTORS = [1, 0.95, 0.82, 0.68, 0.55];
+/** Keeps titles without the mood in order of appeal, for filters that leave nothing better. */
+const MIN_MOOD_FACTOR = 0.05;
+const FIT_STEEPNESS = 2.1;
+
+/** Scores titles from 0 to 1. The parts multiply, so quality cannot make up for the wrong mood. */
+export function createVibeScorer(
+  {moods, appeal}: Pick<RankingIndex, 'moods' | 'appeal'>,
+  {mood, energy}: Vibe,
+): TitleScorer {
+  const moodIndex = MOODS.indexOf(mood);
+  return titleIndex => {
+    const moodScore = moods.scores[titleIndex * MOODS.length + moodIndex];
+    const energyGap = energy === undefined ? 0 : Math.abs(moods.energies[titleIndex] - energy);
+    return (
+      (MIN_MOOD_FACTOR + (1 - MIN_MOOD_FACTOR) * moodScore) *
+      ENERGY_FACTORS[energyGap] *
+      appeal.scores[titleIndex]
+    );
+  };
+}
+
+/** Maps a score to a fit from 0 to 99. The curve is fixed, so fits compare across decks. */
+export function convertScoreToFit(score: number): number {
+  return Math.round(99 * Math.tanh(FIT_STEEPNESS * score ** 2));
+}
