@@ -1,18 +1,59 @@
 import type {Catalog} from '../catalog/catalog.js';
-import type {Palette} from './drawing/color.js';
-import {createRandom} from './random.js';
+import type {Genre, Mood} from '../catalog/vocabulary.js';
+import {getTags, getTitleMoods} from '../ranking/titleTraits.js';
+import {getTemperature, rotateHues, type Palette} from './drawing/color.js';
+import {TYPEFACES_BY_MOOD, type Typeface} from './lettering/typefaces.js';
+import {listMoodPalettes} from './palettes.js';
+import {createRandom, type Random} from './random.js';
+import type {FigureGroup, Scene, SceneContext} from './scenes/scene.js';
+import {getTermWeights, selectScene} from './sceneSelection.js';
 
-export interface ArtworkDesign {
+const MAX_HUE_ROTATION = 12;
+const DEFAULT_MOOD: Mood = 'thoughtful';
+
+/** Every decision that a title's poster and backdrop share. */
+export interface ArtworkDesign extends Omit<SceneContext, 'random'> {
   seed: string;
-  palette: Palette;
+  name: string;
+  scene: Scene;
+  typeface: Typeface;
+}
+
+function selectPalette(mood: Mood, scene: Scene, random: Random): Palette {
+  const palettes = listMoodPalettes(mood).filter(
+    palette => scene.temperature === undefined || scene.temperature === getTemperature(palette),
+  );
+  return rotateHues(random.pickItem(palettes), random.nextFloat(-1, 1) * MAX_HUE_ROTATION);
+}
+
+function selectFigureGroup(
+  traits: (Genre | Mood)[],
+  hasTerm: SceneContext['hasTerm'],
+): FigureGroup {
+  if (traits.includes('romantic') || traits.includes('Romance')) {
+    return 'couple';
+  }
+  if (hasTerm('friendship ensemble friends siblings team buddy')) {
+    return 'friends';
+  }
+  return hasTerm('family fatherhood motherhood childhood daughter son') ? 'family' : 'single';
 }
 
 export function createArtworkDesign(catalog: Catalog, titleIndex: number): ArtworkDesign {
-  const seed = catalog.titles[titleIndex].id;
-  const [zenith, sky, horizon, midtone, shadow, light, accent] = createRandom(seed).pickItem([
-    ['#2f3f8f', '#a8629a', '#ffb088', '#7c4a78', '#1f1535', '#ffefc2', '#ff7a6b'],
-    ['#0f5e7a', '#4fb3b0', '#f4efb8', '#2f8577', '#0b2a2e', '#fffbe3', '#ff8a5c'],
-    ['#5a1f1a', '#c2562a', '#ffc266', '#a3532a', '#26110d', '#fff0c4', '#2fb5a8'],
-  ]);
-  return {seed, palette: {zenith, sky, horizon, midtone, shadow, light, accent}};
+  const title = catalog.titles[titleIndex];
+  const random = createRandom(`design:${title.id}`);
+  const [mood = DEFAULT_MOOD] = getTitleMoods(catalog, titleIndex);
+  const traits = [mood, ...title.genres];
+  const termWeights = getTermWeights(title, getTags(catalog, titleIndex));
+  const hasTerm = (terms: string): boolean => terms.split(' ').some(term => termWeights.has(term));
+  const scene = selectScene(termWeights, traits, random);
+  return {
+    seed: title.id,
+    name: title.name,
+    scene,
+    palette: selectPalette(mood, scene, random),
+    typeface: random.pickItem(TYPEFACES_BY_MOOD[mood]),
+    figureGroup: selectFigureGroup(traits, hasTerm),
+    hasTerm,
+  };
 }

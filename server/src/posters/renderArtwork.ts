@@ -1,35 +1,59 @@
 import sharp from 'sharp';
 import type {ArtworkDesign} from './artworkDesign.js';
 import {ARTWORK_FORMATS, type ArtworkFormat} from './artworkFormats.js';
-import {getDepthColor} from './drawing/color.js';
+import {setAlpha} from './drawing/color.js';
 import {
   drawFill,
   drawGradient,
-  mapIndexes,
+  drawGroup,
   serializeMarkup,
   traceBand,
-  traceCircle,
-  traceEllipse,
+  type Markup,
 } from './drawing/svg.js';
+import {layoutName} from './lettering/layoutName.js';
 import {createRandom} from './random.js';
 
-export function renderArtwork(
-  {seed, palette}: ArtworkDesign,
+const FADE_TOP = 410;
+const FADE_BOTTOM = 490;
+const JPEG_QUALITY = 88;
+
+// Every input is rendered once, so libvips's operation cache would only hold memory.
+sharp.cache(false);
+// Parallelism comes from concurrent renders; a thread pool per image costs more than it saves.
+sharp.concurrency(1);
+
+function drawScene({seed, scene, palette, figureGroup, hasTerm}: ArtworkDesign): Markup {
+  const random = createRandom(seed);
+  const isMirrored = random.nextBoolean();
+  return drawGroup({isMirrored}, scene.draw({palette, random, figureGroup, hasTerm}));
+}
+
+async function drawName({name, typeface, palette}: ArtworkDesign): Promise<Markup> {
+  const outlines = await layoutName(name, typeface);
+  const fadeColors = [0, 0.3, 0.8, 1].map(alpha => setAlpha(palette.shadow, alpha));
+  return [
+    drawGradient(traceBand(FADE_TOP, FADE_BOTTOM), ...fadeColors),
+    drawFill(traceBand(FADE_BOTTOM - 2), palette.shadow),
+    drawFill(
+      outlines.map(outline => outline.toSVG()),
+      palette.light,
+    ),
+  ];
+}
+
+/** Returns a JPEG. Only the SVG is built on the event loop; sharp rasterises it on a worker thread. */
+export async function renderArtwork(
+  design: ArtworkDesign,
   format: ArtworkFormat,
   pixelWidth: number,
 ): Promise<Buffer> {
   const {viewWidth, viewHeight} = ARTWORK_FORMATS[format];
-  const random = createRandom(seed);
-  const content = serializeMarkup([
-    drawGradient(traceBand(0), palette.zenith, palette.sky, palette.horizon, palette.horizon),
-    drawFill(traceCircle(random.nextFloat(-100, 100), 200, 60), palette.light),
-    mapIndexes(4, index =>
-      drawFill(
-        traceEllipse(random.nextFloat(-200, 200), 600 + index * 45, 700, 300),
-        getDepthColor(palette, (index + 1) / 4),
-      ),
-    ),
-  ]);
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${pixelWidth}" height="${(pixelWidth * viewHeight) / viewWidth}" viewBox="${-viewWidth / 2} 0 ${viewWidth} ${viewHeight}">${content}</svg>`;
-  return sharp(Buffer.from(svg)).jpeg().toBuffer();
+  const pixelHeight = (pixelWidth * viewHeight) / viewWidth;
+  const content = [drawScene(design), format === 'poster' ? await drawName(design) : ''];
+  const viewBox = `${-viewWidth / 2} 0 ${viewWidth} ${viewHeight}`;
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${pixelWidth}" height="${pixelHeight}" viewBox="${viewBox}">${serializeMarkup(content)}</svg>`;
+  return sharp(Buffer.from(svg))
+    .removeAlpha()
+    .jpeg({quality: JPEG_QUALITY, optimiseCoding: false})
+    .toBuffer();
 }

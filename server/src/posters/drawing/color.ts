@@ -28,3 +28,29 @@ export function getDepthColor(palette: Palette, depth: number): string {
     ? mixColors(palette.horizon, palette.midtone, depth * 2)
     : mixColors(palette.midtone, palette.shadow, depth * 2 - 1);
 }
+
+export function getLuminance(color: string): number {
+  return chroma(color).luminance();
+}
+
+export type ColorTemperature = 'warm' | 'cool';
+
+export function getTemperature(palette: Palette): ColorTemperature {
+  const [red, , blue] = chroma(palette.midtone).rgb();
+  return red > blue ? 'warm' : 'cool';
+}
+
+/** Rotates the hues of the sky and the scenery, so that two uses of one palette differ. */
+export function rotateHues(palette: Palette, degrees: number): Palette {
+  const rotateHue = (color: string): string => {
+    const [lightness, saturation, hue] = chroma(color).oklch();
+    return chroma.oklch(lightness, saturation, hue + degrees).hex();
+  };
+  return {
+    ...palette,
+    zenith: rotateHue(palette.zenith),
+    sky: rotateHue(palette.sky),
+    midtone: rotateHue(palette.midtone),
+    shadow: rotateHue(palette.shadow),
+  };
+}
