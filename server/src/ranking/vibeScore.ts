@@ -13,6 +13,8 @@ export type TitleScorer = (titleIndex: number) => number;
 const ENERGY_FACTORS = [1, 0.95, 0.82, 0.68, 0.55];
 /** Keeps titles without the mood in order of appeal, for filters that leave nothing better. */
 const MIN_MOOD_FACTOR = 0.05;
+/** A title suits its strongest mood best: this share of the gap to that mood is deducted. */
+const SECONDARY_MOOD_PENALTY = 0.5;
 const FIT_STEEPNESS = 2.1;
 
 /** Scores titles from 0 to 1. The parts multiply, so quality cannot make up for the wrong mood. */
@@ -23,9 +25,11 @@ export function createVibeScorer(
   const moodIndex = MOODS.indexOf(mood);
   return titleIndex => {
     const moodScore = moods.scores[titleIndex * MOODS.length + moodIndex];
+    const peakGap = moods.peakScores[titleIndex] - moodScore;
     const energyGap = energy === undefined ? 0 : Math.abs(moods.energies[titleIndex] - energy);
     return (
       (MIN_MOOD_FACTOR + (1 - MIN_MOOD_FACTOR) * moodScore) *
+      (1 - SECONDARY_MOOD_PENALTY * peakGap) *
       ENERGY_FACTORS[energyGap] *
       appeal.scores[titleIndex]
     );

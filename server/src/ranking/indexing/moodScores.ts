@@ -9,6 +9,8 @@ import {MOOD_LEXICON} from './moodLexicon.js';
 export interface MoodScores {
   /** `MOODS.length` scores from 0 to 1 for each title. */
   scores: Float32Array;
+  /** The score of each title's strongest mood. */
+  peakScores: Float32Array;
   /** From 1 to 5. */
   energies: Uint8Array;
 }
@@ -43,6 +45,7 @@ function applyFeedMoods(title: CatalogTitle, moodIndex: number, ownScore: number
 export async function computeMoodScores(input: ClassifierInput): Promise<MoodScores> {
   const predictions = await predictMoods(input);
   const scores = new Float32Array(input.titles.length * MOODS.length);
+  const peakScores = new Float32Array(input.titles.length);
   const energies = new Uint8Array(input.titles.length);
 
   await forEachYielding(input.titles, (title, titleIndex) => {
@@ -50,11 +53,13 @@ export async function computeMoodScores(input: ClassifierInput): Promise<MoodSco
     for (let moodIndex = 0; moodIndex < MOODS.length; moodIndex++) {
       const prediction = predictions[titleIndex * OUTPUT_COUNT + moodIndex];
       const ownScore = label ? refineLabelScore(label, moodIndex, prediction) : prediction;
-      scores[titleIndex * MOODS.length + moodIndex] = applyFeedMoods(title, moodIndex, ownScore);
+      const score = applyFeedMoods(title, moodIndex, ownScore);
+      scores[titleIndex * MOODS.length + moodIndex] = score;
+      peakScores[titleIndex] = Math.max(peakScores[titleIndex], score);
     }
     const energyOffset = predictions[titleIndex * OUTPUT_COUNT + ENERGY_OUTPUT] - 0.5;
     const energy = title.energy ?? label?.energy ?? 3 + ENERGY_PREDICTION_SPREAD * energyOffset;
     energies[titleIndex] = clamp(Math.round(energy), 1, 5);
   });
-  return {scores, energies};
+  return {scores, peakScores, energies};
 }

@@ -25,6 +25,8 @@ const SERIES_VOTE_FACTOR = 3;
 const SERIES_RATING_OFFSET = 0.5;
 const DOCUMENTARY_RATING_OFFSET = 0.3;
 const ACCLAIM_SHARE = 0.6;
+/** Past this renown, more fame mostly means that the viewer has seen the title. */
+const SATURATED_RENOWN = 0.85;
 const NO_SERVICE_FACTOR = 0.7;
 
 function computeAcclaim(title: CatalogTitle, rating: number, voteCount: number): number {
@@ -56,7 +58,8 @@ export async function computeQualityScores(
     acclaim[titleIndex] = computeAcclaim(title, rating, voteCount);
     renown[titleIndex] = scaleToUnit(Math.log10(1 + voteCount), 2.5, 6.3);
     overall[titleIndex] =
-      ACCLAIM_SHARE * acclaim[titleIndex] + (1 - ACCLAIM_SHARE) * renown[titleIndex];
+      ACCLAIM_SHARE * acclaim[titleIndex] +
+      (1 - ACCLAIM_SHARE) * scaleToUnit(renown[titleIndex], 0, SATURATED_RENOWN);
     availability[titleIndex] =
       hasServiceData && title.services.length === 0 ? NO_SERVICE_FACTOR : 1;
   });
