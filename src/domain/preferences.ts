@@ -24,13 +24,11 @@ interface TasteLists {
 const buildTasteLists = memoizeOne(
   (swipes: Swipe[], ratings: Rating[], hidden: TitleMark[]): TasteLists => {
     const opinions: Opinion[] = [
-      ...swipes
-        .slice(-2 * MAX_TASTE_LIST_LENGTH)
-        .map(({titleId, direction, createdAt}) => ({
-          titleId,
-          sign: direction === 'right' ? 1 : -1,
-          timestamp: createdAt,
-        })),
+      ...swipes.slice(-2 * MAX_TASTE_LIST_LENGTH).map(({titleId, direction, createdAt}) => ({
+        titleId,
+        sign: direction === 'right' ? 1 : -1,
+        timestamp: createdAt,
+      })),
       ...ratings.map(({titleId, stars, updatedAt}) => ({
         titleId,
         sign: Math.sign(stars - 3),
