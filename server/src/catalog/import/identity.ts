@@ -1,8 +1,11 @@
 import type {CatalogTitle} from '../catalogTitle.js';
-import {getNameKey, normalizeName} from '../names/normalize.js';
+import {getNameKey, normalizeName, splitWords} from '../names/normalize.js';
 import type {TitleRow} from './titleRow.js';
 
-const MAX_RUNTIME_DIFFERENCE_MINUTES = 20;
+const MAX_RUNTIME_DIFFERENCE_MINUTES = {sameYear: 20, otherYear: 5};
+const MAX_YEAR_DIFFERENCE = 4;
+const MIN_WORD_LENGTH = 5;
+const MIN_SHARED_WORD_SHARE = 0.2;
 const MAX_SLUG_LENGTH = 80;
 
 /** A name of only symbols normalizes to nothing, and must not equal every other such name. */
@@ -15,8 +18,7 @@ function comparePeople(first: string[] = [], second: string[] = []): boolean | n
   if (first.length === 0 || second.length === 0) {
     return null;
   }
-  const getSurname = (person: string): string | undefined =>
-    normalizeName(person).split(' ').at(-1);
+  const getSurname = (person: string): string | undefined => splitWords(person).at(-1);
   const surnames = new Set(first.map(getSurname));
   return second.some(person => surnames.has(getSurname(person)));
 }
@@ -58,33 +60,65 @@ export function isSameTitleWithId(row: TitleRow, title: TitleRow, isServiceFile:
   return agreements.filter(Boolean).length >= 2;
 }
 
+/** Two sources' synopses of one title share names and subjects. So do those of a remake. */
+function hasSimilarSynopsis(row: TitleRow, title: TitleRow): boolean {
+  const nameWords = splitWords(row.name);
+  const [rowWords, titleWords] = [row, title].map(
+    ({synopsis = ''}) =>
+      new Set(
+        splitWords(synopsis).filter(
+          word => word.length >= MIN_WORD_LENGTH && !nameWords.includes(word),
+        ),
+      ),
+  );
+  const sharedCount = [...rowWords].filter(word => titleWords.has(word)).length;
+  return (
+    sharedCount >= Math.max(2, MIN_SHARED_WORD_SHARE * Math.min(rowWords.size, titleWords.size))
+  );
+}
+
+/** Minutes for a movie, seasons for a series. Null means unknown. */
+function getLengthDifference(row: TitleRow, title: TitleRow): number | null {
+  const field = row.kind === 'movie' ? 'runtimeMinutes' : 'seasonCount';
+  return row[field] && title[field] ? Math.abs(row[field] - title[field]) : null;
+}
+
+function hasConflict(row: TitleRow, title: TitleRow): boolean {
+  const maxRuntimeDifference =
+    MAX_RUNTIME_DIFFERENCE_MINUTES[row.year === title.year ? 'sameYear' : 'otherYear'];
+  return (
+    comparePeople(row.directors, title.directors) === false ||
+    (row.kind === 'movie' &&
+      (comparePeople(row.cast, title.cast) === false ||
+        (getLengthDifference(row, title) ?? 0) > maxRuntimeDifference))
+  );
+}
+
 /**
  * Scores a title that has the row's kind and name: 0 for a different title, higher for a surer match.
- * Sources disagree on the year by one, between a festival premiere and the release.
+ * Sources date a title by its premiere or by its local release, which may be years later.
  */
 export function scoreNameMatch(row: TitleRow, title: TitleRow): number {
   const yearDifference = Math.abs(row.year - title.year);
-  const runtimeDifference =
-    row.kind === 'movie' && row.runtimeMinutes && title.runtimeMinutes
-      ? Math.abs(row.runtimeMinutes - title.runtimeMinutes)
-      : 0;
-  const yearScore = yearDifference === 0 ? 2 : 1;
-  const closeness = 1 / (2 + runtimeDifference);
+  const lengthDifference = getLengthDifference(row, title);
+  const closeness = 1 / (2 + yearDifference + (lengthDifference ?? 0) / 100);
   if (hasSameImdbId(row, title)) {
-    return 6 + yearScore;
+    return 3 + closeness;
   }
-  if (yearDifference > 1) {
+  if (yearDifference > MAX_YEAR_DIFFERENCE) {
     return 0;
   }
-  if (hasSameSynopsis(row, title) || hasSharedPerson(row, title)) {
-    return 3 + yearScore + closeness;
+  if (hasSharedPerson(row, title) || (yearDifference <= 1 && hasSameSynopsis(row, title))) {
+    return 2 + closeness;
   }
-  const hasConflict =
-    Boolean(row.imdbId && title.imdbId) ||
-    comparePeople(row.directors, title.directors) === false ||
-    (row.kind === 'movie' && comparePeople(row.cast, title.cast) === false) ||
-    runtimeDifference > MAX_RUNTIME_DIFFERENCE_MINUTES;
-  return hasConflict ? 0 : yearScore + closeness;
+  if (row.imdbId && title.imdbId) {
+    return 0;
+  }
+  const isMatch =
+    yearDifference <= 1
+      ? !hasConflict(row, title) || hasSimilarSynopsis(row, title)
+      : lengthDifference === 0 && !hasConflict(row, title) && hasSimilarSynopsis(row, title);
+  return isMatch ? 1 + closeness : 0;
 }
 
 /** Keeps the row's own id if it is free and safe in a URL path, and otherwise derives one. */

@@ -28,6 +28,7 @@ export interface ImportPlan {
   /** Titles in the file's scope (its service, or any service) before and after the import. */
   availableCountBefore: number;
   availableCountAfter: number;
+  statesAvailability: boolean;
 }
 
 function isEmpty(value: unknown): boolean {
@@ -82,12 +83,13 @@ function applyServiceRow(stored: StoredTitle, row: TitleRow, service: Service): 
     sourceService === service || row.id === base.id
       ? {...base, ...fillEmptyFields(row, base), id: base.id, kind: base.kind}
       : fillEmptyFields(base, row);
+  const keywords = [...new Set([...base.keywords, ...(row.keywords ?? [])])];
   const services = [...new Set([...base.services, service])];
   const links = [
     ...(row.watchLinks ?? []).filter(link => link.service === service),
     ...base.watchLinks,
   ];
-  return {title: setAvailability(facts, services, links), sourceService};
+  return {title: setAvailability({...facts, keywords}, services, links), sourceService};
 }
 
 /** A title whose row was rejected has not left its services. */
@@ -146,6 +148,7 @@ export function planImport(
     updated,
     unchangedCount: rowsById.size - added.length - updated.length,
     withdrawn,
+    statesAvailability,
     availableCountBefore: storedTitles.filter(isAvailable).length,
     availableCountAfter: [...finalById.values()].filter(isAvailable).length - withdrawn.length,
   };
