@@ -7,6 +7,7 @@ import {
   notFoundResponse,
 } from './contractParts.js';
 import {
+  createBoundedListSchema,
   genreWeightsSchema,
   moodSchema,
   pickSchema,
@@ -53,16 +54,15 @@ const chatRequestSchema = z
   .object({
     message: z.string().trim().min(1).max(500),
     removedConstraintId: removedConstraintIdSchema,
-    previousMessages: z
-      .array(
-        z.object({
-          role: z.enum(['user', 'ai']),
-          text: z.string().max(1000),
-          titleIds: z.array(titleIdSchema).max(5).optional(),
-          removedConstraintId: removedConstraintIdSchema,
-        }),
-      )
-      .max(20)
+    previousMessages: createBoundedListSchema(
+      z.object({
+        role: z.enum(['user', 'ai']),
+        text: z.string().max(1000),
+        titleIds: createBoundedListSchema(titleIdSchema, 5).optional(),
+        removedConstraintId: removedConstraintIdSchema,
+      }),
+      20,
+    )
       .optional()
       .openapi({description: 'The latest turns of the thread, oldest first.'}),
     ...preferencesSchema.shape,

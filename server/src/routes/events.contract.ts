@@ -1,7 +1,7 @@
 import {createRoute, z} from '@hono/zod-openapi';
 
 import {bodyErrorResponses, describeJsonBody} from './contractParts.js';
-import {titleIdSchema} from './schemas.js';
+import {createBoundedListSchema, titleIdSchema} from './schemas.js';
 
 const EVENT_NAMES = [
   'app_opened',
@@ -25,6 +25,8 @@ export const eventsRoute = createRoute({
   method: 'post',
   path: '/events',
   summary: 'Add anonymous usage events to the daily counts',
-  request: {body: describeJsonBody(z.object({events: z.array(usageEventSchema).max(100)}))},
+  request: {
+    body: describeJsonBody(z.object({events: createBoundedListSchema(usageEventSchema, 100)})),
+  },
   responses: {202: {description: 'The events were accepted.'}, ...bodyErrorResponses},
 });

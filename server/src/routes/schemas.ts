@@ -3,6 +3,7 @@ import {z} from '@hono/zod-openapi';
 import {CONTENT_RATINGS, GENRES, KINDS, MOODS, SERVICES} from '../catalog/vocabulary.js';
 
 export const MAX_LIST_LENGTH = 50_000;
+const MAX_GENRE_WEIGHT_COUNT = 200;
 
 export const kindSchema = z.enum(KINDS).openapi('Kind');
 export const moodSchema = z.enum(MOODS).openapi('Mood');
@@ -10,8 +11,20 @@ export const serviceSchema = z.enum(SERVICES).openapi('Service');
 export const genreSchema = z.enum(GENRES).openapi('Genre');
 export const contentRatingSchema = z.enum(CONTENT_RATINGS).openapi('ContentRating');
 
+/** zod validates every item before the length, so an over-long list is cut to one item too many. */
+export function createBoundedListSchema<Item extends z.ZodType>(
+  item: Item,
+  maxLength: number,
+): z.ZodType<z.output<Item>[], z.input<Item>[]> {
+  return z.preprocess(
+    (value: z.input<Item>[]) =>
+      Array.isArray(value) && value.length > maxLength ? value.slice(0, maxLength + 1) : value,
+    z.array(item).max(maxLength),
+  );
+}
+
 export const titleIdSchema = z.string().min(1).max(200);
-export const titleIdListSchema = z.array(titleIdSchema).max(MAX_LIST_LENGTH);
+export const titleIdListSchema = createBoundedListSchema(titleIdSchema, MAX_LIST_LENGTH);
 
 export const titleSchema = z
   .object({
@@ -22,13 +35,10 @@ export const titleSchema = z
     genres: z.array(genreSchema),
     synopsis: z.string(),
     posterUrl: z.string(),
-    backdropUrl: z
-      .string()
-      .nullable()
-      .openapi({
-        description:
-          'Generated 16:9 artwork without lettering; null for a title with its own poster.',
-      }),
+    backdropUrl: z.string().nullable().openapi({
+      description:
+        'Generated 16:9 artwork without lettering; null for a title with its own poster.',
+    }),
     trailerUrl: z.string().nullable(),
     advisory: z.string().nullable(),
     services: z.array(serviceSchema),
@@ -48,7 +58,15 @@ export const pickSchema = z
   .openapi('TitlePick');
 export type TitlePick = z.infer<typeof pickSchema>;
 
-export const genreWeightsSchema = z.record(z.string().max(40), z.number());
+export const genreWeightsSchema = z.preprocess(
+  (value: Record<string, number>, context) => {
+    if (typeof value === 'object' && Object.keys(value ?? {}).length > MAX_GENRE_WEIGHT_COUNT) {
+      context.addIssue(`Too big: expected at most ${MAX_GENRE_WEIGHT_COUNT} genres`);
+    }
+    return value;
+  },
+  z.record(z.string().max(40), z.number()),
+);
 
 export const tasteProfileSchema = z
   .object({
@@ -61,11 +79,11 @@ export type TasteProfile = z.infer<typeof tasteProfileSchema>;
 
 export const preferencesSchema = z.object({
   excludedTitleIds: titleIdListSchema.optional(),
-  services: z.array(serviceSchema).max(MAX_LIST_LENGTH).optional(),
+  services: createBoundedListSchema(serviceSchema, MAX_LIST_LENGTH).optional(),
   kind: kindSchema.optional(),
   maxRuntimeMinutes: z.int().positive().optional(),
   maxContentRating: contentRatingSchema.optional(),
-  excludedGenres: z.array(genreSchema).max(MAX_LIST_LENGTH).optional(),
+  excludedGenres: createBoundedListSchema(genreSchema, MAX_LIST_LENGTH).optional(),
   tasteProfile: tasteProfileSchema.optional(),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;

@@ -9,6 +9,7 @@ import {
 } from './contractParts.js';
 import {
   contentRatingSchema,
+  createBoundedListSchema,
   genreSchema,
   kindSchema,
   MAX_LIST_LENGTH,
@@ -18,6 +19,8 @@ import {
   titleIdSchema,
   titleSchema,
 } from './schemas.js';
+
+export const MAX_PAGE = 100;
 
 function createCommaListSchema<Item extends z.ZodType<string, string>>(item: Item) {
   return z
@@ -33,7 +36,7 @@ const listQuerySchema = z.object({
   kind: kindSchema.optional(),
   maxContentRating: contentRatingSchema.optional(),
   excludedGenres: createCommaListSchema(genreSchema),
-  page: z.coerce.number().int().min(1).max(100).default(1),
+  page: z.coerce.number().int().min(1).max(MAX_PAGE).default(1),
 });
 
 const titleListSchema = z
@@ -52,7 +55,7 @@ const listResponses = {
   ...errorResponses,
 };
 
-export const titleParamsSchema = z.object({kind: kindSchema, id: titleIdSchema});
+const titleParamsSchema = z.object({kind: kindSchema, id: titleIdSchema});
 
 export const trendingRoute = createRoute({
   method: 'get',
@@ -111,7 +114,9 @@ export const matchRoute = createRoute({
   path: '/titles/match',
   summary: 'Resolve watch-history entries to title ids, storing nothing',
   request: {
-    body: describeJsonBody(z.object({entries: z.array(matchEntrySchema).max(MAX_LIST_LENGTH)})),
+    body: describeJsonBody(
+      z.object({entries: createBoundedListSchema(matchEntrySchema, MAX_LIST_LENGTH)}),
+    ),
   },
   responses: {
     200: describeJson(
