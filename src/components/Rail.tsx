@@ -1,0 +1,70 @@
+import type {ReactElement} from 'react';
+import {FlatList, StyleSheet, View} from 'react-native';
+
+import type {Title} from '../domain/title';
+import {sizes, spacing} from '../styles/theme';
+import {Skeleton} from './Skeleton';
+import {TitleTile} from './TitleTile';
+
+const SKELETON_KEYS = [0, 1, 2, 3];
+
+interface RailProps {
+  label: string;
+  titles: Title[];
+  isLoading?: boolean;
+  hasCaptions?: boolean;
+  onPressTitle: (title: Title) => void;
+}
+
+/** A horizontal, virtualized row of posters that runs to the screen's edges. */
+export function Rail({
+  label,
+  titles,
+  isLoading = false,
+  hasCaptions,
+  onPressTitle,
+}: RailProps): ReactElement {
+  if (isLoading) {
+    return (
+      <View
+        role="progressbar"
+        aria-label={`Loading ${label}`}
+        style={[styles.content, styles.skeletons]}>
+        {SKELETON_KEYS.map(key => (
+          <Skeleton
+            key={key}
+            width={sizes.railPoster}
+            height={sizes.railPoster / sizes.posterAspectRatio}
+          />
+        ))}
+      </View>
+    );
+  }
+  return (
+    <FlatList
+      role="group"
+      aria-label={label}
+      horizontal
+      data={titles}
+      keyExtractor={title => title.id}
+      renderItem={({item}) => (
+        <TitleTile
+          title={item}
+          width={sizes.railPoster}
+          hasCaption={hasCaptions}
+          onPress={onPressTitle}
+        />
+      )}
+      initialNumToRender={4}
+      windowSize={3}
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {gap: spacing.sm, paddingHorizontal: spacing.md},
+  skeletons: {flexDirection: 'row', overflow: 'hidden'},
+});

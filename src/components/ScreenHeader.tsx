@@ -1,0 +1,43 @@
+import {useNavigation} from '@react-navigation/native';
+import {AltArrowLeftIcon} from '@solar-icons/react-native/linear/alt-arrow-left';
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {sizes, spacing} from '../styles/theme';
+import {IconButton} from './IconButton';
+import {Text} from './Text';
+
+interface ScreenHeaderProps {
+  title?: string;
+  /** One icon button. */
+  action?: ReactNode;
+}
+
+/** The header of a pushed screen. */
+export function ScreenHeader({title, action}: ScreenHeaderProps): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <View style={styles.header}>
+      <IconButton icon={AltArrowLeftIcon} label="Back" onPress={() => navigation.goBack()} />
+      {title && (
+        <Text role="heading" variant="section" centered numberOfLines={1} style={styles.title}>
+          {title}
+        </Text>
+      )}
+      <View style={styles.action}>{action}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  title: {flex: 1},
+  action: {minWidth: sizes.touchTarget},
+});

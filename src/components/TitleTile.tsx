@@ -1,0 +1,44 @@
+import {memo, type ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+
+import {formatLength, joinFacts} from '../domain/format';
+import type {Title} from '../domain/title';
+import {colors, spacing} from '../styles/theme';
+import {Poster} from './Poster';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+interface TitleTileProps {
+  title: Title;
+  width: number;
+  hasCaption?: boolean;
+  onPress: (title: Title) => void;
+}
+
+export const TitleTile = memo(function TitleTile({
+  title,
+  width,
+  hasCaption = false,
+  onPress,
+}: TitleTileProps): ReactElement {
+  return (
+    <Touchable
+      aria-label={`${title.name}, ${title.year}`}
+      onPress={() => onPress(title)}
+      style={{width}}>
+      <Poster title={title} width={width} />
+      {hasCaption && (
+        <>
+          <Text variant="label" numberOfLines={1} style={styles.name}>
+            {title.name}
+          </Text>
+          <Text variant="caption" color={colors.textSupporting} numberOfLines={1}>
+            {joinFacts(title.year, formatLength(title))}
+          </Text>
+        </>
+      )}
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({name: {marginTop: spacing.sm}});

@@ -1,0 +1,16 @@
+import {configure} from '@testing-library/react-native';
+import fc from 'fast-check';
+
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+configure({asyncUtilTimeout: 5000});
+fc.configureGlobal({seed: 20270111, numRuns: 100});
