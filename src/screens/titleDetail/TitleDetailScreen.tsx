@@ -1,0 +1,9 @@
+import type {ReactElement} from 'react';
+
+import {Screen} from '../../components/Screen';
+import {ScreenHeader} from '../../components/ScreenHeader';
+import {tints} from '../../styles/theme';
+
+export function TitleDetailScreen(): ReactElement {
+  return <Screen tint={tints.teal}><ScreenHeader title="TitleDetail" /></Screen>;
+}
