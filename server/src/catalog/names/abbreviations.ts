@@ -23,6 +23,7 @@ const ABBREVIATIONS_BY_NAME: Record<string, string[]> = {
   'Everything Everywhere All at Once': ['eeaao', 'everything everywhere'],
   'Fear and Loathing in Las Vegas': ['fear and loathing'],
   "Ferris Bueller's Day Off": ['ferris bueller'],
+  'Forrest Gump': ['forest gump'],
   'Fullmetal Alchemist: Brotherhood': ['fmab'],
   'Game of Thrones': ['got'],
   'Guardians of the Galaxy': ['gotg'],
@@ -31,6 +32,7 @@ const ABBREVIATIONS_BY_NAME: Record<string, string[]> = {
   'How to Get Away with Murder': ['htgawm'],
   'How to Train Your Dragon': ['httyd'],
   'Hunter x Hunter': ['hxh'],
+  'Inglourious Basterds': ['inglorious bastards', 'inglourious bastards'],
   "It's Always Sunny in Philadelphia": ['iasip', 'always sunny', "it's always sunny"],
   'Jujutsu Kaisen': ['jjk'],
   'Law & Order: Special Victims Unit': ['svu'],
@@ -65,6 +67,7 @@ const ABBREVIATIONS_BY_NAME: Record<string, string[]> = {
   'The Perks of Being a Wallflower': ['perks of being'],
   'The Secret Life of Walter Mitty': ['walter mitty'],
   'The Shawshank Redemption': ['shawshank'],
+  'The Sixth Sense': ['6th sense'],
   'The Vampire Diaries': ['tvd'],
   'The Walking Dead': ['twd'],
   'There Will Be Blood': ['twbb'],
@@ -79,7 +82,7 @@ const ABBREVIATIONS_BY_KEY = new Map(
   ]),
 );
 
-/** Returns the short names in common use for the title or franchise with this key. */
+/** Returns the short names and common misspellings in use for the title or franchise with this key. */
 export function getAbbreviations(key: string): string[] {
   return ABBREVIATIONS_BY_KEY.get(key) ?? [];
 }

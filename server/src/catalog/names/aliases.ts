@@ -1,5 +1,5 @@
 import {getAbbreviations} from './abbreviations.js';
-import {listKeys, splitWords} from './normalize.js';
+import {getNameKey, listKeys, splitWords} from './normalize.js';
 
 /**
  * How an alias relates to the name "The Lord of the Rings: The Two Towers": `variant` respells it
@@ -9,47 +9,43 @@ import {listKeys, splitWords} from './normalize.js';
 export type AliasForm =
   'full' | 'variant' | 'articleless' | 'abbreviation' | 'mainTitle' | 'subtitle';
 
+type Aliases = Map<string, AliasForm>;
+
 const ARTICLES = new Set(['the', 'a', 'an']);
 const BRAND_PREFIX = /^(?:Marvel|DC|Disney|Tom Clancy|Tyler Perry|Stephen King)['’]s /;
-const SUBTITLE_SEPARATOR = /: | [-–—] | \(| and the /;
-const FRANCHISE_SEPARATOR = ' and the ';
+/** "and the" follows a franchise's name in "Harry Potter and the ...", but not in "Beauty and the Beast". */
+const SUBTITLE_SEPARATOR = /: | [-–—] | \(| and the (?<=^(?!The )\S+ \S+ and the )/;
+const NUMBERING = /^(?:part|chapter|vol|volume|episode|season|the movie)\b/i;
 
-/** Returns every lookup key of a title's name. A key keeps the first form that produces it. */
-export function listAliases(name: string, words: string[]): Map<string, AliasForm> {
-  const aliases = new Map<string, AliasForm>([[words.join(''), 'full']]);
-
-  function addKeys(aliasWords: string[], form: AliasForm): void {
-    for (const key of listKeys(aliasWords)) {
-      if (key !== '' && !aliases.has(key)) aliases.set(key, form);
-    }
+function addKeys(aliases: Aliases, words: string[], form: AliasForm): void {
+  for (const key of listKeys(words)) {
+    if (key !== '' && !aliases.has(key)) aliases.set(key, form);
   }
+}
 
-  function addName(aliasWords: string[], form: AliasForm, articlelessForm = form): void {
-    addKeys(aliasWords, form);
-    if (ARTICLES.has(aliasWords[0])) addKeys(aliasWords.slice(1), articlelessForm);
-    for (const abbreviation of getAbbreviations(aliasWords.join(''))) {
-      addKeys(splitWords(abbreviation), 'abbreviation');
-    }
+function addName(aliases: Aliases, words: string[], form: AliasForm): void {
+  addKeys(aliases, words, form);
+  if (ARTICLES.has(words[0])) {
+    addKeys(aliases, words.slice(1), form === 'variant' ? 'articleless' : form);
   }
+  for (const abbreviation of getAbbreviations(words.join(''))) {
+    if (!aliases.has(getNameKey(abbreviation)))
+      aliases.set(getNameKey(abbreviation), 'abbreviation');
+  }
+}
 
-  addName(words, 'variant', 'articleless');
-  if (BRAND_PREFIX.test(name)) addName(splitWords(name.replace(BRAND_PREFIX, '')), 'variant');
+/** Returns every lookup key of `name`, whose normalized words are `words`. A key keeps its first form. */
+export function listAliases(name: string, words: string[]): Aliases {
+  const aliases: Aliases = new Map();
+  aliases.set(words.join(''), 'full');
+  addName(aliases, words, 'variant');
+  if (BRAND_PREFIX.test(name))
+    addName(aliases, splitWords(name.replace(BRAND_PREFIX, '')), 'variant');
 
-  const parts = name.split(SUBTITLE_SEPARATOR);
-  if (parts.length > 1) {
-    const mainWords = splitWords(parts[0]);
-    // "Beauty and the Beast" is one name, whereas "Harry Potter and the ..." names a franchise.
-    const isFranchise = name.startsWith(FRANCHISE_SEPARATOR, parts[0].length);
-    if (isFranchise && mainWords.length < 2) return aliases;
-    addName(mainWords, 'mainTitle');
-    for (const part of parts.slice(1)) {
-      const subtitleWords = splitWords(part);
-      if (
-        !/^(?:part|chapter|vol|volume|episode|season|the movie)\b/.test(subtitleWords.join(' '))
-      ) {
-        addName(subtitleWords, 'subtitle');
-      }
-    }
+  const [mainTitle, ...subtitles] = name.split(SUBTITLE_SEPARATOR);
+  if (subtitles.length > 0) addName(aliases, splitWords(mainTitle), 'mainTitle');
+  for (const subtitle of subtitles) {
+    if (!NUMBERING.test(subtitle)) addName(aliases, splitWords(subtitle), 'subtitle');
   }
   return aliases;
 }

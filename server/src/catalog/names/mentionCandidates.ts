@@ -8,6 +8,7 @@ import {isEnglishWord} from './wordRarity.js';
 /** A span that is spelled like a title. Its context decides whether it is one. */
 export interface Candidate extends Span {
   titleIndex: number;
+  form: AliasForm;
   /** The evidence against the title, from its obscurity, the form of the alias and any typo. */
   penalty: number;
   /** The index of the token after the name that holds the title's year. */
@@ -23,18 +24,39 @@ const FORM_PENALTIES: Record<AliasForm, number> = {
   subtitle: 1.2,
 };
 const TYPO_PENALTY = 1;
-const MAX_NAME_WORD_COUNT = 12;
+const MAX_NAME_WORD_COUNT = 15;
+const MAX_DELIMITER_COUNT = 2;
 const MIN_TYPO_LENGTH = 5;
 const MAX_CORRECTED_WORD_COUNT = 8;
 const CORRECTIONS_PER_WORD = 3;
 /** Titles up to this rank are all taken to be familiar. */
-const FAMILIAR_RANK = 400;
+const FAMILIAR_RANK = 600;
+const FAMOUS_RENOWN = Math.log10(150_000);
+const OBSCURITY_WEIGHT = 1.6;
 /** A franchise's first part stands for it if it has at least a quarter of the top part's votes. */
 const FRANCHISE_RENOWN_GAP = Math.log10(4);
+const YEAR_PREPOSITIONS = new Set([
+  'after',
+  'before',
+  'since',
+  'from',
+  'in',
+  'around',
+  'until',
+  'between',
+]);
+const NON_FINAL_WORDS = new Set(['the', 'and', 'or', 'but', 'my']);
 const DELIMITER = /[,;/|()[\]"“”!?\n]|\.(?=\s)/;
 
-export function getObscurity(index: NameIndex, titleIndex: number): number {
-  return 1.5 * Math.log10(Math.max(1, index.ranks[titleIndex] / FAMILIAR_RANK));
+export function getLastTokenIndex(candidate: Candidate): number {
+  return candidate.yearTokenIndex ?? candidate.last;
+}
+
+/** Negative for a famous title. Rank sets the positive range, so a small catalog has no obscure title. */
+function getObscurity({titles, names}: NamedCatalog, titleIndex: number): number {
+  const rankRatio = Math.max(1, names.ranks[titleIndex] / FAMILIAR_RANK);
+  const fame = Math.max(0, getRenown(titles[titleIndex]) - FAMOUS_RENOWN);
+  return OBSCURITY_WEIGHT * (Math.log10(rankRatio) - fame);
 }
 
 /** Returns, by token index, the words of names that a word outside the dictionary may stand for. */
@@ -52,6 +74,7 @@ function findCorrections(index: NameIndex, tokens: Token[]): Map<number, string[
 }
 
 function findYearTokenIndex(tokens: Token[], last: number): number | null {
+  if (YEAR_PREPOSITIONS.has(tokens[last].word) && tokens[last + 1]?.gap === ' ') return null;
   const tokenIndex = tokens[last + 1]?.word === 'from' ? last + 2 : last + 1;
   const token = tokens.at(tokenIndex);
   return token && /^(?:19|20)\d\d$/.test(token.word) && /^[ ([-]+$/.test(token.gap)
@@ -76,7 +99,7 @@ function createCandidate(
   spelledAliases: Alias[],
   penalty: number,
 ): Candidate | null {
-  const {titles, names} = catalog;
+  const {titles} = catalog;
   // A name spans a delimiter only if it contains one: "I, Robot", but not "up, in the air".
   const delimiters = tokens
     .slice(span.first + 1, span.last + 1)
@@ -97,7 +120,8 @@ function createCandidate(
   return {
     ...span,
     titleIndex,
-    penalty: penalty + FORM_PENALTIES[form] + getObscurity(names, titleIndex),
+    form,
+    penalty: penalty + FORM_PENALTIES[form] + getObscurity(catalog, titleIndex),
     yearTokenIndex: datedAliases ? yearTokenIndex : null,
   };
 }
@@ -106,6 +130,7 @@ function createCandidate(
 export function findCandidates(catalog: NamedCatalog, tokens: Token[]): Candidate[] {
   const corrections = findCorrections(catalog.names, tokens);
   const canonicalWords = tokens.map(token => getCanonicalWord(token.word));
+  const isDelimited = tokens.map(token => DELIMITER.test(token.gap));
   const candidates: Candidate[] = [];
 
   function addCandidate(key: string, first: number, last: number, penalty: number): void {
@@ -115,16 +140,19 @@ export function findCandidates(catalog: NamedCatalog, tokens: Token[]): Candidat
   }
 
   for (let first = 0; first < tokens.length; first++) {
+    let delimiterCount = 0;
     let key = '';
     let canonicalKey = '';
     let correctedKeys: string[] = [];
     for (let last = first; last < Math.min(tokens.length, first + MAX_NAME_WORD_COUNT); last++) {
       const {word} = tokens[last];
+      if (last > first && isDelimited[last] && ++delimiterCount > MAX_DELIMITER_COUNT) break;
       correctedKeys = correctedKeys.map(correctedKey => correctedKey + word);
       for (const term of corrections.get(last) ?? []) correctedKeys.push(key + term);
       key += word;
       canonicalKey += canonicalWords[last];
 
+      if (NON_FINAL_WORDS.has(word)) continue;
       addCandidate(key, first, last, 0);
       if (canonicalKey !== key && canonicalWords[first] !== '' && canonicalWords[last] !== '') {
         addCandidate(canonicalKey, first, last, FORM_PENALTIES.variant);

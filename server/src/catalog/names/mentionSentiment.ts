@@ -1,3 +1,4 @@
+import {isConjunction} from './phrases.js';
 import {getWords, type Span, type Token} from './tokens.js';
 
 export type Sentiment = 'liked' | 'disliked' | 'neutral';
@@ -24,13 +25,14 @@ const LEADING_CUES: [RegExp, Sentiment][] = [
     'disliked',
   ],
   [new RegExp(`\\b(?:${DISAPPROVAL}|unlike|avoid|anything but)\\b`, 'g'), 'disliked'],
-  [/\b(?:not|no|nor|without|no more)(?: the)?$/g, 'disliked'],
+  [/\b(?:least fav\w+|(?:not|no|nor|without|no more)(?: the)?$)/g, 'disliked'],
   [new RegExp(`\\b(?:${APPROVAL}|similar|such as|vein of|vibes? (?:of|as))\\b`, 'g'), 'liked'],
   [/\b(?:seen|watched|saw|finished|except|besides|other than|apart from)\b/g, 'neutral'],
 ];
 
 /** Phrases directly after a title: "Frozen was awful", "saw Coco and loved it". */
 const TRAILING_CUES: [RegExp, Sentiment][] = [
+  [/^(?:vibes?|type|style|esque)\b/, 'liked'],
   [
     new RegExp(`^${COPULA}(?:${CRITICISM}|${NEGATION} (?:\\w+ )?(?:${PRAISE}|for me|my thing))\\b`),
     'disliked',
@@ -46,7 +48,7 @@ const TRAILING_CUES: [RegExp, Sentiment][] = [
 ];
 
 const SENTENCE_END = /[.!?](?:\s|$)/;
-const LIST_WORDS = new Set(['and', 'or', 'nor', 'also', 'plus']);
+const MAX_BRACKETED_CUE_WORD_COUNT = 3;
 
 function findLeadingSentiment(words: string[]): Sentiment | null {
   const context = words.join(' ');
@@ -61,23 +63,34 @@ function findLeadingSentiment(words: string[]): Sentiment | null {
   return sentiment;
 }
 
-function findTrailingSentiment(words: string[]): Sentiment | null {
+function findTrailingSentiment(words: string[]): {sentiment: Sentiment; wordCount: number} | null {
   const context = words.join(' ');
-  return TRAILING_CUES.find(([pattern]) => pattern.test(context))?.[1] ?? null;
+  for (const [pattern, sentiment] of TRAILING_CUES) {
+    const match = pattern.exec(context);
+    if (match) return {sentiment, wordCount: match[0].trim().split(' ').length};
+  }
+  return null;
+}
+
+/** Returns the words in the brackets that directly follow token `last`: "Coco (loved)". */
+function getBracketedWords(tokens: Token[], last: number): string[] {
+  if (!tokens[last + 1]?.gap.includes('(')) return [];
+  const end = tokens.findIndex(
+    (token, tokenIndex) => tokenIndex > last + 1 && token.gap.includes(')'),
+  );
+  return getWords(tokens, {first: last + 1, last: end === -1 ? tokens.length : end - 1});
 }
 
 /** Groups consecutive spans that form one list, since a list shares its sentiment. */
 function groupSpans(tokens: Token[], spans: Span[]): Span[][] {
   const groups: Span[][] = [];
   for (const [position, span] of spans.entries()) {
-    const isListed =
-      position > 0 &&
-      !SENTENCE_END.test(tokens[span.first].gap) &&
-      getWords(tokens, {first: spans[position - 1].last + 1, last: span.first - 1}).every(word =>
-        LIST_WORDS.has(word),
-      );
-    if (isListed) groups[groups.length - 1].push(span);
-    else groups.push([span]);
+    const between = position > 0 ? tokens.slice(spans[position - 1].last + 1, span.first) : null;
+    if (between?.every(isConjunction) && !SENTENCE_END.test(tokens[span.first].gap)) {
+      groups[groups.length - 1].push(span);
+    } else {
+      groups.push([span]);
+    }
   }
   return groups;
 }
@@ -85,28 +98,33 @@ function groupSpans(tokens: Token[], spans: Span[]): Span[][] {
 /** Returns the sentiment of each of `spans`, which are ordered and do not overlap. */
 export function getSentiments(tokens: Token[], spans: Span[]): Sentiment[] {
   const groups = groupSpans(tokens, spans);
-  let previousEnd = -1;
+  let firstUnreadIndex = 0;
   let previousLeading: Sentiment | null = null;
 
   return groups.flatMap((group, position) => {
     const {first} = group[0];
     const {last} = group[group.length - 1];
-    let contextStart = first;
-    while (contextStart > previousEnd + 1 && !SENTENCE_END.test(tokens[contextStart].gap)) {
-      contextStart--;
-    }
-    const leadingWords = getWords(tokens, {first: contextStart, last: first - 1});
+    let start = first;
+    while (start > firstUnreadIndex && !SENTENCE_END.test(tokens[start].gap)) start--;
+    const leadingWords = getWords(tokens, {first: start, last: first - 1});
     // An item that the catalog lacks interrupts a list without ending it.
-    const isSameList =
-      !SENTENCE_END.test(tokens[contextStart].gap) && !leadingWords.includes('but');
+    const isSameList = !SENTENCE_END.test(tokens[start].gap) && !leadingWords.includes('but');
     const leading = findLeadingSentiment(leadingWords) ?? (isSameList ? previousLeading : null);
+    previousLeading = leading;
+
     const nextFirst = groups.at(position + 1)?.[0].first ?? tokens.length;
+    const bracketedWords = getBracketedWords(tokens, last).slice(0, nextFirst - last - 1);
+    const bracketed =
+      bracketedWords.length <= MAX_BRACKETED_CUE_WORD_COUNT
+        ? findLeadingSentiment(bracketedWords)
+        : null;
     const trailing = findTrailingSentiment(
       getWords(tokens, {first: last + 1, last: nextFirst - 1}),
     );
+    firstUnreadIndex = last + 1 + (bracketed ? bracketedWords.length : (trailing?.wordCount ?? 0));
 
-    [previousEnd, previousLeading] = [last, leading];
-    const sentiment = leading === 'disliked' ? leading : (trailing ?? leading ?? 'neutral');
-    return group.map(() => sentiment);
+    const sentiment =
+      bracketed ?? (leading === 'disliked' ? leading : (trailing?.sentiment ?? leading));
+    return group.map(() => sentiment ?? 'neutral');
   });
 }

@@ -1,11 +1,11 @@
-import {findCandidates, type Candidate} from './mentionCandidates.js';
+import {findCandidates, getLastTokenIndex, type Candidate} from './mentionCandidates.js';
 import {
-  getEvidence,
-  getLastTokenIndex,
-  getListEvidence,
   MENTION_THRESHOLD,
+  scoreCandidate,
   type MentionContext,
+  type ScoredCandidate,
 } from './mentionEvidence.js';
+import {createListScorer} from './mentionLists.js';
 import {getSentiments, type Sentiment} from './mentionSentiment.js';
 import type {NamedCatalog} from './nameIndex.js';
 import {findPersonSpans, type PersonSpan} from './personMentions.js';
@@ -35,33 +35,35 @@ function getSpanLength({first, last}: Span): number {
   return last - first + 1;
 }
 
+/** "Jackie" in "Jackie Chan" is no title, and neither is "Adam Sandler" in "Adam Sandler: 100% Fresh". */
+function isPartOfName(candidate: Candidate, person: PersonSpan): boolean {
+  const extraLength = getSpanLength(person) - getSpanLength(candidate);
+  return (
+    isOverlapping(person, candidate) &&
+    (extraLength > 0 || (extraLength === 0 && candidate.form === 'mainTitle'))
+  );
+}
+
 function selectMentions(
   catalog: NamedCatalog,
   context: MentionContext,
   people: PersonSpan[],
 ): Candidate[] {
-  const {tokens} = context;
-  const isInsideName = (candidate: Candidate): boolean =>
-    people.some(
-      person =>
-        isOverlapping(person, candidate) && getSpanLength(person) > getSpanLength(candidate),
-    );
-  const candidates = findCandidates(catalog, tokens)
-    .filter(candidate => !isInsideName(candidate))
-    .map(candidate => ({candidate, evidence: getEvidence(context, candidate)}))
-    .sort(
-      (a, b) => getSpanLength(b.candidate) - getSpanLength(a.candidate) || b.evidence - a.evidence,
-    );
+  const candidates = findCandidates(catalog, context.tokens)
+    .filter(candidate => !people.some(person => isPartOfName(candidate, person)))
+    .map(candidate => scoreCandidate(context, candidate))
+    .sort((a, b) => getSpanLength(b) - getSpanLength(a) || b.evidence - a.evidence);
+  const getListEvidence = createListScorer(context.tokens, candidates);
 
-  // Each accepted mention is evidence for its neighbours in a list, so passes repeat until none is added.
-  const mentions: Candidate[] = [];
+  // Each accepted mention is evidence for the rest of its list, so passes repeat until none is added.
+  const mentions: ScoredCandidate[] = [];
   let previousCount: number;
   do {
     previousCount = mentions.length;
-    for (const {candidate, evidence} of candidates) {
+    for (const candidate of candidates) {
       const span = getFullSpan(candidate);
       if (mentions.some(mention => isOverlapping(getFullSpan(mention), span))) continue;
-      if (evidence + getListEvidence(tokens, candidate, mentions) >= MENTION_THRESHOLD) {
+      if (candidate.evidence + getListEvidence(candidate, mentions) >= MENTION_THRESHOLD) {
         mentions.push(candidate);
       }
     }

@@ -1,10 +1,9 @@
-import {setImmediate} from 'node:timers/promises';
-
 import SearchableMap from 'minisearch/SearchableMap';
 
+import {forEachYielding} from '../../ranking/indexing/forEachYielding.js';
 import type {CatalogTitle} from '../catalogTitle.js';
 import {listAliases, type AliasForm} from './aliases.js';
-import {splitWords} from './normalize.js';
+import {getNameKey, splitWords} from './normalize.js';
 
 export interface Alias {
   key: string;
@@ -44,82 +43,97 @@ export const PREFIX_LENGTHS = [4, 2, 1];
 const WELL_KNOWN_TITLE_COUNT = 8000;
 const WELL_KNOWN_CREDITS_TITLE_COUNT = 3000;
 const LEAD_COUNT = 3;
-const TITLES_PER_BATCH = 250;
 
-interface ListMap<Item> {
-  get(key: string): Item[] | undefined;
-  set(key: string, items: Item[]): unknown;
-}
-
-function appendItem<Item>(map: ListMap<Item>, key: string, item: Item): void {
+function appendItem<Item>(map: Map<string, Item[]>, key: string, item: Item): void {
   const items = map.get(key);
   if (items === undefined) map.set(key, [item]);
-  else if (items.at(-1) !== item) items.push(item);
+  else if (items[items.length - 1] !== item) items.push(item);
 }
 
-/** Returns log10 of the vote count, or a popularity-based estimate for a feed without votes. */
+/** Returns log10 of the vote count, or of the popularity for a title without one. */
 export function getRenown(title: CatalogTitle): number {
-  return Math.log10(1 + (title.voteCount ?? 100 * Math.max(0, title.popularity ?? 0)));
+  return Math.log10(1 + Math.max(0, title.voteCount ?? title.popularity ?? 0));
 }
 
-function addTitleName(index: NameIndex, title: CatalogTitle, titleIndex: number): void {
-  const words = splitWords(title.name);
-  if (words.length === 0) return;
-  index.paddedNames[titleIndex] = ['', ...words, ''].join(' ');
-  for (const word of words) appendItem(index.titleIndexesByWord, word, titleIndex);
-
-  for (const [key, form] of listAliases(title.name, words)) {
-    const alias = {key, titleIndex, form};
-    appendItem(index.aliasesByKey, key, alias);
-    if (index.ranks[titleIndex] < WELL_KNOWN_TITLE_COUNT) {
-      appendItem(index.wellKnownAliases, key, alias);
-    }
-    if (form !== 'full' && form !== 'variant' && form !== 'articleless') continue;
-    for (const length of PREFIX_LENGTHS) {
-      if (length <= key.length) appendItem(index.aliasesByPrefix, key.slice(0, length), alias);
-    }
-  }
+async function buildTree<Value>(map: Map<string, Value>): Promise<SearchableMap<Value>> {
+  const tree = new SearchableMap<Value>();
+  await forEachYielding([...map], ([key, value]) => tree.set(key, value));
+  return tree;
 }
 
-function addCredits(index: NameIndex, title: CatalogTitle, titleIndex: number): void {
-  const isWellKnown = index.ranks[titleIndex] < WELL_KNOWN_CREDITS_TITLE_COUNT;
-  const leadCount = isWellKnown ? title.directors.length + LEAD_COUNT : 0;
+async function indexNames(
+  titles: readonly CatalogTitle[],
+  rankedIndexes: number[],
+): Promise<Omit<NameIndex, 'ranks' | 'peopleByKey' | 'wellKnownPeople'>> {
+  const paddedNames = new Array<string>(titles.length).fill('');
+  const aliasesByKey = new Map<string, Alias[]>();
+  const aliasesByPrefix = new Map<string, Alias[]>();
+  const wellKnownAliases = new Map<string, Alias[]>();
+  const titleIndexesByWord = new Map<string, number[]>();
 
-  for (const [position, name] of [...title.directors, ...title.cast].entries()) {
+  await forEachYielding(rankedIndexes, (titleIndex, rank) => {
+    const {name} = titles[titleIndex];
     const words = splitWords(name);
-    if (words.length === 0) continue;
-    const key = words.join('');
-    const person = index.peopleByKey.get(key) ?? {name, titleIndexes: [titleIndex]};
-    index.peopleByKey.set(key, person);
-    if (person.titleIndexes.at(-1) !== titleIndex) person.titleIndexes.push(titleIndex);
+    if (words.length === 0) return;
+    paddedNames[titleIndex] = ['', ...words, ''].join(' ');
+    for (const word of words) appendItem(titleIndexesByWord, word, titleIndex);
 
-    if (position < leadCount && !index.wellKnownPeople.get(key)?.includes(person)) {
-      appendItem(index.wellKnownPeople, key, person);
-      const surname = words.findLast(word => word !== 'jr') ?? key;
-      appendItem(index.wellKnownPeople, surname, person);
+    for (const [key, form] of listAliases(name, words)) {
+      const alias = {key, titleIndex, form};
+      appendItem(aliasesByKey, key, alias);
+      if (rank < WELL_KNOWN_TITLE_COUNT) appendItem(wellKnownAliases, key, alias);
+      if (form !== 'full' && form !== 'variant' && form !== 'articleless') continue;
+      for (const length of PREFIX_LENGTHS) {
+        if (length <= key.length) appendItem(aliasesByPrefix, key.slice(0, length), alias);
+      }
     }
-  }
+  });
+  return {
+    paddedNames,
+    aliasesByKey,
+    aliasesByPrefix,
+    wellKnownAliases: await buildTree(wellKnownAliases),
+    titleIndexesByWord: await buildTree(titleIndexesByWord),
+  };
+}
+
+async function indexPeople(
+  titles: readonly CatalogTitle[],
+  rankedIndexes: number[],
+): Promise<Pick<NameIndex, 'peopleByKey' | 'wellKnownPeople'>> {
+  const peopleByKey = new Map<string, Person>();
+  const wellKnownPeople = new Map<string, Person[]>();
+
+  await forEachYielding(rankedIndexes, (titleIndex, rank) => {
+    const {directors, cast} = titles[titleIndex];
+    const leadCount = rank < WELL_KNOWN_CREDITS_TITLE_COUNT ? directors.length + LEAD_COUNT : 0;
+    directors.concat(cast).forEach((name, position) => {
+      const key = getNameKey(name);
+      let person = peopleByKey.get(key);
+      if (!person) peopleByKey.set(key, (person = {name, titleIndexes: [titleIndex]}));
+      else if (person.titleIndexes.at(-1) !== titleIndex) person.titleIndexes.push(titleIndex);
+
+      if (position < leadCount && !wellKnownPeople.get(key)?.includes(person)) {
+        appendItem(wellKnownPeople, key, person);
+        appendItem(
+          wellKnownPeople,
+          splitWords(name).findLast(word => word !== 'jr') ?? key,
+          person,
+        );
+      }
+    });
+  });
+  return {peopleByKey, wellKnownPeople: await buildTree(wellKnownPeople)};
 }
 
 export async function buildNameIndex(titles: readonly CatalogTitle[]): Promise<NameIndex> {
   const renowns = Float64Array.from(titles, getRenown);
   const rankedIndexes = Array.from(titles.keys()).sort((a, b) => renowns[b] - renowns[a]);
-  const index: NameIndex = {
-    ranks: new Uint32Array(titles.length),
-    paddedNames: new Array<string>(titles.length).fill(''),
-    aliasesByKey: new Map(),
-    aliasesByPrefix: new Map(),
-    wellKnownAliases: new SearchableMap(),
-    titleIndexesByWord: new SearchableMap(),
-    peopleByKey: new Map(),
-    wellKnownPeople: new SearchableMap(),
+  const ranks = new Uint32Array(titles.length);
+  rankedIndexes.forEach((titleIndex, rank) => (ranks[titleIndex] = rank));
+  return {
+    ranks,
+    ...(await indexNames(titles, rankedIndexes)),
+    ...(await indexPeople(titles, rankedIndexes)),
   };
-
-  for (const [rank, titleIndex] of rankedIndexes.entries()) {
-    if (rank % TITLES_PER_BATCH === 0) await setImmediate();
-    index.ranks[titleIndex] = rank;
-    addTitleName(index, titles[titleIndex], titleIndex);
-    addCredits(index, titles[titleIndex], titleIndex);
-  }
-  return index;
 }

@@ -1,4 +1,4 @@
-import {splitWords} from './normalize.js';
+import {getNameKey} from './normalize.js';
 
 export interface Token {
   word: string;
@@ -8,6 +8,7 @@ export interface Token {
   gap: string;
   /** Whether the source has a capital here that the start of a sentence does not explain. */
   isCapitalized: boolean;
+  isPossessive: boolean;
 }
 
 const SOURCE_WORD = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*(?:['‘’ʼ`´]\p{L}+)*|&/gu;
@@ -15,16 +16,24 @@ const SENTENCE_END = /[.!?\n]/;
 
 /** Splits prose into the words of `normalizeName`, each with its offsets into `text`. */
 export function tokenizeText(text: string): Token[] {
-  const hasLowerCase = /\p{Ll}/u.test(text);
+  // In text typed in capitals or in title case, a capital says nothing.
+  const hasLowerCaseWord = /(?:^|\s)(?!(?:an?|and|the|of|in|to)\s)\p{Ll}/u.test(text);
   const tokens: Token[] = [];
   for (const {0: source, index: start} of text.matchAll(SOURCE_WORD)) {
-    const word = splitWords(source).join('');
+    const word = getNameKey(source);
     if (word === '') continue;
     const gap = text.slice(tokens.at(-1)?.end ?? 0, start);
     const isSentenceStart = tokens.length === 0 || SENTENCE_END.test(gap);
-    const hasCapital = hasLowerCase && /^\p{Lu}/u.test(source) && !/^I(?:$|['’])/.test(source);
+    const hasCapital = hasLowerCaseWord && /^\p{Lu}/u.test(source) && !/^I(?:$|['’])/.test(source);
     const isCapitalized = hasCapital && !isSentenceStart;
-    tokens.push({word, start, end: start + source.length, gap, isCapitalized});
+    tokens.push({
+      word,
+      start,
+      end: start + source.length,
+      gap,
+      isCapitalized,
+      isPossessive: /['’]s$/i.test(source),
+    });
   }
   return tokens;
 }

@@ -1,6 +1,7 @@
 import type SearchableMap from 'minisearch/SearchableMap';
 
 const MIN_LENGTH = 3;
+const MIN_DOUBLE_TYPO_LENGTH = 8;
 /** Bounds the edit-distance matrix; no typo is corrected in a longer term. */
 const MAX_LENGTH = 80;
 
@@ -23,4 +24,10 @@ export function findTypoMatches<Value>(
     if (value !== undefined) matches.set(key, value);
   }
   return matches;
+}
+
+/** Returns the values up to two edits away from a long `term`. Slow, so only a last resort. */
+export function findDoubleTypoMatches<Value>(tree: SearchableMap<Value>, term: string): Value[] {
+  if (term.length < MIN_DOUBLE_TYPO_LENGTH || term.length > MAX_LENGTH) return [];
+  return Array.from(tree.fuzzyGet(term, 2).values(), ([value]) => value);
 }

@@ -11,6 +11,10 @@ const MIN_OCCURRENCE_COUNT = 5;
 const UNKNOWN_WORD_RARITY = 7.5;
 const FUNCTION_WORD_RARITY = 2.5;
 const DESCRIPTOR_RARITY = 3;
+const NUMBER_RARITY = 3.6;
+const NEIGHBOR_DISCOUNT = 1.6;
+const MIN_ADDED_RARITY = 0.5;
+const MAX_PHRASE_RARITY = 9;
 
 /** The corpus splits contractions, and has no chat shorthand. */
 const INFORMAL_WORDS =
@@ -31,8 +35,8 @@ const DESCRIPTORS = new Set(
     violence violent gritty bleak intense tense twist twists twisted plot ending slow burn pacing
     epic classic classics cult indie foreign weird surreal trippy wholesome uplifting heartwarming
     cute sweet sad happy depressing hilarious silly chill relaxing comfort feel good great awesome
-    amazing beautiful perfect boring favorite favourite masterpiece underrated true story stories
-    love date night tonight weekend christmas halloween holiday kids kid children teen teens
+    amazing perfect boring favorite favourite masterpiece underrated true story stories mockumentary hitman assassin
+    love date last night tonight weekend christmas halloween holiday kids kid children teen teens
     teenager girlfriend boyfriend wife husband partner parents mom dad daughter son friendship
     character characters protagonist villain hero cinematography soundtrack atmosphere vibe vibes
     recommendations suggestions recs spoilers subtitles genre mood edit thanks hello hi hey please
@@ -61,20 +65,28 @@ export function isEnglishWord(word: string): boolean {
   return RARITIES.has(word) || DESCRIPTORS.has(word);
 }
 
-export function isDescriptor(word: string): boolean {
+function isDescriptor(word: string): boolean {
   return DESCRIPTORS.has(word);
 }
 
 /** Returns -log10 of the word's frequency: about 1.5 for "the", 3 for "love", 5 for "frozen". */
 export function getWordRarity(word: string): number {
   if (DESCRIPTORS.has(word)) return Math.min(DESCRIPTOR_RARITY, RARITIES.get(word) ?? Infinity);
-  if (/^\d+s?$/.test(word)) return word.length > 2 ? DESCRIPTOR_RARITY : FUNCTION_WORD_RARITY;
-  return RARITIES.get(word) ?? UNKNOWN_WORD_RARITY;
+  return RARITIES.get(word) ?? (/^\d+s?$/.test(word) ? NUMBER_RARITY : UNKNOWN_WORD_RARITY);
 }
 
-/** Estimates the rarity of a phrase. Neighbouring words predict each other, so all but one are discounted. */
+/** Estimates how unlikely `words` are as ordinary prose, in the unit of `getWordRarity`. */
 export function getPhraseRarity(words: string[]): number {
+  const isDescription =
+    words.some(isDescriptor) &&
+    words.every(word => isDescriptor(word) || getWordRarity(word) <= FUNCTION_WORD_RARITY);
+  if (isDescription) return FUNCTION_WORD_RARITY + MIN_ADDED_RARITY * (words.length - 1);
+
+  // Neighbouring words predict each other, so all but the rarest are discounted.
   const [rarest, ...others] = words.map(getWordRarity).sort((a, b) => b - a);
-  const discounted = others.map(rarity => Math.max(0.5, rarity - 1.6));
-  return discounted.reduce((sum, rarity) => sum + rarity, rarest);
+  const discounted = others.map(rarity => Math.max(MIN_ADDED_RARITY, rarity - NEIGHBOR_DISCOUNT));
+  return Math.min(
+    MAX_PHRASE_RARITY,
+    discounted.reduce((sum, rarity) => sum + rarity, rarest),
+  );
 }
