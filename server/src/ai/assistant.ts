@@ -3,18 +3,13 @@ import type {RankedPick} from '../ranking/lists.js';
 import type {AskRequest, ChatRequest, PersonaRequest, PicksRequest} from '../routes/ai.contract.js';
 import {createAnswer} from './ask/answer.js';
 import {createSubject} from './ask/subject.js';
+import {createChatReply, type ChatReply} from './chat/reply.js';
 import type {LanguageModelClient} from './model/client.js';
 import {generateAnswer} from './model/modelAnswer.js';
 import {generatePersona} from './model/modelPersona.js';
 import {generatePicks} from './model/modelPicks.js';
 import {createPersona, type Persona} from './persona/persona.js';
 import {selectPicks} from './picks.js';
-
-interface ChatReply {
-  text: string;
-  titleIndexes: number[];
-  constraints: {id: string; label: string}[];
-}
 
 export interface Assistant {
   getPicks(catalog: Catalog, request: PicksRequest): Promise<RankedPick[]>;
@@ -31,8 +26,8 @@ export function createAssistant(languageModel: LanguageModelClient | null): Assi
         ? generatePicks(languageModel, catalog, request)
         : selectPicks(catalog, request);
     },
-    async getChatReply() {
-      return {text: 'What are you in the mood for?', titleIndexes: [], constraints: []};
+    async getChatReply(catalog, request) {
+      return createChatReply(catalog, request);
     },
     async getAnswer(catalog, titleIndex, request) {
       const subject = createSubject(catalog, titleIndex, request);
