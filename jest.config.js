@@ -6,7 +6,7 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [
-    'node_modules/(?!(react-native|@react-native|@react-navigation|@solar-icons|standard-navigation|react-error-boundary))',
+    'node_modules/(?!(react-native|@react-native|@react-navigation|@solar-icons|standard-navigation|react-error-boundary|memoize-one))',
   ],
   moduleNameMapper: {
     '^@solar-icons/react-native/(.+)$':
