@@ -3,6 +3,7 @@ import {FlatList, StyleSheet, View} from 'react-native';
 
 import type {Title} from '../domain/title';
 import {sizes, spacing} from '../styles/theme';
+import {RankNumeral} from './RankNumeral';
 import {Skeleton} from './Skeleton';
 import {TitleTile} from './TitleTile';
 
@@ -13,6 +14,8 @@ interface RailProps {
   titles: Title[];
   isLoading?: boolean;
   hasCaptions?: boolean;
+  /** Draws each title's rank behind its poster. */
+  isNumbered?: boolean;
   onPressTitle: (title: Title) => void;
 }
 
@@ -22,6 +25,7 @@ export function Rail({
   titles,
   isLoading = false,
   hasCaptions,
+  isNumbered = false,
   onPressTitle,
 }: RailProps): ReactElement {
   if (isLoading) {
@@ -47,13 +51,16 @@ export function Rail({
       horizontal
       data={titles}
       keyExtractor={title => title.id}
-      renderItem={({item}) => (
-        <TitleTile
-          title={item}
-          width={sizes.railPoster}
-          hasCaption={hasCaptions}
-          onPress={onPressTitle}
-        />
+      renderItem={({item, index}) => (
+        <View style={styles.item}>
+          {isNumbered && <RankNumeral rank={index + 1} />}
+          <TitleTile
+            title={item}
+            width={sizes.railPoster}
+            hasCaption={hasCaptions}
+            onPress={onPressTitle}
+          />
+        </View>
       )}
       initialNumToRender={4}
       windowSize={3}
@@ -66,5 +73,6 @@ export function Rail({
 
 const styles = StyleSheet.create({
   content: {gap: spacing.sm, paddingHorizontal: spacing.md},
+  item: {flexDirection: 'row'},
   skeletons: {flexDirection: 'row', overflow: 'hidden'},
 });

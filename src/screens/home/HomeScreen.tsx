@@ -1,17 +1,81 @@
-import {MoonStarsIcon} from '@solar-icons/react-native/bold/moon-stars';
-import {ScrollView, View} from 'react-native';
-import Slider from '@react-native-community/slider';
-import Video from 'react-native-video';
-import Papa from 'papaparse';
+import {useScrollToTop} from '@react-navigation/native';
+import {type ReactElement, useRef, useState} from 'react';
+import {FlatList} from 'react-native';
+
+import {ListFallback} from '../../components/ListFallback';
 import {Screen} from '../../components/Screen';
-import {TabHeader} from '../../components/TabHeader';
-import {Rail} from '../../components/Rail';
-import {MoodTile} from '../../components/MoodTile';
-import {Watermark} from '../../components/Watermark';
-import {Toggle} from '../../components/Toggle';
-import {Skeleton} from '../../components/Skeleton';
-import {EmptyState} from '../../components/EmptyState';
-import {useTitleList} from '../../hooks/useTitleList';
+import {demoteShownTitles, getLeadingIds, type HomeRail} from '../../domain/homeRails';
+import {useTabBarClearance} from '../../hooks/useBottomClearance';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import {useNow} from '../../hooks/useNow';
+import {type ListSource, useTitleList} from '../../hooks/useTitleList';
 import {tints} from '../../styles/theme';
-export function HomeScreen() { const l = useTitleList({type:'trending'}); void [Video,Papa];
-return <Screen tint={tints.teal}><ScrollView><TabHeader overline="Friday" title="What’s the mood?"/><Rail label="a" titles={l.titles} isLoading={l.isLoading} onPressTitle={()=>{}}/><View style={{flexDirection:'row',gap:8}}><MoodTile mood="cozy" onPress={()=>{}} style={{width:110}}/><MoodTile mood="mind-bending" onPress={()=>{}} style={{width:110}}/><Toggle label="a" value onChange={()=>{}}/><Skeleton width={50} height={50}/></View><Watermark text="Dreamer"/><Slider/><EmptyState icon={MoonStarsIcon} message="Nothing" action={{label:'Vibe check',icon:MoonStarsIcon,onPress(){}}}/></ScrollView></Screen>}
+import {HomeHeader} from './HomeHeader';
+import {RailSection} from './RailSection';
+import {SavedEarlierRail} from './SavedEarlierRail';
+import {SuggestionRail} from './SuggestionRail';
+import {useHomeRails} from './useHomeRails';
+import {useSavedEarlier} from './useSavedEarlier';
+
+const TRENDING_SOURCE: ListSource = {type: 'trending'};
+const NUMBERED_TITLE_COUNT = 10;
+/** Past this scroll offset, the rails that follow the viewer's taste are on screen. */
+const ORDER_LOCK_OFFSET = 120;
+
+export function HomeScreen(): ReactElement {
+  const listRef = useRef<FlatList<HomeRail>>(null);
+  useScrollToTop(listRef);
+  const paddingBottom = useTabBarClearance();
+  const now = useNow();
+  const isOnline = useIsOnline();
+  const [isScrolled, setIsScrolled] = useState(false);
+  const {rails, getIdsBefore, setLeadingIds} = useHomeRails(isScrolled);
+  const trending = useTitleList(TRENDING_SOURCE);
+  const savedTitles = useSavedEarlier(now);
+
+  const hasTrending = trending.isLoading || trending.titles.length > 0;
+  const headerIds = [trending.titles, savedTitles].flatMap(getLeadingIds);
+  const header = (
+    <>
+      <HomeHeader
+        now={now}
+        heroTitles={demoteShownTitles(trending.titles, headerIds)}
+        hasOfflineNote={!isOnline && hasTrending}
+      />
+      {hasTrending ? (
+        <RailSection
+          heading="Trending this week"
+          source={TRENDING_SOURCE}
+          list={{...trending, titles: trending.titles.slice(0, NUMBERED_TITLE_COUNT)}}
+        />
+      ) : (
+        <ListFallback list={trending} />
+      )}
+      {savedTitles.length > 0 && <SavedEarlierRail titles={savedTitles} />}
+    </>
+  );
+
+  return (
+    <Screen tint={tints.teal}>
+      <FlatList
+        ref={listRef}
+        testID="home-list"
+        data={hasTrending ? rails : []}
+        renderItem={({item, index}) => (
+          <SuggestionRail
+            rail={item}
+            shownIds={[...headerIds, ...getIdsBefore(index)]}
+            onLeadingIdsChange={setLeadingIds}
+          />
+        )}
+        ListHeaderComponent={header}
+        onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > ORDER_LOCK_OFFSET)}
+        initialNumToRender={3}
+        maxToRenderPerBatch={2}
+        windowSize={5}
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={{paddingBottom}}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import {type ReactElement, useEffect} from 'react';
+
+import {demoteShownTitles, getLeadingIds, type HomeRail} from '../../domain/homeRails';
+import type {Title} from '../../domain/title';
+import {useCachedTitles} from '../../hooks/useCachedTitles';
+import {type ListSource, useTitleList} from '../../hooks/useTitleList';
+import {RailSection} from './RailSection';
+
+interface SuggestionRailProps {
+  rail: HomeRail;
+  /** The ids that lead the rails above this one. */
+  shownIds: string[];
+  onLeadingIdsChange: (railKey: string, ids: string[]) => void;
+}
+
+function LoadedRail({
+  rail,
+  heading,
+  source,
+  shownIds,
+  onLeadingIdsChange,
+}: SuggestionRailProps & {heading: string; source: ListSource}): ReactElement {
+  const list = useTitleList(source);
+  const titles = demoteShownTitles(list.titles, shownIds);
+  useEffect(
+    () => onLeadingIdsChange(rail.key, getLeadingIds(titles)),
+    [onLeadingIdsChange, rail.key, titles],
+  );
+  return <RailSection heading={heading} source={source} list={{...list, titles}} />;
+}
+
+/** A genre or "Because you liked" rail, which requests its titles when it mounts. */
+export function SuggestionRail(props: SuggestionRailProps): ReactElement | null {
+  const {rail} = props;
+  const likedTitle: Title | undefined = useCachedTitles(rail.type === 'liked' ? [rail.titleId] : [])
+    .titles[0];
+  if (rail.type === 'genre') {
+    return (
+      <LoadedRail {...props} heading={rail.genre} source={{type: 'genre', genre: rail.genre}} />
+    );
+  }
+  if (!likedTitle) {
+    return null;
+  }
+  const {name, kind, id} = likedTitle;
+  return (
+    <LoadedRail
+      {...props}
+      heading={`Because you liked ${name}`}
+      source={{type: 'similar', kind, id}}
+    />
+  );
+}

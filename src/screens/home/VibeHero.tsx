@@ -1,0 +1,100 @@
+import {useNavigation} from '@react-navigation/native';
+import {RestartIcon} from '@solar-icons/react-native/bold/restart';
+import {StarsIcon} from '@solar-icons/react-native/bold/stars';
+import {UsersGroupRoundedIcon} from '@solar-icons/react-native/bold/users-group-rounded';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {Button} from '../../components/Button';
+import {PosterFan} from '../../components/PosterFan';
+import {Text} from '../../components/Text';
+import type {Vibe} from '../../domain/records';
+import type {Title} from '../../domain/title';
+import {MOOD_NAMES} from '../../domain/vocabulary';
+import {useAdapters} from '../../hooks/useAppContext';
+import {useUserData} from '../../hooks/useUserData';
+import {
+  colors,
+  glassSurface,
+  gradients,
+  moodColors,
+  radii,
+  spacing,
+  withOpacity,
+} from '../../styles/theme';
+import {HeroShortcut} from './HeroShortcut';
+
+const POSTER_WIDTH = 84;
+
+function RepeatShortcut({lastVibe}: {lastVibe: Vibe}): ReactElement {
+  const navigation = useNavigation();
+  const {energy, mood, kind, maxRuntimeMinutes} = lastVibe;
+  const vibe = {energy, mood, kind, maxRuntimeMinutes, recentText: ''};
+  return (
+    <HeroShortcut
+      icon={RestartIcon}
+      iconColor={moodColors[mood]}
+      label="Repeat last vibe"
+      detail={MOOD_NAMES[mood]}
+      accessibilityLabel={`Repeat last vibe: ${MOOD_NAMES[mood]}, energy ${energy}`}
+      onPress={() => navigation.navigate('Deck', {vibe})}
+    />
+  );
+}
+
+/** The ways to start a deck, beside a fan of `titles`. */
+export function VibeHero({titles}: {titles: Title[]}): ReactElement {
+  const {Gradient} = useAdapters();
+  const navigation = useNavigation();
+  const lastSession = useUserData(data => data.vibeSessions.at(-1));
+  return (
+    <View style={styles.panel}>
+      <Gradient colors={gradients.aiPanel} direction="diagonal" style={StyleSheet.absoluteFill} />
+      <View style={styles.main}>
+        <View style={styles.pitch}>
+          <Text variant="cardTitle" maxFontSizeMultiplier={1.5}>
+            Five picks in ten seconds
+          </Text>
+          <Button
+            label="Vibe check"
+            icon={StarsIcon}
+            onPress={() => navigation.navigate('VibeCheck')}
+          />
+        </View>
+        <View style={styles.fan}>
+          <PosterFan titles={titles} posterWidth={POSTER_WIDTH} spread={0.36} />
+        </View>
+      </View>
+      <View style={styles.shortcuts}>
+        {lastSession && <RepeatShortcut lastVibe={lastSession} />}
+        <HeroShortcut
+          icon={UsersGroupRoundedIcon}
+          label="Pick together"
+          detail={lastSession ? 'Two moods' : 'Two moods, one phone, your matches'}
+          onPress={() => navigation.navigate('Together')}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    ...glassSurface,
+    marginHorizontal: spacing.md,
+    borderRadius: radii.xl,
+    overflow: 'hidden',
+  },
+  main: {flexDirection: 'row', alignItems: 'center', paddingLeft: 20},
+  pitch: {flex: 1, alignItems: 'flex-start', gap: 12, paddingVertical: spacing.md},
+  fan: {paddingLeft: spacing.xl, paddingRight: 44},
+  shortcuts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
+    paddingHorizontal: 20,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: withOpacity(colors.page, 0.3),
+  },
+});
