@@ -1,5 +1,5 @@
 import {recomputeGenreWeights} from './genreWeights';
-import type {TitleMark, UserData} from './records';
+import type {Rating, TitleMark, UserData} from './records';
 import type {Title} from './title';
 
 export function includesTitle(records: {titleId: string}[], titleId: string): boolean {
@@ -21,6 +21,17 @@ export function markWatched(data: UserData, titleId: string, now: Date): UserDat
 /** Also removes the rating, since a rated title counts as seen. */
 export function unmarkWatched(data: UserData, titleId: string): UserData {
   return removeRating({...data, watched: omitTitle(data.watched, titleId)}, titleId);
+}
+
+/** Reverses `unmarkWatched`. A rating given since then is kept instead of `rating`. */
+export function restoreWatched(data: UserData, mark: TitleMark, rating?: Rating): UserData {
+  const ratings =
+    rating && !includesTitle(data.ratings, mark.titleId)
+      ? data.ratings.concat(rating)
+      : data.ratings;
+  return recomputeGenreWeights(
+    markWatched({...data, ratings}, mark.titleId, new Date(mark.markedAt)),
+  );
 }
 
 export function hideTitle(data: UserData, titleId: string, now: Date): UserData {

@@ -1,0 +1,84 @@
+import {ArrowUpIcon} from '@solar-icons/react-native/linear/arrow-up';
+import type {ReactElement} from 'react';
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+
+import type {PromptState} from '../hooks/usePrompt';
+import {getErrorMessage} from '../services/apiError';
+import {colors, spacing} from '../styles/theme';
+import {IconButton} from './IconButton';
+import {InlineMessage} from './InlineMessage';
+import {Text} from './Text';
+import {TextField} from './TextField';
+
+/** The counter appears when the draft reaches this share of `maxLength`. */
+const COUNTER_THRESHOLD = 0.8;
+
+interface PromptFieldProps {
+  prompt: PromptState;
+  label: string;
+  placeholder: string;
+  sendLabel: string;
+  maxLength: number;
+  fieldStyle?: StyleProp<ViewStyle>;
+}
+
+/** The input of an AI request, with its send button and the message of a failed request. */
+export function PromptField({
+  prompt,
+  label,
+  placeholder,
+  sendLabel,
+  maxLength,
+  fieldStyle,
+}: PromptFieldProps): ReactElement {
+  const {draft} = prompt;
+  const text = draft.trim();
+
+  function sendDraft(): void {
+    if (text) {
+      prompt.send({text, isTyped: true});
+    }
+  }
+
+  return (
+    <View style={styles.container}>
+      {prompt.error && (
+        <InlineMessage
+          message={getErrorMessage(prompt.error)}
+          action={{label: 'Try again', onPress: prompt.retry}}
+        />
+      )}
+      <TextField
+        label={label}
+        placeholder={placeholder}
+        value={draft}
+        maxLength={maxLength}
+        enterKeyHint="send"
+        submitBehavior="submit"
+        onChangeText={prompt.setDraft}
+        onSubmitEditing={sendDraft}
+        style={fieldStyle}
+        trailing={
+          <>
+            {draft.length >= maxLength * COUNTER_THRESHOLD && (
+              <Text
+                variant="caption"
+                color={
+                  draft.length < maxLength ? colors.textSupporting : colors.warning
+                }>{`${draft.length}/${maxLength}`}</Text>
+            )}
+            <IconButton
+              icon={ArrowUpIcon}
+              label={sendLabel}
+              variant={text ? 'main' : 'glass'}
+              disabled={!text || prompt.pendingPrompt !== null}
+              onPress={sendDraft}
+            />
+          </>
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({container: {gap: spacing.sm}});

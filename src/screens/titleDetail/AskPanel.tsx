@@ -1,0 +1,117 @@
+import {StarsIcon} from '@solar-icons/react-native/bold/stars';
+import {type ReactElement, type ReactNode, useState} from 'react';
+import {AccessibilityInfo, ScrollView, StyleSheet, View} from 'react-native';
+
+import {Chip} from '../../components/Chip';
+import {FadeIn} from '../../components/FadeIn';
+import {Glyph} from '../../components/Glyph';
+import {PromptField} from '../../components/PromptField';
+import {Text} from '../../components/Text';
+import {TypingIndicator} from '../../components/TypingIndicator';
+import {buildTasteProfile} from '../../domain/preferences';
+import type {Title} from '../../domain/title';
+import {useAdapters, useServices} from '../../hooks/useAppContext';
+import {usePrompt} from '../../hooks/usePrompt';
+import {colors, glassSurface, gradients, radii, spacing} from '../../styles/theme';
+
+const MAX_QUESTION_LENGTH = 300;
+const SUGGESTED_QUESTIONS = [
+  'Is it scary?',
+  'OK for kids?',
+  'Will I like it?',
+  'Is it sad?',
+  'Is it funny?',
+  'How long is it?',
+];
+
+interface Exchange {
+  question: string;
+  answer: string;
+}
+
+function ExchangeRow({question, children}: {question: string; children: ReactNode}): ReactElement {
+  return (
+    <FadeIn style={styles.exchange}>
+      <Text variant="label" color={colors.lilac}>
+        {question}
+      </Text>
+      {children}
+    </FadeIn>
+  );
+}
+
+export function AskPanel({title}: {title: Title}): ReactElement {
+  const {Gradient} = useAdapters();
+  const {api, store, analytics} = useServices();
+  const [exchange, setExchange] = useState<Exchange | null>(null);
+  const prompt = usePrompt(async ({text: question}) => {
+    const {answer} = await api.getAnswer({
+      titleId: title.id,
+      question,
+      tasteProfile: buildTasteProfile(store.getData()),
+    });
+    setExchange({question, answer});
+    AccessibilityInfo.announceForAccessibility(answer);
+    analytics.trackEvent('question_asked', title.id);
+  });
+  const {pendingPrompt} = prompt;
+  const currentQuestion = pendingPrompt?.text ?? exchange?.question;
+
+  return (
+    <View style={styles.panel}>
+      <Gradient colors={gradients.aiPanel} direction="diagonal" style={StyleSheet.absoluteFill} />
+      <View style={styles.heading}>
+        <Glyph icon={StarsIcon} size={20} color={colors.lilac} />
+        <Text role="heading" variant="section">
+          Ask about this
+        </Text>
+      </View>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        style={styles.suggestions}
+        contentContainerStyle={styles.suggestionList}>
+        {SUGGESTED_QUESTIONS.map(text => (
+          <Chip
+            key={text}
+            label={text}
+            selected={text === currentQuestion}
+            onPress={() => prompt.send({text})}
+          />
+        ))}
+      </ScrollView>
+      {currentQuestion && (
+        <ExchangeRow question={currentQuestion}>
+          {pendingPrompt ? <TypingIndicator /> : <Text selectable>{exchange?.answer}</Text>}
+        </ExchangeRow>
+      )}
+      <PromptField
+        prompt={prompt}
+        label="Your question"
+        placeholder="Ask anything, no spoilers"
+        sendLabel="Send question"
+        maxLength={MAX_QUESTION_LENGTH}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    ...glassSurface,
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radii.xl,
+    overflow: 'hidden',
+  },
+  heading: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  suggestions: {marginHorizontal: -spacing.md},
+  suggestionList: {gap: spacing.sm, paddingHorizontal: spacing.md},
+  exchange: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
+});

@@ -1,0 +1,103 @@
+import {useToast} from '../../components/Toast';
+import {
+  hideTitle,
+  includesTitle,
+  markWatched,
+  rateTitle,
+  restoreWatched,
+  unhideTitle,
+  unmarkWatched,
+} from '../../domain/library';
+import {removeQueueItem, restoreQueueItem} from '../../domain/queue';
+import type {Swipe} from '../../domain/records';
+import {addToTonight} from '../../domain/swipes';
+import type {Title} from '../../domain/title';
+import {useAdapters, useServices} from '../../hooks/useAppContext';
+import {useDoubleTapGuard} from '../../hooks/useDoubleTapGuard';
+import {useQueue, useUserData} from '../../hooks/useUserData';
+import {createId} from '../../services/createId';
+
+interface TitleActions {
+  isQueued: boolean;
+  isWatched: boolean;
+  isHidden: boolean;
+  /** 0 when unrated. */
+  stars: number;
+  toggleQueued(): void;
+  toggleWatched(): void;
+  toggleHidden(): void;
+  setRating(stars: number): void;
+}
+
+/** The viewer's records about `title`, and the actions that change them. */
+export function useTitleActions(title: Title, source: Swipe['source']): TitleActions {
+  const {store, analytics} = useServices();
+  const {playHapticTick} = useAdapters();
+  const showToast = useToast();
+  const titleId = title.id;
+  const queueItem = useQueue().find(item => item.titleId === titleId);
+  const watchedMark = useUserData(data => data.watched.find(mark => mark.titleId === titleId));
+  const rating = useUserData(data => data.ratings.find(record => record.titleId === titleId));
+  const isHidden = useUserData(data => includesTitle(data.hidden, titleId));
+
+  function toggleQueued(): void {
+    if (queueItem) {
+      store.update(data => removeQueueItem(data, queueItem.id));
+      showToast({
+        message: 'Removed from tonight',
+        onUndo: () => store.update(data => restoreQueueItem(data, queueItem, new Date())),
+      });
+      return;
+    }
+    const swipe = {
+      id: createId(),
+      titleId,
+      source,
+      mood: null,
+      genres: title.genres,
+      decisionMs: null,
+      createdAt: Date.now(),
+    };
+    store.update(data => addToTonight(data, swipe), [title]);
+    playHapticTick();
+    analytics.trackEvent('title_saved', titleId);
+  }
+
+  function toggleWatched(): void {
+    if (!watchedMark) {
+      store.update(data => markWatched(data, titleId, new Date()), [title]);
+      return;
+    }
+    store.update(data => unmarkWatched(data, titleId));
+    showToast({
+      message: rating ? 'Marked as not watched, and your rating removed' : 'Marked as not watched',
+      onUndo: () => store.update(data => restoreWatched(data, watchedMark, rating)),
+    });
+  }
+
+  function toggleHidden(): void {
+    const unhide = (): void => store.update(data => unhideTitle(data, titleId));
+    if (isHidden) {
+      unhide();
+      return;
+    }
+    store.update(data => hideTitle(data, titleId, new Date()), [title]);
+    showToast({message: "We won't suggest it again", onUndo: unhide});
+  }
+
+  function setRating(stars: number): void {
+    store.update(data => rateTitle(data, title, stars, new Date()), [title]);
+    playHapticTick();
+  }
+
+  return {
+    isQueued: queueItem !== undefined,
+    isWatched: watchedMark !== undefined,
+    isHidden,
+    stars: rating?.stars ?? 0,
+    toggleQueued: useDoubleTapGuard(toggleQueued),
+    toggleWatched: useDoubleTapGuard(toggleWatched),
+    toggleHidden: useDoubleTapGuard(toggleHidden),
+    setRating,
+  };
+}
