@@ -5,7 +5,6 @@ import {createTitleFilter, type TitlePredicate} from '../ranking/filters.js';
 import type {RankedPick} from '../ranking/lists.js';
 import {createReasonWriter} from '../ranking/reasons/reasonWriter.js';
 import {createTaste, type NamedTitles} from '../ranking/taste.js';
-import {convertScoreToFit} from '../ranking/vibeScore.js';
 import type {PicksRequest} from '../routes/ai.contract.js';
 
 /** A title that is listed without an opinion counts as liked: the viewer chose to watch it. */
@@ -51,9 +50,9 @@ export function selectPicks(catalog: Catalog, request: PicksRequest, count = 5):
 
   const deck = selectDeck(catalog, {vibe, guestVibe, taste, isAllowed, isChildFriendly}, count);
   const writeReason = createReasonWriter(catalog, {vibe, guestVibe, taste});
-  return deck.map(({titleIndex, score, isExploration}) => ({
+  return deck.map(({titleIndex, fit, isExploration}) => ({
     titleIndex,
-    fit: convertScoreToFit(score),
+    fit,
     reason: writeReason(titleIndex, isExploration),
   }));
 }

@@ -11,9 +11,9 @@ import type {TitlePredicate} from './filters.js';
 import {createMask} from './indexing/titleAttributes.js';
 import type {Taste} from './taste.js';
 import {getMoodScore, MOOD_THRESHOLD} from './titleTraits.js';
-import {createVibeScorer, type TitleScorer, type Vibe} from './vibeScore.js';
+import {convertScoreToFit, createVibeScorer, type TitleScorer, type Vibe} from './vibeScore.js';
 
-export interface DeckRequest {
+interface DeckRequest {
   vibe: Vibe;
   guestVibe: Vibe | undefined;
   taste: Taste;
@@ -21,7 +21,9 @@ export interface DeckRequest {
   isChildFriendly: boolean;
 }
 
-export interface DeckEntry extends ScoredTitle {
+interface DeckEntry {
+  titleIndex: number;
+  fit: number;
   /** The title was chosen for lying outside the viewer's usual genres. */
   isExploration: boolean;
 }
@@ -31,27 +33,44 @@ const SIDE_POOL_SIZE = 20;
 /** Side pools search this much of a vibe's list. Past it, titles no longer have the mood. */
 const MAX_SIDE_SCAN_SHARE = 0.1;
 const MIN_SIDE_SCAN_LENGTH = 1000;
-/** The share of its score that a title gains at full affinity, or loses at full aversion. */
-const TASTE_INFLUENCE = 0.5;
+/** Taste decides much of which titles are picked, but little of their fit, which compares across decks. */
+const TASTE_EXPONENTS = {selection: 2.2, fit: 0.35};
+const HOST_TASTE_SHARE = 0.4;
 const PICKS_PER_EXPLORATION = 5;
 /** With a guest, the worse served of the two viewers decides most of the score. */
 const LOWER_SCORE_SHARE = 0.7;
 
-function createDeckScorer({ranking}: Catalog, {vibe, guestVibe, taste}: DeckRequest): TitleScorer {
+function hasMood(catalog: Catalog, titleIndex: number, {mood}: Vibe): boolean {
+  return getMoodScore(catalog, titleIndex, mood) >= MOOD_THRESHOLD;
+}
+
+function createMatchScorer({ranking}: Catalog, {vibe, guestVibe}: DeckRequest): TitleScorer {
   const getHostScore = createVibeScorer(ranking, vibe);
-  const getTasteFactor: TitleScorer = titleIndex =>
-    1 + TASTE_INFLUENCE * taste.getAffinity(titleIndex);
   if (!guestVibe) {
-    return titleIndex => getHostScore(titleIndex) * getTasteFactor(titleIndex);
+    return getHostScore;
   }
   const getGuestScore = createVibeScorer(ranking, guestVibe);
   return titleIndex => {
-    const hostScore = getHostScore(titleIndex) * getTasteFactor(titleIndex);
+    const hostScore = getHostScore(titleIndex);
     const guestScore = getGuestScore(titleIndex);
     return (
       LOWER_SCORE_SHARE * Math.min(hostScore, guestScore) +
       (1 - LOWER_SCORE_SHARE) * Math.max(hostScore, guestScore)
     );
+  };
+}
+
+/** Taste can lower any title, but lifts only one that has the mood and can be streamed. */
+function createAffinityScorer(
+  catalog: Catalog,
+  {vibe, guestVibe, taste}: DeckRequest,
+): TitleScorer {
+  const share = guestVibe ? HOST_TASTE_SHARE : 1;
+  return titleIndex => {
+    const affinity = share * taste.getAffinity(titleIndex);
+    const canBeLifted =
+      hasMood(catalog, titleIndex, vibe) && catalog.ranking.quality.availability[titleIndex] === 1;
+    return canBeLifted ? affinity : Math.min(0, affinity);
   };
 }
 
@@ -65,10 +84,6 @@ function takeSidePool(
   const scanLength = Math.max(MIN_SIDE_SCAN_LENGTH, MAX_SIDE_SCAN_SHARE * catalog.titles.length);
   const titleIndexes = getTitlesByVibe(catalog, vibe).subarray(0, scanLength);
   return takeAllowed(titleIndexes, index => isMatch(index) && isAllowed(index), SIDE_POOL_SIZE);
-}
-
-function hasMood(catalog: Catalog, titleIndex: number, {mood}: Vibe): boolean {
-  return getMoodScore(catalog, titleIndex, mood) >= MOOD_THRESHOLD;
 }
 
 /** The head of the vibe's list, and titles further down that the taste or the guest may lift. */
@@ -113,12 +128,15 @@ function collectExplorationCandidates(catalog: Catalog, request: DeckRequest): n
   );
 }
 
-/** Selects `count` titles, by descending score. There are fewer only if fewer are allowed. */
+/** Selects `count` titles, by descending fit. There are fewer only if fewer are allowed. */
 export function selectDeck(catalog: Catalog, request: DeckRequest, count: number): DeckEntry[] {
-  const getScore = createDeckScorer(catalog, request);
+  const getMatchScore = createMatchScorer(catalog, request);
+  const getAffinity = createAffinityScorer(catalog, request);
+  const getScore = (titleIndex: number, tasteExponent: number): number =>
+    getMatchScore(titleIndex) * Math.exp(tasteExponent * getAffinity(titleIndex));
   const scoreTitle = (titleIndex: number): ScoredTitle => ({
     titleIndex,
-    score: getScore(titleIndex),
+    score: getScore(titleIndex, TASTE_EXPONENTS.selection),
   });
   const candidates = [...collectCandidates(catalog, request, count)].map(scoreTitle);
   const selected: ScoredTitle[] = [];
@@ -145,8 +163,11 @@ export function selectDeck(catalog: Catalog, request: DeckRequest, count: number
     );
     selected.push(...sortByDescendingScore(remaining).slice(0, count - selected.length));
   }
-  return sortByDescendingScore(selected).map(entry => ({
-    ...entry,
-    isExploration: explorations.includes(entry),
-  }));
+  return selected
+    .map(entry => ({
+      titleIndex: entry.titleIndex,
+      fit: convertScoreToFit(getScore(entry.titleIndex, TASTE_EXPONENTS.fit)),
+      isExploration: explorations.includes(entry),
+    }))
+    .sort((left, right) => right.fit - left.fit);
 }

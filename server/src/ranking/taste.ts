@@ -21,110 +21,105 @@ export interface Taste {
   likedIndexes: number[];
 }
 
+/** A title and how much the viewer liked it; negative for a dislike. */
+type Example = [titleIndex: number, weight: number];
+
 /** Older titles add cost and say little about tonight. */
 const MAX_HISTORY_LENGTH = 50;
-const HISTORY_DECAY = 0.97;
-/** A pass often means "not tonight", so it counts for far less than a save. */
-const TITLE_WEIGHTS = {liked: 1, passed: -0.35, namedLiked: 1.5, namedDisliked: -1.5};
+const HISTORY_DECAY = 0.98;
+const MAX_PASS_WEIGHT = 0.7;
+const NAMED_TITLE_WEIGHT = 1.5;
 /** These keep one or two swipes from reading as a settled taste. */
-const GENRE_WEIGHT_SMOOTHING = 3;
-const TAG_LENGTH_SMOOTHING = 0.7;
+const EXAMPLE_SMOOTHING = 2;
+const GENRE_WEIGHT_SMOOTHING = 8;
 const MAX_GENRE_WEIGHT = 20;
-const GENRE_SHARE = 0.7;
-const TAG_SHARE = 1.6;
+const SHARES = {genreWeights: 0.6, genres: 0.2, tags: 0.5, kind: 0.08};
 const MAX_USUAL_GENRE_COUNT = 4;
 const MIN_USUAL_GENRE_SHARE = 0.5;
 
-/** Each genre's affinity from -1 to 1. Without `genreWeights`, the liked titles supply them. */
-function computeGenreAffinities(
-  catalog: Catalog,
-  genreWeights: TasteProfile['genreWeights'],
-  {liked, disliked}: NamedTitles,
-): number[] {
-  const weights = GENRES.map(genre =>
-    clamp(genreWeights?.[genre] ?? 0, -MAX_GENRE_WEIGHT, MAX_GENRE_WEIGHT),
-  );
-  const addGenres = (titleIndex: number, weight: number): void => {
-    for (const genre of catalog.titles[titleIndex].genres) {
-      weights[GENRES.indexOf(genre)] += weight;
-    }
-  };
-  liked.forEach(titleIndex => addGenres(titleIndex, 1));
-  disliked.forEach(titleIndex => addGenres(titleIndex, -1));
-  const scale = Math.max(...weights.map(Math.abs)) + GENRE_WEIGHT_SMOOTHING;
-  return weights.map(weight => weight / scale);
+/**
+ * Weights liked and passed titles so that they roughly cancel, which leaves what tells them apart
+ * and not the mood that they share. A pass often means "not tonight", so it never outweighs a save.
+ */
+function weighExamples(liked: number[], passed: number[], named: NamedTitles): Example[] {
+  const passWeight = Math.min(MAX_PASS_WEIGHT, (liked.length + 1) / (passed.length + 3));
+  const weighTitles = (titleIndexes: readonly number[], weight: number): Example[] =>
+    titleIndexes.map((titleIndex, age) => [titleIndex, weight * HISTORY_DECAY ** age]);
+  return [
+    ...weighTitles(liked, 1),
+    ...weighTitles(passed, -passWeight),
+    ...weighTitles(named.liked, NAMED_TITLE_WEIGHT),
+    ...weighTitles(named.disliked, -NAMED_TITLE_WEIGHT),
+  ];
 }
 
-function findUsualGenres(affinities: number[]): Genre[] {
-  const minAffinity = MIN_USUAL_GENRE_SHARE * Math.max(...affinities);
-  return [...affinities.keys()]
-    .filter(genreIndex => affinities[genreIndex] > 0 && affinities[genreIndex] >= minAffinity)
-    .sort((left, right) => affinities[right] - affinities[left])
+function getLowestBitIndex(mask: number): number {
+  return 31 - Math.clz32(mask & -mask);
+}
+
+/** The dot product of `weights` and a title's genres as a unit vector. */
+function multiplyGenres(genreMask: number, weights: number[]): number {
+  let sum = 0;
+  let genreCount = 0;
+  for (let remainder = genreMask; remainder !== 0; remainder &= remainder - 1) {
+    sum += weights[getLowestBitIndex(remainder)];
+    genreCount++;
+  }
+  return genreCount === 0 ? 0 : sum / Math.sqrt(genreCount);
+}
+
+function findUsualGenres(weights: number[]): Genre[] {
+  const minWeight = MIN_USUAL_GENRE_SHARE * Math.max(...weights);
+  return [...weights.keys()]
+    .filter(genreIndex => weights[genreIndex] > 0 && weights[genreIndex] >= minWeight)
+    .sort((left, right) => weights[right] - weights[left])
     .slice(0, MAX_USUAL_GENRE_COUNT)
     .map(genreIndex => GENRES[genreIndex]);
 }
 
-/** The title's best-liked genre plus its most disliked one, so that long genre lists gain nothing. */
-function getGenreAffinity(affinities: number[], genreMask: number): number {
-  let highest = 0;
-  let lowest = 0;
-  for (let remainder = genreMask; remainder !== 0; remainder &= remainder - 1) {
-    const affinity = affinities[31 - Math.clz32(remainder & -remainder)];
-    highest = Math.max(highest, affinity);
-    lowest = Math.min(lowest, affinity);
-  }
-  return highest + lowest;
+/** The app's genre weights, scaled to lie between -1 and 1. */
+function scaleGenreWeights(genreWeights: TasteProfile['genreWeights'] = {}): number[] {
+  const weights = GENRES.map(genre =>
+    clamp(genreWeights[genre] ?? 0, -MAX_GENRE_WEIGHT, MAX_GENRE_WEIGHT),
+  );
+  const scale = Math.max(...weights.map(Math.abs)) + GENRE_WEIGHT_SMOOTHING;
+  return weights.map(weight => (SHARES.genreWeights * weight) / scale);
 }
 
+/** Builds a linear model of the viewer over tags, genres and kind (Rocchio's method). */
 export function createTaste(
   catalog: Catalog,
   profile: TasteProfile = {},
   namedTitles: NamedTitles = {liked: [], disliked: []},
 ): Taste {
   const {tags, attributes} = catalog.ranking;
-  const likedIndexes = resolveTitleIds(
-    catalog,
-    profile.likedTitleIds?.slice(0, MAX_HISTORY_LENGTH),
-  );
-  const passedIndexes = resolveTitleIds(
-    catalog,
-    profile.dislikedTitleIds?.slice(0, MAX_HISTORY_LENGTH),
-  );
+  const liked = resolveTitleIds(catalog, profile.likedTitleIds?.slice(0, MAX_HISTORY_LENGTH));
+  const passed = resolveTitleIds(catalog, profile.dislikedTitleIds?.slice(0, MAX_HISTORY_LENGTH));
+  const examples = weighExamples(liked, passed, namedTitles);
+  const scale =
+    1 / Math.sqrt(examples.reduce((sum, [, weight]) => sum + weight ** 2, EXAMPLE_SMOOTHING));
 
-  const tagProfile = new Float32Array(tags.vectors.columnCount);
-  const addTitles = (titleIndexes: readonly number[], firstWeight: number): void => {
-    let weight = firstWeight;
-    for (const titleIndex of titleIndexes) {
-      addRow(tags.vectors, titleIndex, weight, tagProfile);
-      weight *= HISTORY_DECAY;
+  const tagWeights = new Float32Array(tags.vectors.columnCount);
+  const genreWeights = scaleGenreWeights(profile.genreWeights);
+  const weightsByKindMask = [0, 0, 0];
+  for (const [titleIndex, weight] of examples) {
+    const {genres} = catalog.titles[titleIndex];
+    addRow(tags.vectors, titleIndex, SHARES.tags * scale * weight, tagWeights);
+    for (const genre of genres) {
+      genreWeights[GENRES.indexOf(genre)] +=
+        (SHARES.genres * scale * weight) / Math.sqrt(genres.length);
     }
-  };
-  addTitles(likedIndexes, TITLE_WEIGHTS.liked);
-  addTitles(passedIndexes, TITLE_WEIGHTS.passed);
-  addTitles(namedTitles.liked, TITLE_WEIGHTS.namedLiked);
-  addTitles(namedTitles.disliked, TITLE_WEIGHTS.namedDisliked);
-  let squaredLength = 0;
-  for (let tagId = 0; tagId < tagProfile.length; tagId++) {
-    squaredLength += tagProfile[tagId] ** 2;
+    weightsByKindMask[attributes.kindMasks[titleIndex]] += SHARES.kind * scale * weight;
   }
-  const tagScale = TAG_SHARE / (Math.sqrt(squaredLength) + TAG_LENGTH_SMOOTHING);
-
-  const allLikedIndexes = [...namedTitles.liked, ...likedIndexes];
-  const genreAffinities = computeGenreAffinities(catalog, profile.genreWeights, {
-    // The app's genre weights already count its liked titles.
-    liked: Object.keys(profile.genreWeights ?? {}).length > 0 ? namedTitles.liked : allLikedIndexes,
-    disliked: namedTitles.disliked,
-  });
 
   return {
     getAffinity: titleIndex =>
-      clamp(
-        GENRE_SHARE * getGenreAffinity(genreAffinities, attributes.genreMasks[titleIndex]) +
-          tagScale * multiplyRow(tags.vectors, titleIndex, tagProfile),
-        -1,
-        1,
+      Math.tanh(
+        multiplyRow(tags.vectors, titleIndex, tagWeights) +
+          multiplyGenres(attributes.genreMasks[titleIndex], genreWeights) +
+          weightsByKindMask[attributes.kindMasks[titleIndex]],
       ),
-    usualGenres: findUsualGenres(genreAffinities),
-    likedIndexes: allLikedIndexes,
+    usualGenres: findUsualGenres(genreWeights),
+    likedIndexes: [...namedTitles.liked, ...liked],
   };
 }
