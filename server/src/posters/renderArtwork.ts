@@ -15,6 +15,8 @@ import {createRandom} from './random.js';
 
 const FADE_TOP = 410;
 const FADE_BOTTOM = 490;
+const MAX_ZOOM = 1.1;
+const ZOOM_CENTER_Y = 280;
 const JPEG_QUALITY = 88;
 
 // Every input is rendered once, so libvips's operation cache would only hold memory.
@@ -24,8 +26,15 @@ sharp.concurrency(1);
 
 function drawScene({seed, scene, palette, figureGroup, hasTerm}: ArtworkDesign): Markup {
   const random = createRandom(seed);
-  const isMirrored = random.nextBoolean();
-  return drawGroup({isMirrored}, scene.draw({palette, random, figureGroup, hasTerm}));
+  const scale = random.nextFloat(1, MAX_ZOOM);
+  // The pan stays within the margin that the zoom adds.
+  const framing = {
+    x: random.nextFloat(-200, 200) * (scale - 1),
+    y: ZOOM_CENTER_Y * (1 - scale),
+    scale,
+    isMirrored: random.nextBoolean(),
+  };
+  return drawGroup(framing, scene.draw({palette, random, figureGroup, hasTerm}));
 }
 
 async function drawName({name, typeface, palette}: ArtworkDesign): Promise<Markup> {

@@ -4,21 +4,21 @@ import type {Random} from './random.js';
 import {SCENES} from './scenes/index.js';
 import type {Scene} from './scenes/scene.js';
 
-const NAME_WEIGHT = 1.2;
+const NAME_WEIGHT = 0.9;
 const SYNOPSIS_WEIGHT = 0.55;
 /** Tags are listed most characteristic first, so the weight falls with the index. */
-const FIRST_TAG_WEIGHT = 1.3;
-const TAG_WEIGHT_STEP = 0.07;
-const MIN_TAG_WEIGHT = 0.7;
+const FIRST_TAG_WEIGHT = 1.35;
+const TAG_WEIGHT_STEP = 0.14;
+const MIN_TAG_WEIGHT = 0.6;
 
 const SUBJECT_SCORE = 4;
-const THEME_SCORE = 1.5;
+const THEME_SCORE = 1.8;
 /** Each further matching term of a scene counts for this share of the previous one. */
-const MATCH_DECAY = 0.4;
-const AFFINITY_SCORE = 0.6;
+const MATCH_DECAY = 0.3;
+const AFFINITY_SCORE = 0.5;
 const MAX_AFFINITY_COUNT = 2;
 /** Seeded noise spreads the titles of one genre over all the scenes that suit it. */
-const MAX_NOISE = 1.7;
+const MAX_NOISE = 2.2;
 
 export type TermWeights = ReadonlyMap<string, number>;
 

@@ -1,4 +1,5 @@
-import {drawFill, drawGroup, drawStroke, type Markup, type Point} from './svg.js';
+import type {SceneContext} from '../scenes/scene.js';
+import {drawFill, drawGroup, drawStroke, mapIndexes, type Markup, type Point} from './svg.js';
 
 // An animal is about 100 units tall, stands on the origin and faces right.
 
@@ -83,4 +84,22 @@ export function drawDragon([x, y]: Point, scale: number, color: string): Markup 
   const wings =
     'M8 2Q10-30-4-52L-70-58q18 10 18 22 18 0 20 14 14 4 12 28ZM12 0q8-26 2-46l-22-26q8 22-2 34Z';
   return drawGroup({x, y, scale}, drawFill(body, color), drawFill(wings, color));
+}
+
+export function drawBats({palette, random}: SceneContext, x: number, y: number): Markup {
+  const bat = drawFill(
+    'M0-3l2-4 1 4q8 0 12-7 7 5 8 13-6-4-9 1-5-3-8 2-4 0-6 4-2-4-6-4-3-5-8-2-3-5-9-1 1-8 8-13 4 7 12 7l1-4Z',
+    palette.shadow,
+  );
+  return mapIndexes(random.nextInteger(3, 5), index =>
+    drawGroup(
+      {
+        x: x + index * 34,
+        y: y + random.nextFloat(-45, 45),
+        scale: random.nextFloat(0.5, 1),
+        rotation: random.nextFloat(-25, 25),
+      },
+      bat,
+    ),
+  );
 }

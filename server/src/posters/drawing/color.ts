@@ -1,5 +1,7 @@
 import chroma from 'chroma-js';
 
+const MAX_NIGHT_LUMINANCE = 0.06;
+
 export interface Palette {
   /** The sky, from top to bottom. */
   zenith: string;
@@ -29,15 +31,17 @@ export function getDepthColor(palette: Palette, depth: number): string {
     : mixColors(palette.midtone, palette.shadow, depth * 2 - 1);
 }
 
-export function getLuminance(color: string): number {
-  return chroma(color).luminance();
+export function isNightPalette(palette: Palette): boolean {
+  return chroma(palette.zenith).luminance() < MAX_NIGHT_LUMINANCE;
 }
 
-export type ColorTemperature = 'warm' | 'cool';
-
-export function getTemperature(palette: Palette): ColorTemperature {
+export function isWarmPalette(palette: Palette): boolean {
   const [red, , blue] = chroma(palette.midtone).rgb();
-  return red > blue ? 'warm' : 'cool';
+  return red > blue;
+}
+
+export function isCoolPalette(palette: Palette): boolean {
+  return !isWarmPalette(palette);
 }
 
 /** Rotates the hues of the sky and the scenery, so that two uses of one palette differ. */
@@ -54,3 +58,6 @@ export function rotateHues(palette: Palette, degrees: number): Palette {
     shadow: rotateHue(palette.shadow),
   };
 }
+
+/** Fire keeps its colour in every palette. */
+export const FLAME_COLOR = '#ff7a29';

@@ -43,6 +43,11 @@ const POSES = {
     legs: 'M-4.5-48l-2 24-2 21M4.5-48l1 24v21',
     lean: 0,
   },
+  flying: {
+    arms: 'M-9-78l-7 15 1 14M8-79l4-17 1-17',
+    legs: 'M-3-48l1 24v22M4-48l12 17-9 16',
+    lean: 0,
+  },
   dancing: {
     arms: 'M-9-78l-16 5-14-5M8-79l12-13-2-16',
     legs: 'M-3-48l-17 17-19 8M3-48l1 23-1 22',
@@ -152,4 +157,16 @@ export function drawCrowd({random}: SceneContext, y: number, color: string): Mar
     return traceCircle(x, headY, 10) + traceEllipse(x, headY + 60, 25, 52);
   });
   return drawFill(people, color);
+}
+
+/** A head and shoulders, 270 units tall at `scale` 1, cut off at `y`. */
+export function drawBust([x, y]: Point, scale: number, color: string, hasHat: boolean): Markup {
+  const body = 'M-112 60V0q2-76 30-92l42-18 4-26 14 6v-16h44v16l14-6 4 26 42 18q28 16 30 92v60Z';
+  const hat =
+    'M-68-196q14-10 32-12l8-40q14-10 28-2 14-8 28 2l8 36q20-2 32 4-14 16-68 18-50 2-68-6Z';
+  const hair = 'M-46-134q-8-96 46-96t46 96q-46 12-92 0Z';
+  return drawGroup(
+    {x, y, scale},
+    [body, traceEllipse(0, -178, 33, 44), hasHat ? hat : hair].map(part => drawFill(part, color)),
+  );
 }

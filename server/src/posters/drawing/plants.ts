@@ -1,4 +1,5 @@
 import type {Random} from '../random.js';
+import type {SceneContext} from '../scenes/scene.js';
 import {
   drawFill,
   drawGroup,
@@ -141,4 +142,11 @@ export function traceBlades(
     const bend = Math.round(bladeHeight * random.nextFloat(-0.35, 0.35));
     return `M${x} ${Math.round(profile(x)) + 3}q0 ${-bladeHeight / 2} ${bend} ${-bladeHeight}Q${x + 4} ${Math.round(profile(x) - bladeHeight / 2)} ${x + 4} ${Math.round(profile(x)) + 3}Z`;
   });
+}
+
+export function drawPottedPlant({palette}: SceneContext, [x, y]: Point, scale: number): Markup {
+  const leaves = [-50, -25, 0, 25, 50].map(rotation =>
+    drawGroup({y: -34, rotation}, drawFill('M0 0Q-20-56 0-92 20-56 0 0Z', palette.shadow)),
+  );
+  return drawGroup({x, y, scale}, leaves, drawFill('M-22-38h44L15 0h-30Z', palette.accent));
 }

@@ -1,6 +1,6 @@
 import type {Random} from '../random.js';
 import type {SceneContext} from '../scenes/scene.js';
-import {getLuminance, mixColors, setAlpha} from './color.js';
+import {FLAME_COLOR, getDepthColor, isNightPalette, mixColors, setAlpha} from './color.js';
 import {
   drawFill,
   drawGradient,
@@ -8,6 +8,7 @@ import {
   drawStroke,
   getPolarPoint,
   mapIndexes,
+  mapRange,
   SCENE_LEFT,
   SCENE_RIGHT,
   traceBand,
@@ -17,12 +18,6 @@ import {
   type Markup,
   type Point,
 } from './svg.js';
-
-const MAX_NIGHT_LUMINANCE = 0.06;
-
-function isNight({palette}: SceneContext): boolean {
-  return getLuminance(palette.zenith) < MAX_NIGHT_LUMINANCE;
-}
 
 export function scatterPoints(
   random: Random,
@@ -79,7 +74,9 @@ export function drawSkyGradient({palette}: SceneContext, horizonY: number): Mark
 export function drawSky(context: SceneContext, horizonY: number): Markup {
   return [
     drawSkyGradient(context, horizonY),
-    isNight(context) ? drawStars(context, horizonY * 0.7) : drawClouds(context, 55, horizonY * 0.6),
+    isNightPalette(context.palette)
+      ? drawStars(context, horizonY * 0.7)
+      : drawClouds(context, 55, horizonY * 0.6),
   ];
 }
 
@@ -101,18 +98,47 @@ export function drawRays(x: number, y: number, rayCount: number, color: string):
   return drawFill(rays, color);
 }
 
+function drawDisc({palette, random}: SceneContext, x: number, y: number, radius: number): Markup {
+  const disc = traceCircle(x, y, radius);
+  switch (random.pickItem(['pale', 'tinted', 'ringed', 'marked'] as const)) {
+    case 'pale':
+      return drawGradient(disc, palette.light, mixColors(palette.light, palette.horizon, 0.3));
+    case 'tinted':
+      return drawGradient(
+        disc,
+        mixColors(isNightPalette(palette) ? palette.accent : FLAME_COLOR, palette.light, 0.3),
+        palette.light,
+      );
+    case 'ringed':
+      return [1, 0.8, 0.6].map((ratio, index) =>
+        drawFill(
+          traceCircle(x, y, radius * ratio),
+          mixColors(palette.horizon, palette.light, 0.4 + index * 0.3),
+        ),
+      );
+    case 'marked': {
+      const craters = mapIndexes(6, index =>
+        traceCircle(
+          ...getPolarPoint(x, y, radius * (0.3 + index * 0.09), index * 137),
+          radius * random.nextFloat(0.07, 0.18),
+        ),
+      );
+      const markings = isNightPalette(palette)
+        ? drawFill(craters, setAlpha(palette.sky, 0.14))
+        : '';
+      return [drawFill(disc, palette.light), markings];
+    }
+  }
+}
+
 export function drawSun(context: SceneContext, x: number, y: number, radius: number): Markup {
   const {palette, random} = context;
-  const hasRays = !isNight(context) && random.nextBoolean(0.3);
+  const hasRays = !isNightPalette(palette) && random.nextBoolean(0.3);
   return [
     hasRays
       ? drawRays(x, y, random.nextInteger(12, 20), setAlpha(palette.light, 0.13))
       : drawHalo(x, y, radius, palette.light),
-    drawGradient(
-      traceCircle(x, y, radius),
-      palette.light,
-      mixColors(palette.light, palette.horizon, 0.3),
-    ),
+    drawDisc(context, x, y, radius),
   ];
 }
 
@@ -124,10 +150,10 @@ export function drawHighSun(context: SceneContext): Markup {
     random.nextFloat(75, 125),
     random.nextFloat(26, 42),
   ];
-  if (!isNight(context) || random.nextBoolean(0.4)) {
+  if (!isNightPalette(context.palette) || random.nextBoolean(0.4)) {
     return drawSun(context, x, y, radius);
   }
-  const crescent = drawFill('M3-9.5A10 10 0 1 0 9.5 3A7.5 7.5 0 0 1 3-9.5Z', palette.light);
+  const crescent = drawFill('M0-10A10 10 0 1 0 9.5 3A8.2 8.2 0 0 1 0-10Z', palette.light);
   return [drawHalo(x, y, radius, palette.horizon), drawGroup({x, y, scale: radius / 10}, crescent)];
 }
 
@@ -187,4 +213,21 @@ export function drawBeam(source: Point, [x, y]: Point, width: number, color: str
   const colors = [setAlpha(color, 0.5), setAlpha(color, 0.1)];
   const cone = tracePolygon(source, [x - width / 2, y], [x + width / 2, y]);
   return drawGradient(cone, ...(source[1] < y ? colors : colors.reverse()));
+}
+
+export function drawCloudBank({palette, random}: SceneContext, topY: number): Markup {
+  return [0, 0.25, 0.55].map((depth, index) => {
+    const y = topY + index * 38;
+    const puffs = mapRange(SCENE_LEFT, SCENE_RIGHT, 46, x =>
+      traceCircle(
+        x,
+        y + random.nextFloat(0, 26) - Math.min(40, Math.abs(x) / 5),
+        random.nextFloat(28, 48),
+      ),
+    );
+    return drawFill(
+      [...puffs, traceBand(y - 10)],
+      depth === 0 ? mixColors(palette.light, palette.horizon, 0.4) : getDepthColor(palette, depth),
+    );
+  });
 }

@@ -122,7 +122,7 @@ export function drawWater(context: SceneContext, horizonY: number, reflectionX: 
     return traceLine([x, y], [x + random.nextFloat(14, 50), y]);
   });
   return [
-    drawPlain(context, horizonY, mixColors(palette.sky, palette.midtone, 0.45)),
+    drawPlain(context, horizonY, mixColors(palette.sky, palette.horizon, 0.45)),
     drawStroke(ripples, setAlpha(palette.horizon, 0.3), 1.5),
     drawStroke(glints, setAlpha(palette.light, 0.7), 2.4),
   ];

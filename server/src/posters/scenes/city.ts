@@ -1,12 +1,10 @@
-import {drawDistantCity, drawStreetLamp, drawTowerRow} from '../drawing/buildings.js';
+import {drawDistantCity, drawTowerRow} from '../drawing/buildings.js';
 import {getDepthColor, setAlpha} from '../drawing/color.js';
 import {drawFigure, drawFigureGroup, type Outfit, type Pose} from '../drawing/figures.js';
 import {
-  drawBeam,
   drawBirds,
   drawHighSun,
   drawParticles,
-  drawRain,
   drawSky,
   drawSkyGradient,
   drawSun,
@@ -23,7 +21,7 @@ import {
   traceRect,
   type Markup,
 } from '../drawing/svg.js';
-import {drawKnoll, drawWater, traceRidge} from '../drawing/terrain.js';
+import {drawKnoll, traceRidge} from '../drawing/terrain.js';
 import type {Scene, SceneContext} from './scene.js';
 
 const LANDMARKS = [
@@ -61,101 +59,6 @@ function drawSkyline(context: SceneContext): Markup {
         )
       : '',
     drawTowerRow(context, Math.min(topY + 115, 375), 60, 0.92),
-  ];
-}
-
-function drawRooftop(context: SceneContext): Markup {
-  const {palette, random, hasTerm} = context;
-  const x = random.nextFloat(-50, 20);
-  const y = random.nextFloat(325, 360);
-  const searchlights = [-260, -120, 130, 280].map(beamX =>
-    drawBeam([beamX, 400], [beamX + random.nextFloat(-170, 170), 0], 80, palette.light),
-  );
-  const waterTank = 'M-22 0l4-30h-6v-44L0-92l24 18v44h-6l4 30h-4l-4-30h-28l-4 30Z';
-  return [
-    drawSky(context, 390),
-    random.nextBoolean() ? searchlights : '',
-    drawSun(context, x + random.nextFloat(-20, 30), y - 115, random.nextFloat(72, 112)),
-    drawDistantCity(context, 275),
-    drawFill(`M-400 ${y}H${x + 56}v12h-8v10h-8V440L400 470V600H-400Z`, palette.shadow),
-    drawGroup(
-      {x: random.nextFloat(-230, -165), y, scale: 1.2},
-      drawFill(waterTank, palette.shadow),
-    ),
-    hasTerm('superhero superpower')
-      ? drawFigure([x, y], 148, palette.shadow, {pose: 'heroic', outfit: 'cape'})
-      : drawFigure([x, y], 132, palette.shadow, {
-          pose: random.pickItem<Pose>(['standing', 'running', 'walking']),
-          outfit: 'coat',
-        }),
-  ];
-}
-
-function drawRainyStreet(context: SceneContext): Markup {
-  const {palette, random, hasTerm} = context;
-  const lampX = random.nextFloat(-90, -45);
-  const umbrella = [
-    drawStroke('M22-52L8-126', palette.shadow, 1.6),
-    drawFill('M-28-100q4-32 36-30t38 22q-10-5-19 2-9-6-18 2-10-5-19 2-9-5-18 2Z', palette.accent),
-  ];
-  const isNoir = hasTerm('noir detective gangster mafia mob');
-  return [
-    drawSkyGradient(context, 420),
-    drawDistantCity(context, random.nextFloat(150, 220)),
-    drawWater(context, 385, lampX + 30),
-    drawBeam([lampX, 135], [lampX + 30, 405], 290, palette.light),
-    drawStreetLamp(context, [lampX, 405], 300),
-    drawStreetLamp(context, [310, 392], 190),
-    drawFigure(
-      [lampX + 95, 408],
-      142,
-      palette.shadow,
-      isNoir
-        ? {outfit: 'hatAndCoat', pose: 'walking'}
-        : {outfit: random.pickItem<Outfit>(['coat', 'dress']), pose: 'walking', prop: umbrella},
-    ),
-    drawRain(context),
-  ];
-}
-
-function drawRuins(context: SceneContext): Markup {
-  const {palette, random} = context;
-  const x = random.nextFloat(-30, 30);
-  const drawTowers = (depth: number, gap: number, height: number): Markup =>
-    [-1, 1].map(side =>
-      mapRange(gap, 420, 92, offset => {
-        const topY = -height * random.nextFloat(0.6, 1.15);
-        const holes = mapRange(topY + 50, -40, 22, y =>
-          [-20, -4, 12]
-            .filter(() => random.nextBoolean(0.55))
-            .map(holeX => traceRect(holeX, y, 9, 12))
-            .join(''),
-        );
-        return drawGroup(
-          {
-            x: x + side * offset,
-            y: 430,
-            rotation: random.nextFloat(-9, 9),
-            isMirrored: random.nextBoolean(),
-          },
-          drawFill(
-            `M-30 20V${topY}h14v12l12-5 6 24 12-6 4 16 12 4V20Z`,
-            getDepthColor(palette, depth),
-          ),
-          drawFill(holes, getDepthColor(palette, depth * 0.45)),
-        );
-      }),
-    );
-  return [
-    drawSkyGradient(context, 390),
-    drawSun(context, x, random.nextFloat(190, 280), random.nextFloat(60, 95)),
-    drawTowers(0.26, 85, 210),
-    drawTowers(0.64, 150, 310),
-    drawFill(traceRidge(random, 415, 18), getDepthColor(palette, 0.7)),
-    drawKnoll(context, x, 402),
-    drawFigureGroup(context, [x, 402], 86),
-    drawBirds(context, -50, 95),
-    drawParticles(random, 44, 120, setAlpha(palette.accent, 0.8)),
   ];
 }
 
@@ -210,6 +113,47 @@ function drawApartments(context: SceneContext): Markup {
   ];
 }
 
+function drawRuins(context: SceneContext): Markup {
+  const {palette, random} = context;
+  const x = random.nextFloat(-30, 30);
+  const drawTowers = (depth: number, gap: number, height: number): Markup =>
+    [-1, 1].map(side =>
+      mapRange(gap, 420, 92, offset => {
+        const topY = -height * random.nextFloat(0.6, 1.15);
+        const holes = mapRange(topY + 50, -40, 22, y =>
+          [-20, -4, 12]
+            .filter(() => random.nextBoolean(0.55))
+            .map(holeX => traceRect(holeX, y, 9, 12))
+            .join(''),
+        );
+        return drawGroup(
+          {
+            x: x + side * offset,
+            y: 430,
+            rotation: random.nextFloat(-9, 9),
+            isMirrored: random.nextBoolean(),
+          },
+          drawFill(
+            `M-30 20V${topY}h14v12l12-5 6 24 12-6 4 16 12 4V20Z`,
+            getDepthColor(palette, depth),
+          ),
+          drawFill(holes, getDepthColor(palette, depth * 0.45)),
+        );
+      }),
+    );
+  return [
+    drawSkyGradient(context, 390),
+    drawSun(context, x, random.nextFloat(190, 280), random.nextFloat(60, 95)),
+    drawTowers(0.26, 85, 210),
+    drawTowers(0.64, 150, 310),
+    drawFill(traceRidge(random, 415, 18), getDepthColor(palette, 0.7)),
+    drawKnoll(context, x, 402),
+    drawFigureGroup(context, [x, 402], 86),
+    drawBirds(context, -50, 95),
+    drawParticles(random, 44, 120, setAlpha(palette.accent, 0.8)),
+  ];
+}
+
 function drawGiantMonster(context: SceneContext): Markup {
   const {palette, random} = context;
   const tentacles = [
@@ -254,31 +198,12 @@ function drawGiantMonster(context: SceneContext): Markup {
   ];
 }
 
-export const CITY_SCENES = {
+export const CITY_SCENES: Record<string, Scene> = {
   skyline: {
     draw: drawSkyline,
     subjects: 'paris london new_york manhattan skyscraper wall_street',
     themes: 'city chicago tokyo los_angeles business journalism police fashion seoul mumbai urban',
     affinities: ['Crime', 'Drama', 'Comedy', 'Action', 'Documentary', 'Reality'],
-  },
-  rooftop: {
-    draw: drawRooftop,
-    subjects: 'superhero vigilante superpower',
-    themes: 'comic_book assassin revenge antihero hero villain hitman action_packed',
-    affinities: ['Action', 'Crime', 'thrilling'],
-  },
-  rainyStreet: {
-    draw: drawRainyStreet,
-    subjects: 'noir rain gangster mafia mob',
-    themes:
-      'detective murder loneliness melancholy serial_killer corruption gritty infidelity addiction underworld',
-    affinities: ['Crime', 'Mystery', 'Drama', 'dark', 'emotional'],
-  },
-  ruins: {
-    draw: drawRuins,
-    subjects: 'apocalyptic apocalypse dystopia dystopian zombie disaster earthquake wasteland',
-    themes: 'pandemic outbreak virus survivor terrorism nuclear holocaust',
-    affinities: ['Action', 'Science Fiction'],
   },
   apartments: {
     draw: drawApartments,
@@ -286,10 +211,16 @@ export const CITY_SCENES = {
     themes: 'neighbor ensemble sitcom romcom slice_of dating anthology class dialogue_driven lgbtq',
     affinities: ['Comedy', 'Drama', 'Reality', 'quirky'],
   },
+  ruins: {
+    draw: drawRuins,
+    subjects: 'apocalyptic apocalypse dystopia dystopian zombie disaster earthquake wasteland',
+    themes: 'pandemic outbreak virus survivor terrorism nuclear holocaust',
+    affinities: ['Action', 'Science Fiction'],
+  },
   giantMonster: {
     draw: drawGiantMonster,
     subjects: 'kaiju giant_monster kraken lovecraft sea_monster',
     themes: 'monster creature mutant',
     affinities: [],
   },
-} satisfies Record<string, Scene>;
+};

@@ -1,18 +1,7 @@
-import {drawAnimal} from '../drawing/animals.js';
-import {drawHouse} from '../drawing/buildings.js';
 import {getDepthColor, mixColors, setAlpha} from '../drawing/color.js';
-import {drawFigure, drawFigureGroup, type Outfit} from '../drawing/figures.js';
-import {createBranches, drawPineRow, tracePine, traceRoundTree} from '../drawing/plants.js';
-import {
-  drawBirds,
-  drawHalo,
-  drawHighSun,
-  drawParticles,
-  drawSky,
-  drawSun,
-  drawSunlitSky,
-  traceSparkle,
-} from '../drawing/sky.js';
+import {drawFigureGroup} from '../drawing/figures.js';
+import {drawBareTree, traceRoundTree} from '../drawing/plants.js';
+import {drawBirds, drawParticles, drawSky, drawSun, drawSunlitSky} from '../drawing/sky.js';
 import {
   drawFill,
   drawGradient,
@@ -22,53 +11,54 @@ import {
   mapIndexes,
   mapRange,
   traceArch,
+  traceBand,
   traceCircle,
   tracePolygon,
   traceRect,
   type Markup,
+  type Point,
 } from '../drawing/svg.js';
 import {
   createHillProfile,
   drawCliff,
-  drawGround,
   drawHills,
   drawKnoll,
   drawPlain,
   drawRidges,
   traceProfile,
-  traceRidge,
   traceWindingPath,
 } from '../drawing/terrain.js';
 import type {Scene, SceneContext} from './scene.js';
 
 function drawMeadow(context: SceneContext): Markup {
   const {palette, random} = context;
-  const treeX = random.nextFloat(-105, -70);
-  const {markup: branches, tips} = createBranches(
-    random,
-    [treeX, 400],
-    random.nextFloat(260, 310),
-    palette.shadow,
-  );
-  const drawLeaves = (color: string, radius: number): Markup =>
-    drawFill(
-      tips.map(([x, y]) =>
-        traceCircle(
-          x + random.nextFloat(-14, 14),
-          y + random.nextFloat(-12, 20),
-          radius * random.nextFloat(0.6, 1.2),
-        ),
-      ),
-      color,
-    );
+  const treeX = random.nextFloat(-100, -60);
+  const height = random.nextFloat(270, 320);
+  const drawFoliage = (color: string, count: number, radius: number): Markup => {
+    const clusters = mapIndexes(count, index => {
+      const [x, y] = getPolarPoint(
+        0,
+        0,
+        Math.sqrt(index / count),
+        index * 137.5 + random.nextFloat(0, 40),
+      );
+      return traceCircle(
+        treeX + x * height * 0.42,
+        400 - height * (0.7 - y * 0.22),
+        radius * random.nextFloat(0.7, 1.2),
+      );
+    });
+    return drawFill(clusters, color);
+  };
   return [
     drawSky(context, 360),
-    drawSun(context, 65, random.nextFloat(270, 320), random.nextFloat(55, 85)),
+    drawSun(context, 65, random.nextFloat(290, 330), random.nextFloat(55, 85)),
     drawHills(context, 350, 420),
-    drawLeaves(getDepthColor(palette, 0.62), 30),
-    branches,
-    drawLeaves(mixColors(palette.accent, palette.midtone, 0.45), 17),
-    drawLeaves(palette.accent, 7),
+    drawFoliage(getDepthColor(palette, 0.66), 40, 31),
+    drawBareTree(random, [treeX, 400], height * 0.76, palette.shadow),
+    drawFoliage(getDepthColor(palette, 0.48), 26, 19),
+    drawFoliage(getDepthColor(palette, 0.28), 34, 8),
+    drawFoliage(palette.light, 26, 3),
     drawKnoll(context, -15, 392),
     drawFigureGroup(context, [62, 396], 80),
     drawParticles(random, 36, 190, palette.accent),
@@ -138,116 +128,50 @@ function drawFarm(context: SceneContext): Markup {
   ];
 }
 
-function drawSnowCabin(context: SceneContext): Markup {
-  const {palette, random, hasTerm} = context;
-  const x = random.nextFloat(-65, -25);
-  const snowColor = mixColors(palette.light, palette.sky, 0.2);
-  const treeLights = mapIndexes(22, index =>
-    traceCircle(115 + Math.sin(index * 2.4) * index * 1.6, 236 + index * 6.4, 3),
-  );
+function drawFlowerField(context: SceneContext): Markup {
+  const {palette, random} = context;
+  const x = random.nextFloat(-40, 40);
+  const drawRow = (baseY: number, radius: number, depth: number): Markup => {
+    const heads = mapRange(-400, 400, radius * 3.4, (headX): Point => [
+      headX + random.nextFloat(-radius, radius),
+      baseY - radius * random.nextFloat(1, 5),
+    ]);
+    const petals = heads.flatMap(head =>
+      mapRange(0, 359, radius > 6 ? 72 : 360, degrees =>
+        traceCircle(...getPolarPoint(...head, radius * 0.55, degrees), radius * 0.6),
+      ),
+    );
+    const color = getDepthColor(palette, depth);
+    return [
+      drawFill(
+        [
+          traceBand(baseY),
+          ...heads.map(([headX, headY]) => traceRect(headX - 1, headY, radius / 5, 80)),
+        ],
+        color,
+      ),
+      drawFill(petals, palette.accent),
+      radius > 6
+        ? drawFill(
+            heads.map(head => traceCircle(...head, radius * 0.3)),
+            palette.shadow,
+          )
+        : '',
+    ];
+  };
   return [
     drawSky(context, 330),
-    drawHighSun(context),
-    drawFill(traceRidge(random, 265, 44), mixColors(snowColor, palette.midtone, 0.35)),
-    drawPineRow(random, createHillProfile(random, 350, 8), 85, getDepthColor(palette, 0.52), 0.3),
-    drawGradient(
-      traceProfile(createHillProfile(random, 362, 5)),
-      snowColor,
-      palette.midtone,
-      palette.shadow,
-    ),
-    drawHouse(context, [x, 380], 1.05, getDepthColor(palette, 0.82), snowColor),
-    drawFill(
-      [-310, -195, 115, 250, 340].map(pineX =>
-        tracePine(pineX, 392, pineX === 115 ? 178 : random.nextFloat(130, 220)),
-      ),
-      getDepthColor(palette, 0.88),
-    ),
-    hasTerm('christmas santa holiday')
-      ? [
-          drawFill(treeLights, palette.accent),
-          drawHalo(115, 212, 14, palette.light),
-          drawFill(traceSparkle(115, 212, 20), palette.light),
-        ]
-      : '',
-    drawGradient(
-      traceProfile(createHillProfile(random, 392, 5)),
-      snowColor,
-      palette.midtone,
-      palette.shadow,
-      palette.shadow,
-    ),
-    drawParticles(random, 130, 0, setAlpha(palette.light, 0.85)),
+    drawSun(context, x, random.nextFloat(215, 275), random.nextFloat(65, 100)),
+    drawFill(traceProfile(createHillProfile(random, 325, 8)), getDepthColor(palette, 0.2)),
+    drawRow(348, 4, 0.38),
+    drawFigureGroup(context, [x, 372], 122),
+    drawRow(385, 7, 0.6),
+    drawRow(440, 13, 0.9),
+    drawBirds(context, -140, 120),
   ];
 }
 
-function drawCampsite(context: SceneContext): Markup {
-  const {palette, random} = context;
-  const x = random.nextFloat(-85, -55);
-  return [
-    drawSky(context, 340),
-    drawHighSun(context),
-    drawFill(traceRidge(random, 275, 46), getDepthColor(palette, 0.22)),
-    drawPineRow(random, createHillProfile(random, 372, 8), 110, getDepthColor(palette, 0.5), 0.6),
-    drawFill(
-      [-350, -270, -180, 195, 300].map(pineX => tracePine(pineX, 410, random.nextFloat(210, 320))),
-      getDepthColor(palette, 0.85),
-    ),
-    drawHalo(45, 385, 42, palette.accent),
-    drawGround(context, 404),
-    drawGroup(
-      {x, y: 406},
-      drawFill('M0-96l-66 10-40 86H60Z', mixColors(palette.accent, palette.shadow, 0.35)),
-      drawFill('M-58 0L0-96 62 0Z', palette.accent),
-      drawFill('M-24 0Q-4-30 0-76 6-30 26 0Z', palette.light),
-    ),
-    drawGroup(
-      {x: 45, y: 404},
-      drawFill('M0 0q-24-4-17-28l6 8q-4-20 12-36-1 16 10 24l4-8Q28-4 0 0Z', palette.accent),
-      drawFill('M0 0q-14-6 0-28Q14-6 0 0Z', palette.light),
-    ),
-    drawFigure([105, 405], 88, palette.shadow, {pose: 'reaching', isMirrored: true}),
-    drawParticles(random, 24, 240, setAlpha(palette.light, 0.7)),
-  ];
-}
-
-function drawPark(context: SceneContext): Markup {
-  const {palette, random, hasTerm} = context;
-  const x = random.nextFloat(-60, -10);
-  const [kiteX, kiteY] = [random.nextFloat(50, 110), random.nextFloat(100, 150)];
-  const kite = [
-    drawStroke(`M${x + 24} 336Q${kiteX} 290 ${kiteX} ${kiteY}`, palette.light, 1.2),
-    drawGroup(
-      {x: kiteX, y: kiteY, rotation: random.nextFloat(15, 40), scale: 1.15},
-      drawStroke('M0 52q-20 20 0 36t-4 40 6 36', palette.accent, 3),
-      drawFill('M0-44L34-8 0 54-34-8Z', palette.light),
-      drawFill('M0-44L34-8H-34L0 54Z', palette.accent),
-    ),
-  ];
-  const hasDog = hasTerm('dog puppy pet');
-  return [
-    drawSky(context, 370),
-    drawSun(context, x, 320, random.nextFloat(70, 100)),
-    drawHills(context, 350, 420),
-    drawFill(
-      [-320, -190, 175, 290].map(treeX =>
-        traceRoundTree(random, treeX, 430, random.nextFloat(120, 190)),
-      ),
-      getDepthColor(palette, 0.74),
-    ),
-    kite,
-    drawKnoll(context, x + 20, 392),
-    drawFigure([x, 393], 88, palette.shadow, {
-      pose: 'running',
-      outfit: random.pickItem<Outfit>(['plain', 'dress']),
-    }),
-    hasDog || random.nextBoolean(0.4)
-      ? drawAnimal('dog', [x + 78, 395], hasDog ? 62 : 42, palette.shadow)
-      : '',
-  ];
-}
-
-export const COUNTRYSIDE_SCENES = {
+export const COUNTRYSIDE_SCENES: Record<string, Scene> = {
   meadow: {
     draw: drawMeadow,
     subjects: 'garden blossom countryside orchard first_love',
@@ -276,23 +200,11 @@ export const COUNTRYSIDE_SCENES = {
     themes: 'rural small_town village pig sheep chicken countryside kansas hometown talking_animal',
     affinities: ['Family', 'cozy'],
   },
-  snowCabin: {
-    draw: drawSnowCabin,
-    subjects: 'snow christmas winter santa arctic blizzard antarctica alaska',
-    themes: 'ice holiday ski cabin norway iceland frozen',
-    affinities: [],
-    temperature: 'cool',
+  flowerField: {
+    draw: drawFlowerField,
+    subjects: 'flower anti_war holocaust',
+    themes:
+      'tragic_love grief tearjerker love_story motherhood forbidden_love folk_horror feminism',
+    affinities: ['Drama', 'Romance', 'emotional', 'inspiring'],
   },
-  campsite: {
-    draw: drawCampsite,
-    subjects: 'camping summer_camp scout campfire camper',
-    themes: 'wilderness survival coming_of friendship summer outdoor',
-    affinities: ['Adventure', 'Family'],
-  },
-  park: {
-    draw: drawPark,
-    subjects: 'dog puppy kite pet',
-    themes: 'childhood kid children preschool talking_animal toy nanny feel_good',
-    affinities: ['Family', 'Animation', 'cozy'],
-  },
-} satisfies Record<string, Scene>;
+};

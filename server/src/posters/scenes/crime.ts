@@ -1,7 +1,5 @@
-import {drawTowerRow} from '../drawing/buildings.js';
 import {getDepthColor, mixColors, setAlpha} from '../drawing/color.js';
-import {drawFigure, type Outfit, type Pose} from '../drawing/figures.js';
-import {drawPineRow} from '../drawing/plants.js';
+import {drawBust, drawFigure, type Pose} from '../drawing/figures.js';
 import {
   drawBeam,
   drawBirds,
@@ -10,7 +8,6 @@ import {
   drawRays,
   drawSky,
   drawSkyGradient,
-  drawSun,
 } from '../drawing/sky.js';
 import {
   drawFill,
@@ -35,7 +32,7 @@ import type {Scene, SceneContext} from './scene.js';
 
 function drawVault(context: SceneContext): Markup {
   const {palette, random} = context;
-  const [x, y] = [random.nextFloat(-30, 30), 228];
+  const [x, y] = [random.nextFloat(15, 55), 205];
   const phase = random.nextFloat(0, 60);
   const handles = mapRange(phase, phase + 359, 60, degrees => getPolarPoint(x, y, 66, degrees));
   const lasers = mapIndexes(4, () =>
@@ -65,6 +62,10 @@ function drawVault(context: SceneContext): Markup {
       getDepthColor(palette, 0.6),
       11,
     ),
+    drawFill(
+      [-62, 30].map(offset => traceRect(x + 104, y + offset, 70, 32)),
+      palette.shadow,
+    ),
     drawGradient(traceCircle(x, y, 98), getDepthColor(palette, 0.45), getDepthColor(palette, 0.1)),
     drawStroke(
       [traceCircle(x, y, 46), ...handles.map(handle => traceLine([x, y], handle))],
@@ -72,44 +73,13 @@ function drawVault(context: SceneContext): Markup {
       8,
     ),
     drawFill(traceCircle(x, y, 17), palette.accent),
-    drawGround(context, 400),
     drawStroke(lasers, palette.accent, 1.8),
-    drawFigure([x - 105, 402], 118, palette.shadow, {
+    drawFill(traceCircle(x - 150, 352, 66), setAlpha(palette.light, 0.8)),
+    drawGround(context, 400),
+    drawFigure([x - 152, 402], 100, palette.shadow, {
       pose: random.pickItem<Pose>(['running', 'reaching', 'walking']),
       outfit: 'backpack',
     }),
-  ];
-}
-
-function drawCrosshair(context: SceneContext): Markup {
-  const {palette, random} = context;
-  const [x, y, radius] = [
-    random.nextFloat(-25, 25),
-    random.nextFloat(215, 240),
-    random.nextInteger(135, 160),
-  ];
-  const ticks = [0, 90, 180, 270].map(degrees =>
-    traceLine(getPolarPoint(x, y, radius * 0.62, degrees), getPolarPoint(x, y, 600, degrees)),
-  );
-  const surround = `M-400 0V600H400V0Z${traceCircle(x, y, radius)}`;
-  return [
-    drawSkyGradient(context, y + 30),
-    drawSun(context, x, y, 72),
-    drawTowerRow(context, y - 10, 60, 0.25),
-    drawGround(context, y + 76),
-    drawFigure([x, y + 76], 138, palette.shadow, {
-      pose: random.pickItem<Pose>(['running', 'walking']),
-      outfit: random.pickItem<Outfit>(['plain', 'coat']),
-    }),
-    drawFill(surround, getDepthColor(palette, 0.66)),
-    mapIndexes(6, index =>
-      drawStroke(
-        traceCircle(x, y, radius + 32 + index * 46),
-        setAlpha(palette.shadow, 0.2 + index * 0.12),
-        24,
-      ),
-    ),
-    drawStroke([traceCircle(x, y, radius), ...ticks], palette.accent, 4),
   ];
 }
 
@@ -155,38 +125,7 @@ function drawEvidenceBoard(context: SceneContext): Markup {
       pins.flat().map(pin => traceCircle(...pin, 5)),
       palette.accent,
     ),
-    drawFigure([random.pickItem([-70, 60]), 600], 320, palette.shadow, {
-      outfit: random.pickItem<Outfit>(['hatAndCoat', 'coat']),
-    }),
-  ];
-}
-
-function drawKeyhole(context: SceneContext): Markup {
-  const {palette, random} = context;
-  const traceKeyhole = (margin: number): string =>
-    `M${-46 - margin} ${266 + margin * 0.4}A${100 + margin} ${100 + margin} 0 1 1 ${46 + margin} ${266 + margin * 0.4}L${92 + margin * 1.2} ${420 + margin}H${-92 - margin * 1.2}Z`;
-  return [
-    drawSky(context, 340),
-    drawSun(
-      context,
-      random.nextFloat(-25, 25),
-      random.nextFloat(150, 200),
-      random.nextFloat(34, 52),
-    ),
-    random.nextBoolean()
-      ? drawTowerRow(context, 225, 70, 0.25)
-      : drawPineRow(random, () => 300, 80, getDepthColor(palette, 0.25)),
-    drawFill('M-100 420l60-90h80l60 90Z', palette.horizon),
-    drawFigure([0, 400], 118, palette.shadow, {
-      pose: 'walking',
-      outfit: random.pickItem<Outfit>(['hatAndCoat', 'dress', 'coat']),
-    }),
-    [0, 12, 52, 110].map((margin, index) =>
-      drawFill(
-        `M-400-100V600H400V-100Z${traceKeyhole(margin)}`,
-        index === 0 ? palette.accent : getDepthColor(palette, 0.45 + index * 0.14),
-      ),
-    ),
+    drawBust([random.pickItem([-70, 60]), 470], 0.75, palette.shadow, random.nextBoolean(0.4)),
   ];
 }
 
@@ -271,19 +210,12 @@ function drawCasino(context: SceneContext): Markup {
   ];
 }
 
-export const CRIME_SCENES = {
+export const CRIME_SCENES: Record<string, Scene> = {
   vault: {
     draw: drawVault,
     subjects: 'heist vault bank_robbery bank_robber safecracker',
     themes: 'thief thieves robbery bank money steal diamond con_artist fraud',
     affinities: ['Crime'],
-  },
-  crosshair: {
-    draw: drawCrosshair,
-    subjects: 'spy assassin sniper hitman espionage cia secret_agent',
-    themes:
-      'agent terrorism terrorist cold_war manhunt gunfight mercenary revenge conspiracy fugitive',
-    affinities: ['Action', 'Thriller', 'thrilling'],
   },
   evidenceBoard: {
     draw: drawEvidenceBoard,
@@ -291,12 +223,6 @@ export const CRIME_SCENES = {
     themes:
       'investigation serial_killer murder fbi conspiracy journalism suspect investigate police',
     affinities: ['Crime', 'Mystery', 'Documentary'],
-  },
-  keyhole: {
-    draw: drawKeyhole,
-    subjects: 'blackmail keyhole',
-    themes: 'secret mystery twist whodunit infidelity erotic affair double_life con_artist',
-    affinities: ['Mystery', 'Thriller', 'Crime'],
   },
   prison: {
     draw: drawPrison,
@@ -310,4 +236,4 @@ export const CRIME_SCENES = {
     themes: 'con_artist magician hustler bet',
     affinities: [],
   },
-} satisfies Record<string, Scene>;
+};

@@ -1,12 +1,11 @@
-import {drawDistantCity, drawTowerRow} from '../drawing/buildings.js';
-import {getDepthColor, mixColors, setAlpha} from '../drawing/color.js';
-import {drawFigure, drawFigureGroup, type Outfit} from '../drawing/figures.js';
+import {drawDistantCity} from '../drawing/buildings.js';
+import {getDepthColor, isNightPalette, setAlpha} from '../drawing/color.js';
+import {drawFigure, drawFigureGroup} from '../drawing/figures.js';
 import {drawPineRow} from '../drawing/plants.js';
 import {
-  drawConfetti,
+  drawCloudBank,
   drawHalo,
   drawHighSun,
-  drawRays,
   drawSky,
   drawSkyGradient,
   drawStars,
@@ -17,96 +16,14 @@ import {
   drawGradient,
   drawGroup,
   drawStroke,
-  getPolarPoint,
-  mapIndexes,
   mapRange,
-  SCENE_LEFT,
-  SCENE_RIGHT,
-  traceBand,
   traceCircle,
   traceEllipse,
-  traceLine,
   tracePolygon,
   type Markup,
-  type Point,
 } from '../drawing/svg.js';
 import {drawHills, drawKnoll, drawRidges} from '../drawing/terrain.js';
 import type {Scene, SceneContext} from './scene.js';
-
-function drawPlanet(context: SceneContext): Markup {
-  const {palette, random} = context;
-  const radius = random.nextInteger(72, 112);
-  const hasRings = random.nextBoolean(0.65);
-  const drawRing = (sweep: number): Markup =>
-    hasRings
-      ? [
-          [1.55, 11],
-          [1.8, 3],
-        ].map(([ratio, width]) =>
-          drawStroke(
-            `M${-radius * ratio} 0A${radius * ratio} ${radius * ratio * 0.24} 0 0 ${sweep} ${radius * ratio} 0`,
-            palette.light,
-            width,
-          ),
-        )
-      : '';
-  const craters = mapIndexes(7, index =>
-    traceCircle(
-      ...getPolarPoint(0, 0, radius * (0.2 + index * 0.095), index * 137),
-      random.nextFloat(5, radius * 0.16),
-    ),
-  );
-  const x = random.nextFloat(-90, 90);
-  return [
-    drawSkyGradient(context, 440),
-    drawStars(context, 380),
-    drawGroup(
-      {
-        x: random.nextFloat(-35, 35),
-        y: random.nextFloat(165, 205),
-        rotation: random.nextFloat(-32, -8),
-      },
-      drawHalo(0, 0, radius, palette.horizon),
-      drawRing(1),
-      drawGradient(
-        traceCircle(0, 0, radius),
-        palette.light,
-        palette.accent,
-        mixColors(palette.accent, palette.midtone, 0.6),
-      ),
-      hasRings ? '' : drawFill(craters, setAlpha(palette.midtone, 0.22)),
-      drawFill(
-        `M0 ${-radius}A${radius} ${radius} 0 0 1 0 ${radius}A${radius * 0.5} ${radius} 0 0 0 0 ${-radius}Z`,
-        setAlpha(palette.shadow, 0.3),
-      ),
-      drawRing(0),
-    ),
-    drawFill(
-      [traceCircle(-148, random.nextFloat(50, 100), 13), traceCircle(290, 130, 22)],
-      palette.horizon,
-    ),
-    drawRidges(context, 385, 440),
-    drawKnoll(context, x, 412, 30),
-    drawFigure([x, 412], 66, palette.shadow, {outfit: 'astronaut', pose: 'walking'}),
-  ];
-}
-
-function drawCloudBank({palette, random}: SceneContext, topY: number): Markup {
-  return [0, 0.25, 0.55].map((depth, index) => {
-    const y = topY + index * 38;
-    const puffs = mapRange(SCENE_LEFT, SCENE_RIGHT, 46, x =>
-      traceCircle(
-        x,
-        y + random.nextFloat(0, 26) - Math.min(40, Math.abs(x) / 5),
-        random.nextFloat(28, 48),
-      ),
-    );
-    return drawFill(
-      [...puffs, traceBand(y - 10)],
-      depth === 0 ? mixColors(palette.light, palette.horizon, 0.4) : getDepthColor(palette, depth),
-    );
-  });
-}
 
 function drawRocket(context: SceneContext): Markup {
   const {palette, random} = context;
@@ -190,100 +107,35 @@ function drawAirplanes(context: SceneContext): Markup {
   ];
 }
 
-function drawHotAirBalloon(
-  {palette}: SceneContext,
-  [x, y]: Point,
-  scale: number,
-  color: string,
-): Markup {
-  const traceGore = (radius: number): string =>
-    `M${-radius * 0.22} 92C${-radius * 0.5} 60 ${-radius} 40 ${-radius} -6A${radius} 70 0 0 1 ${radius} -6C${radius} 40 ${radius * 0.5} 60 ${radius * 0.22} 92Z`;
-  return drawGroup(
-    {x, y, scale},
-    [72, 54, 32, 11].map((radius, index) =>
-      drawFill(traceGore(radius), index % 2 === 0 ? color : palette.light),
-    ),
-    drawStroke('M-15 92l5 22M15 92l-5 22M-15 92h30', palette.shadow, 2),
-    drawFill('M-13 112h26l-3 18h-20Z', palette.shadow),
-  );
-}
-
-function drawBalloonFlight(context: SceneContext): Markup {
+function drawParachutes(context: SceneContext): Markup {
   const {palette, random} = context;
-  const distantBalloons = [-310, -145, 145, 290].map(x =>
-    drawHotAirBalloon(
-      context,
-      [x, random.nextFloat(70, 280)],
-      random.nextFloat(0.25, 0.48),
-      palette.midtone,
-    ),
-  );
-  return [
-    drawSky(context, 370),
-    drawSun(context, random.nextFloat(-120, 120), 350, 48),
-    random.nextBoolean() ? drawHills(context, 365, 425) : drawCloudBank(context, 400),
-    distantBalloons,
-    drawHotAirBalloon(
-      context,
-      [random.nextFloat(-25, 25), random.nextFloat(150, 180)],
-      random.nextFloat(1.1, 1.3),
-      palette.accent,
-    ),
-  ];
-}
-
-function drawPartyBalloons(context: SceneContext): Markup {
-  const {palette, random} = context;
-  const colors = [
-    palette.accent,
-    palette.light,
-    palette.midtone,
-    mixColors(palette.accent, palette.light, 0.5),
-    getDepthColor(palette, 0.75),
-  ];
-  const phase = random.nextFloat(0, 360);
-  const count = random.nextInteger(6, 13);
-  const centers = mapIndexes(count, index =>
-    getPolarPoint(0, 170, 31 * Math.sqrt(count - 1 - index), phase + index * 137.5),
-  );
-  const balloons = centers.map(([x, y], index) =>
+  const drawJumper = (x: number, y: number, scale: number, color: string): Markup =>
     drawGroup(
-      {x, y, rotation: x / 6, scale: random.nextFloat(0.85, 1.15)},
-      drawFill('M0 40C-44 22-42-40 0-40S44 22 0 40l5 7H-5Z', colors[index % colors.length]),
-      drawStroke('M-21-12q2-13 12-17', setAlpha(palette.light, 0.6), 4),
-    ),
-  );
+      {x, y, scale, rotation: random.nextFloat(-16, 16)},
+      drawStroke('M-80 0L-12 104-40 0M80 0L12 104 40 0', palette.shadow, 1.2),
+      drawFill('M-80 0a80 72 0 0 1 160 0q-20-16-40 0-20-16-40 0-20-16-40 0-20-16-40 0Z', color),
+      drawFill(
+        'M-40 0q0-56 40-72Q40-56 40 0 20-16 0 0q-20-16-40 0Z',
+        setAlpha(palette.shadow, 0.25),
+      ),
+      drawFigure([0, 168], 60, palette.shadow, {pose: 'cheering'}),
+    );
   return [
-    drawSkyGradient(context, 420),
-    drawRays(0, 330, random.nextInteger(10, 18), setAlpha(palette.light, 0.15)),
-    drawConfetti(context),
-    random.nextBoolean() ? drawHills(context, 385, 430) : drawTowerRow(context, 350, 50, 0.42),
-    drawStroke(
-      centers.map(([x, y]) => traceLine([x, y + 40], [0, 326])),
-      setAlpha(palette.light, 0.8),
-      1,
+    drawSky(context, 380),
+    drawSun(context, random.nextFloat(-90, 90), 330, 62),
+    random.nextBoolean() ? drawRidges(context, 355, 430) : drawCloudBank(context, 400),
+    [-330, -235, -140, 140, 240, 340].map(x =>
+      drawJumper(x, random.nextFloat(60, 260), random.nextFloat(0.25, 0.45), palette.midtone),
     ),
-    balloons,
-    drawKnoll(context, -20, 414, 30),
-    drawFigure([-19, 414], 82, palette.shadow, {
-      pose: 'cheering',
-      outfit: random.pickItem<Outfit>(['plain', 'dress']),
-    }),
+    drawJumper(random.nextFloat(-20, 20), 140, 1.1, palette.accent),
   ];
 }
 
-export const FLIGHT_SCENES = {
-  planet: {
-    draw: drawPlanet,
-    subjects: 'space planet galaxy interstellar spaceship starship galactic cosmos',
-    themes: 'alien universe astronaut future science',
-    affinities: ['Science Fiction'],
-    temperature: 'cool',
-  },
+export const FLIGHT_SCENES: Record<string, Scene> = {
   rocket: {
     draw: drawRocket,
-    subjects: 'rocket nasa astronaut spacecraft apollo space mars',
-    themes: 'moon science inventor launch orbit',
+    subjects: 'rocket nasa astronaut spacecraft apollo mars',
+    themes: 'space moon science inventor launch orbit',
     affinities: ['Science Fiction'],
   },
   saucer: {
@@ -291,6 +143,7 @@ export const FLIGHT_SCENES = {
     subjects: 'alien ufo extraterrestrial',
     themes: 'invasion abduction paranormal',
     affinities: ['Science Fiction'],
+    acceptsPalette: isNightPalette,
   },
   airplanes: {
     draw: drawAirplanes,
@@ -298,16 +151,10 @@ export const FLIGHT_SCENES = {
     themes: 'travel jet hijacking military',
     affinities: [],
   },
-  balloonFlight: {
-    draw: drawBalloonFlight,
-    subjects: 'balloon airship steampunk',
-    themes: 'whimsical travel imagination journey magical inventor',
-    affinities: ['Animation', 'Family', 'Adventure', 'quirky', 'cozy'],
+  parachutes: {
+    draw: drawParachutes,
+    subjects: 'paratrooper skydiving world_war spy',
+    themes: 'military mission stunt special_force',
+    affinities: ['War'],
   },
-  partyBalloons: {
-    draw: drawPartyBalloons,
-    subjects: 'birthday prom',
-    themes: 'party silly slapstick celebration toy absurd parody feel_good',
-    affinities: ['Comedy', 'Animation', 'funny', 'quirky'],
-  },
-} satisfies Record<string, Scene>;
+};

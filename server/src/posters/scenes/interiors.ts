@@ -1,8 +1,8 @@
 import {drawDistantCity, drawGarland} from '../drawing/buildings.js';
 import {getDepthColor, mixColors, setAlpha} from '../drawing/color.js';
-import {drawFigure, drawFigureGroup, type Outfit, type Pose} from '../drawing/figures.js';
-import {tracePine} from '../drawing/plants.js';
-import {drawBeam, drawHalo, drawSky, drawSkyGradient, drawSun} from '../drawing/sky.js';
+import {drawFigure, type Outfit, type Pose} from '../drawing/figures.js';
+import {drawPottedPlant} from '../drawing/plants.js';
+import {drawHalo, drawSky, drawSkyGradient, drawSun} from '../drawing/sky.js';
 import {
   drawFill,
   drawGradient,
@@ -14,12 +14,10 @@ import {
   traceBand,
   traceCircle,
   traceEllipse,
-  tracePolygon,
   traceRect,
   type Markup,
-  type Point,
 } from '../drawing/svg.js';
-import {drawGround, drawHills, drawPlain} from '../drawing/terrain.js';
+import {drawGround, drawHills} from '../drawing/terrain.js';
 import type {Scene, SceneContext} from './scene.js';
 
 /** A wall, with a window at |x| < `halfWidth` and 70 < y < 300 that shows the sky. */
@@ -53,13 +51,6 @@ function drawWindowWall(context: SceneContext, halfWidth: number, paneCount: num
     ),
     drawStroke(opening, getDepthColor(palette, 0.8), 8),
   ];
-}
-
-function drawPottedPlant({palette}: SceneContext, [x, y]: Point, scale: number): Markup {
-  const leaves = [-50, -25, 0, 25, 50].map(rotation =>
-    drawGroup({y: -34, rotation}, drawFill('M0 0Q-20-56 0-92 20-56 0 0Z', palette.shadow)),
-  );
-  return drawGroup({x, y, scale}, leaves, drawFill('M-22-38h44L15 0h-30Z', palette.accent));
 }
 
 function drawLivingRoom(context: SceneContext): Markup {
@@ -193,93 +184,7 @@ function drawOffice(context: SceneContext): Markup {
   ];
 }
 
-function drawOpenBook(context: SceneContext): Markup {
-  const {palette, random} = context;
-  const loosePages = mapIndexes(9, index =>
-    drawGroup(
-      {
-        x: (index - 4) * 62 + random.nextFloat(-12, 12),
-        y: random.nextFloat(60, 190),
-        rotation: random.nextFloat(-50, 50),
-        scale: random.nextFloat(0.6, 1.1),
-      },
-      drawFill('M-14-18q14 4 28 0-4 18 2 36-14 4-28 0-6-18-2-36Z', setAlpha(palette.light, 0.85)),
-    ),
-  );
-  const halves = [false, true].map(isMirrored =>
-    drawGroup(
-      {y: 400, isMirrored},
-      drawFill('M0 14l176-4-10-30H0Z', palette.accent),
-      drawFill('M0 6Q70-18 166 2l-14-34L0-30Z', getDepthColor(palette, 0.15)),
-      drawFill(
-        'M0 0Q60-40 158-14l-34-56Q50-92 0-52Z',
-        mixColors(palette.light, palette.horizon, isMirrored ? 0.5 : 0),
-      ),
-      drawStroke(
-        [0, 1, 2].map(
-          index => `M20 ${-52 + index * 12}q44-24 ${92 + index * 7} ${-8 + index * 0.5}`,
-        ),
-        setAlpha(palette.midtone, 0.5),
-        2,
-      ),
-    ),
-  );
-  return [
-    drawSky(context, 420),
-    drawSun(context, 0, 270, random.nextFloat(75, 100)),
-    loosePages,
-    drawGround(context, 408),
-    drawFill(
-      [-105, -72, 84, 112].map(x => tracePine(x, 335, random.nextFloat(55, 105))),
-      getDepthColor(palette, 0.6),
-    ),
-    halves,
-    drawFigureGroup(context, [0, 346], 92),
-  ];
-}
-
-function drawGallery(context: SceneContext): Markup {
-  const {palette, random} = context;
-  const drawPainting = (x: number, halfWidth: number, topY: number): Markup => [
-    drawBeam([x, -20], [x, 380], halfWidth * 3, palette.light),
-    drawStroke(traceRect(x - halfWidth, topY, halfWidth * 2, 190), palette.shadow, 16),
-    drawFill(traceRect(x - halfWidth, topY, halfWidth * 2, 190), palette.light),
-    drawFill(
-      traceArch(
-        x + random.nextFloat(-0.4, 0.4) * halfWidth,
-        topY + 190,
-        halfWidth,
-        random.nextFloat(120, 170),
-      ),
-      palette.sky,
-    ),
-    drawFill(
-      traceCircle(
-        x + random.nextFloat(-0.45, 0.45) * halfWidth,
-        topY + random.nextFloat(52, 80),
-        halfWidth * 0.38,
-      ),
-      palette.accent,
-    ),
-    drawFill(
-      tracePolygon(
-        [x - halfWidth, topY + 190],
-        [x + random.nextFloat(-0.7, 0.7) * halfWidth, topY + 95],
-        [x + halfWidth, topY + 190],
-      ),
-      getDepthColor(palette, 0.25),
-    ),
-  ];
-  return [
-    drawGradient(traceBand(0, 382), getDepthColor(palette, 0.65), getDepthColor(palette, 0.35)),
-    drawPainting(0, random.nextInteger(95, 125), 95),
-    [-290, 290].map(x => drawPainting(x, 62, 105)),
-    drawPlain(context, 380, getDepthColor(palette, 0.6)),
-    drawFigureGroup(context, [random.nextFloat(-50, 50), 420], 160),
-  ];
-}
-
-export const INTERIOR_SCENES = {
+export const INTERIORS_SCENES: Record<string, Scene> = {
   livingRoom: {
     draw: drawLivingRoom,
     subjects: 'sitcom',
@@ -299,16 +204,4 @@ export const INTERIOR_SCENES = {
     themes: 'boss company journalism money career employee entrepreneur executive newspaper',
     affinities: ['Comedy', 'Drama'],
   },
-  openBook: {
-    draw: drawOpenBook,
-    subjects: 'writer novelist author poet library storybook',
-    themes: 'novel diary letter imagination poetry biopic literature',
-    affinities: ['Documentary', 'Animation', 'Fantasy', 'thoughtful'],
-  },
-  gallery: {
-    draw: drawGallery,
-    subjects: 'painter painting gallery museum sculptor',
-    themes: 'art artist fashion photographer designer arthouse',
-    affinities: ['Documentary', 'quirky'],
-  },
-} satisfies Record<string, Scene>;
+};

@@ -1,5 +1,5 @@
 import type {Genre, Mood} from '../../catalog/vocabulary.js';
-import type {ColorTemperature, Palette} from '../drawing/color.js';
+import type {Palette} from '../drawing/color.js';
 import type {Markup} from '../drawing/svg.js';
 import type {Random} from '../random.js';
 
@@ -22,5 +22,6 @@ export interface Scene {
   themes: string;
   /** The genres and moods that the scene suits when no term matches. */
   affinities: (Genre | Mood)[];
-  temperature?: ColorTemperature;
+  /** Restricts the mood's palettes, such as to night skies for a scene in space. */
+  acceptsPalette?(palette: Palette): boolean;
 }

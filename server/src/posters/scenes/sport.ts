@@ -158,7 +158,7 @@ function drawTrophy(context: SceneContext): Markup {
   ];
 }
 
-export const SPORT_SCENES = {
+export const SPORT_SCENES: Record<string, Scene> = {
   stadium: {
     draw: drawStadium,
     subjects:
@@ -178,4 +178,4 @@ export const SPORT_SCENES = {
     themes: 'champion tournament contest compete prize underdog championship',
     affinities: ['Reality', 'Sport'],
   },
-} satisfies Record<string, Scene>;
+};

@@ -1,18 +1,18 @@
-import {drawGarland, drawHouse, drawTowerRow, mapLots, traceArchRow} from '../drawing/buildings.js';
+import {drawDistantCity, drawHouse, mapLots, traceArchRow} from '../drawing/buildings.js';
 import {getDepthColor, mixColors, setAlpha} from '../drawing/color.js';
-import {drawFigure, drawFigureGroup} from '../drawing/figures.js';
+import {drawFigureGroup} from '../drawing/figures.js';
 import {traceRoundTree} from '../drawing/plants.js';
 import {
   drawBirds,
   drawHalo,
   drawHighSun,
-  drawParticles,
   drawSky,
-  drawSun,
   drawSunlitSky,
+  traceSparkle,
 } from '../drawing/sky.js';
 import {
   drawFill,
+  drawGradient,
   drawGroup,
   drawStroke,
   getPolarPoint,
@@ -22,13 +22,11 @@ import {
   SCENE_RIGHT,
   traceArch,
   traceCircle,
-  traceLine,
   tracePolygon,
   traceRect,
   type Markup,
-  type Point,
 } from '../drawing/svg.js';
-import {drawGround, drawHills, drawPlain, drawWater} from '../drawing/terrain.js';
+import {drawGround, drawPlain, drawRidges} from '../drawing/terrain.js';
 import type {Scene, SceneContext} from './scene.js';
 
 function drawSuburb(context: SceneContext): Markup {
@@ -149,98 +147,43 @@ function drawSchool(context: SceneContext): Markup {
   ];
 }
 
-function drawFirework(
-  {palette, random}: SceneContext,
-  x: number,
-  y: number,
-  radius: number,
-): Markup {
-  const traceSparks = (innerRatio: number, outerRatio: number, phase: number): string[] =>
-    mapRange(phase, 359, 22.5, degrees =>
-      traceLine(
-        getPolarPoint(x, y, radius * innerRatio, degrees),
-        getPolarPoint(x, y, radius * outerRatio, degrees),
-      ),
-    );
-  return [
-    drawStroke(traceSparks(0.55, 1, 0), random.pickItem([palette.light, palette.accent]), 2.4),
-    drawStroke(traceSparks(0.2, 0.6, 11), palette.light, 1.6),
-  ];
-}
-
-function drawFairground(context: SceneContext): Markup {
+function drawDiner(context: SceneContext): Markup {
   const {palette, random} = context;
-  const [x, y, radius] = [random.nextFloat(-55, -15), 225, random.nextFloat(115, 138)];
-  const rim = mapRange(random.nextFloat(0, 29), 359.9, 30, degrees =>
-    getPolarPoint(x, y, radius, degrees),
+  const signX = random.nextFloat(-115, -75);
+  const bulbs = mapRange(0, 359, 24, degrees =>
+    traceCircle(...getPolarPoint(signX, 150, 45, degrees), 3),
   );
-  const stripes = mapRange(-75, 45, 60, stripeX => `M0-120L${stripeX} -55v55h30v-55Z`);
+  const patrons = [-30, 45, 120, 200]
+    .filter(() => random.nextBoolean(0.7))
+    .map(x => traceCircle(x, 344, 8) + traceArch(x, 376, 26, 23));
   return [
-    drawSky(context, 400),
-    drawHalo(x, y, radius * 0.6, palette.light),
-    [-290, 140, 300].map(fireworkX =>
-      drawFirework(context, fireworkX, random.nextFloat(65, 130), random.nextFloat(32, 52)),
-    ),
-    drawTowerRow(context, 340, 40, 0.25),
-    drawStroke(
-      [
-        traceCircle(x, y, radius),
-        traceCircle(x, y, radius * 0.7),
-        ...rim.map(point => traceLine([x, y], point)),
-      ],
-      getDepthColor(palette, 0.8),
-      2.6,
-    ),
-    drawStroke(traceLine([x - 62, 420], [x, y], [x + 62, 420]), palette.shadow, 8),
+    drawSky(context, 390),
+    drawHighSun(context),
+    random.nextBoolean() ? drawRidges(context, 320, 400) : drawDistantCity(context, 240),
+    drawHalo(signX, 150, 50, palette.accent),
+    drawStroke(`M${signX - 12} 410V190M${signX + 12} 410V190`, palette.shadow, 5),
     drawFill(
-      rim.map(([cabinX, cabinY]) => `M${cabinX - 13} ${cabinY + 5}h26q0 20-13 20t-13-20Z`),
+      [traceCircle(signX, 150, 54), `M${signX - 50} 218h80v-12l34 26-34 26v-12h-80Z`],
       palette.accent,
     ),
+    drawFill([...bulbs, traceSparkle(signX, 150, 32)], palette.light),
+    drawFill('M-62 410V308h-18l-8-22 380 12v12h-30V410Z', getDepthColor(palette, 0.85)),
     drawFill(
-      [traceCircle(x, y, 11), ...rim.map(point => traceCircle(...point, 4.5))],
+      mapRange(-52, 200, 76, x => traceRect(x, 318, 72, 58)),
       palette.light,
     ),
-    drawGroup(
-      {x: 115, y: 415},
-      drawFill('M0-120L90-55h-12V0H-78v-55h-12ZM0-120v-24l22 7-20 7Z', palette.accent),
-      drawFill(stripes, palette.light),
-      drawFill('M-22 0Q-4-20 0-50 4-20 22 0ZM-90-57H90v5H-90Z', palette.shadow),
+    drawFill(patrons, palette.shadow),
+    drawStroke('M-74 299l358 5M-60 388h320', palette.accent, 3),
+    drawGround(context, 406),
+    drawGradient(
+      'M-52 406h300l90 70h-450Z',
+      setAlpha(palette.horizon, 0.5),
+      setAlpha(palette.horizon, 0),
     ),
-    drawGround(context, 414),
   ];
 }
 
-function drawWeddingArch(context: SceneContext): Markup {
-  const {palette, random} = context;
-  const getArchPoint = (degrees: number): Point =>
-    getPolarPoint(random.nextFloat(-9, 9), 292 + random.nextFloat(-9, 9), 124, degrees);
-  const drawFlowers = (color: string, step: number, radius: number): Markup =>
-    drawFill(
-      mapRange(115, 425, step, degrees =>
-        traceCircle(...getArchPoint(degrees), radius * random.nextFloat(0.6, 1.2)),
-      ),
-      color,
-    );
-  return [
-    drawSky(context, 370),
-    drawSun(context, 0, 300, 80),
-    random.nextBoolean() ? drawWater(context, 362, 0) : drawHills(context, 355, 415),
-    drawGarland(context, random.nextFloat(30, 70)),
-    drawFlowers(getDepthColor(palette, 0.75), 5, 16),
-    drawFlowers(palette.accent, 9, 9),
-    drawFlowers(palette.light, 11, 5.5),
-    drawGround(context, 404),
-    drawFigure([-35, 405], 138, palette.shadow, {pose: 'reaching'}),
-    drawFigure([35, 405], 130, palette.shadow, {
-      pose: 'reaching',
-      outfit: 'gown',
-      isMirrored: true,
-    }),
-    drawParticles(random, 40, 100, setAlpha(palette.light, 0.8)),
-  ];
-}
-
-export const TOWN_SCENES = {
+export const TOWN_SCENES: Record<string, Scene> = {
   suburb: {
     draw: drawSuburb,
     subjects: 'suburbia suburb suburban housewife',
@@ -260,16 +203,10 @@ export const TOWN_SCENES = {
     themes: 'teen student teacher classmate professor academy',
     affinities: [],
   },
-  fairground: {
-    draw: drawFairground,
-    subjects: 'circus carnival amusement_park theme_park funfair',
-    themes: 'festival clown teen nostalgic coming_of first_love magician summer campy',
-    affinities: ['Comedy', 'Family', 'Romance', 'funny', 'quirky'],
+  diner: {
+    draw: drawDiner,
+    subjects: 'diner motel waitress',
+    themes: 'dark_comedy small_town road_trip drug stoner deadpan raunchy bar indie cult_classic',
+    affinities: ['Comedy', 'Crime', 'Drama', 'quirky'],
   },
-  weddingArch: {
-    draw: drawWeddingArch,
-    subjects: 'wedding bride groom',
-    themes: 'engaged engagement marry matchmaker fake_relationship',
-    affinities: [],
-  },
-} satisfies Record<string, Scene>;
+};

@@ -174,7 +174,7 @@ function drawTrain(context: SceneContext): Markup {
   ];
 }
 
-export const TRANSPORT_SCENES = {
+export const TRANSPORT_SCENES: Record<string, Scene> = {
   highway: {
     draw: drawHighway,
     subjects: 'road_trip road_movie highway trucker hitchhiker',
@@ -193,4 +193,4 @@ export const TRANSPORT_SCENES = {
     themes: 'travel journey express immigration orphan',
     affinities: ['History', 'Adventure', 'Mystery'],
   },
-} satisfies Record<string, Scene>;
+};

@@ -1,17 +1,8 @@
-import {drawDragon} from '../drawing/animals.js';
 import {drawDistantCity, traceArchRow, traceTurret} from '../drawing/buildings.js';
-import {getDepthColor, mixColors, setAlpha} from '../drawing/color.js';
+import {getDepthColor, mixColors} from '../drawing/color.js';
 import {drawFigure, drawFigureGroup} from '../drawing/figures.js';
-import {createBranches, drawBareTree, traceRoundTree} from '../drawing/plants.js';
-import {
-  drawBirds,
-  drawParticles,
-  drawSky,
-  drawSkyGradient,
-  drawSun,
-  drawSunlitSky,
-  scatterPoints,
-} from '../drawing/sky.js';
+import {createBranches, traceRoundTree} from '../drawing/plants.js';
+import {drawParticles, drawSky, drawSun, drawSunlitSky, scatterPoints} from '../drawing/sky.js';
 import {
   drawFill,
   drawGradient,
@@ -22,98 +13,12 @@ import {
   traceArch,
   traceBand,
   traceCircle,
-  traceEllipse,
   tracePolygon,
   traceRect,
   type Markup,
 } from '../drawing/svg.js';
-import {
-  drawGround,
-  drawKnoll,
-  drawPlain,
-  drawRidges,
-  drawWater,
-  traceWindingPath,
-} from '../drawing/terrain.js';
+import {drawGround, drawKnoll, drawPlain, drawRidges, drawWater} from '../drawing/terrain.js';
 import type {Scene, SceneContext} from './scene.js';
-
-function drawCastle(context: SceneContext): Markup {
-  const {palette, random, hasTerm} = context;
-  const x = random.nextFloat(-35, 35);
-  const turrets = [-88, -50, 0, 46, 86].map(turretX => ({
-    turretX,
-    width: turretX === 0 ? 38 : random.nextInteger(22, 30),
-    height: random.nextFloat(120, 175) - Math.abs(turretX) * 0.85,
-  }));
-  const flags = turrets.map(
-    ({turretX, width, height}) => `M${turretX} ${4 - height - width * 1.6}v-18l18 5-17 5Z`,
-  );
-  return [
-    drawSunlitSky(context, 380, [x, 225]),
-    drawRidges(context, 335, 420),
-    drawGroup(
-      {x, y: 368},
-      drawFill(flags, palette.accent),
-      drawFill(
-        [
-          traceRect(-90, -52, 180, 80),
-          traceRect(-48, -88, 94, 60),
-          ...mapRange(-78, 76, 13, merlonX => traceRect(merlonX, -59, 7, 8)),
-          ...turrets.map(({turretX, width, height}) => traceTurret(turretX, 0, width, height)),
-        ],
-        palette.shadow,
-      ),
-      drawFill(
-        [
-          traceArch(0, 0, 24, 38),
-          ...turrets.map(({turretX, height}) => traceArch(turretX, 26 - height, 7, 16)),
-        ],
-        palette.light,
-      ),
-    ),
-    drawKnoll(context, x, 368, 80),
-    drawGradient(
-      traceWindingPath(x + 3, 368),
-      palette.horizon,
-      setAlpha(palette.midtone, 0.4),
-      setAlpha(palette.midtone, 0),
-    ),
-    hasTerm('dragon')
-      ? drawDragon([-85, 115], 1.05, palette.shadow)
-      : drawBirds(context, -165, 140),
-  ];
-}
-
-function drawSwordInStone(context: SceneContext): Markup {
-  const {palette, random} = context;
-  const x = random.nextFloat(-25, 25);
-  const banners = [-320, -230, -140, 150, 240, 330].map(bannerX =>
-    drawGroup(
-      {x: bannerX, y: 440, rotation: random.nextFloat(-14, 14), scale: random.nextFloat(0.8, 1.2)},
-      drawFill('M0-150q24-6 54 8l-18 8 16 14q-28-10-52-2Z', palette.accent),
-      drawStroke('M0 0v-164', palette.shadow, 3),
-    ),
-  );
-  return [
-    drawSky(context, 380),
-    drawSun(context, x, 190, random.nextFloat(75, 105)),
-    drawRidges(context, 335, 420),
-    banners,
-    drawGroup(
-      {x, y: 385, rotation: random.nextFloat(-7, 7)},
-      drawFill('M-13-204h26L9 10H-9Z', getDepthColor(palette, 0.4)),
-      drawFill(['M0-204h13L9 10H0Z'], getDepthColor(palette, 0.7)),
-      drawFill(
-        ['M-6-268H6v52q30 2 46-8 0 24-52 24t-52-24q16 10 46 8Z', traceCircle(0, -274, 12)],
-        palette.shadow,
-      ),
-      drawFill(traceCircle(0, -209, 5), palette.accent),
-      drawFill('M-110 50l30-44 34-6 20-24 44 2 24 22 34 10 34 40Z', palette.shadow),
-    ),
-    drawKnoll(context, x, 410),
-    drawParticles(random, 36, 140, setAlpha(palette.light, 0.7)),
-  ];
-}
 
 function drawPagoda({palette, random}: SceneContext, x: number): Markup {
   const tierCount = random.nextInteger(3, 5);
@@ -145,7 +50,7 @@ function drawTemple(context: SceneContext): Markup {
     drawRidges(context, 335, 425),
     drawPagoda(context, x),
     drawGroup(
-      {x: 235, y: 40, rotation: -105},
+      {x: 250, y: 60, rotation: -100},
       drawStroke('M0 0v220', palette.shadow, 12),
       branches,
       blossoms,
@@ -214,6 +119,7 @@ function drawColumns(context: SceneContext): Markup {
   const {palette, random, hasTerm} = context;
   const stoneColor = mixColors(palette.light, palette.horizon, 0.4);
   const shadeColor = getDepthColor(palette, 0.3);
+  const isAncient = hasTerm('ancient rome roman greek mythology');
   const spacing = random.pickItem([34, 47.6]);
   const columns = mapRange(
     -119,
@@ -230,12 +136,10 @@ function drawColumns(context: SceneContext): Markup {
   ];
   return [
     drawSunlitSky(context, 370, [0, 190]),
-    hasTerm('ancient rome roman greek mythology')
-      ? drawRidges(context, 310, 400)
-      : drawDistantCity(context, 255),
+    isAncient ? drawRidges(context, 310, 400) : drawDistantCity(context, 255),
     drawGroup(
       {y: 360, scale: random.nextFloat(0.95, 1.1)},
-      hasTerm('politics political president senator election government') ? dome : '',
+      !isAncient && hasTerm('politics political president senator election government') ? dome : '',
       drawFill(traceRect(-126, -132, 252, 134), getDepthColor(palette, 0.7)),
       drawFill([...columns, 'M-140-130v-18h-8L0-204l148 56h-8v18Z'], stoneColor),
       drawFill('M-104-154L0-192l104 38Z', shadeColor),
@@ -301,73 +205,7 @@ function drawManor(context: SceneContext): Markup {
   ];
 }
 
-function drawBattlefield(context: SceneContext): Markup {
-  const {palette, random} = context;
-  const x = random.nextFloat(-30, 30);
-  const smoke = [-290, -140, 160].map(smokeX =>
-    drawFill(
-      mapIndexes(9, index =>
-        traceCircle(
-          smokeX + index * index * 1.3 + random.nextFloat(-7, 7),
-          350 - index * 25,
-          10 + index * 4.4,
-        ),
-      ),
-      setAlpha(palette.midtone, 0.42),
-    ),
-  );
-  const bombers = mapIndexes(random.nextInteger(2, 4), index =>
-    drawGroup(
-      {
-        x: -110 + index * 68,
-        y: random.nextFloat(60, 140),
-        rotation: -8,
-        scale: random.nextFloat(0.6, 1),
-      },
-      drawFill(
-        'M-30-12h5l7 9h16l-8-13h6L10-3q18 0 20 4-4 4-20 4L-6 20h-6L-4 5l-24-3Z',
-        palette.shadow,
-      ),
-    ),
-  );
-  const soldierCount = random.pickItem([1, 3, 4]);
-  const wire = mapRange(-400, 400, 17, coilX =>
-    traceEllipse(coilX, 428, 15, 17 + random.nextFloat(-3, 3)),
-  );
-  return [
-    drawSkyGradient(context, 380),
-    drawSun(context, x, 300, random.nextFloat(85, 120)),
-    smoke,
-    bombers,
-    drawRidges(context, 360, 420),
-    drawKnoll(context, x, 385),
-    mapIndexes(soldierCount, index =>
-      drawFigure(
-        [x + (index - (soldierCount - 1) / 2) * 58, 390],
-        soldierCount === 1 ? 135 : random.nextFloat(88, 100),
-        palette.shadow,
-        {pose: 'walking', outfit: 'soldier'},
-      ),
-    ),
-    drawStroke(wire, palette.shadow, 1.4),
-    drawBareTree(random, [-175, 430], 130, palette.shadow),
-    drawParticles(random, 36, 180, palette.accent),
-  ];
-}
-
-export const HISTORY_SCENES = {
-  castle: {
-    draw: drawCastle,
-    subjects: 'castle fairy_tale princess dragon kingdom wizard high_fantasy',
-    themes: 'magic prince king queen royalty medieval throne enchanted sorcerer',
-    affinities: ['Fantasy'],
-  },
-  swordInStone: {
-    draw: drawSwordInStone,
-    subjects: 'knight medieval sword crusade viking excalibur',
-    themes: 'warrior quest mythology legend empire epic high_fantasy',
-    affinities: ['Fantasy', 'History'],
-  },
+export const LANDMARKS_SCENES: Record<string, Scene> = {
   temple: {
     draw: drawTemple,
     subjects: 'samurai martial_art kung_fu ninja karate shaolin dynasty wuxia',
@@ -385,7 +223,7 @@ export const HISTORY_SCENES = {
     subjects:
       'courtroom lawyer attorney trial politics president senator ancient_world ancient_rome gladiator supreme_court',
     themes:
-      'judge justice election government political corruption law rome greek mythology civil_right museum scandal',
+      'judge justice election government political corruption law rome greek civil_right scandal',
     affinities: ['History', 'Documentary'],
   },
   manor: {
@@ -394,10 +232,4 @@ export const HISTORY_SCENES = {
     themes: 'mansion estate whodunit wealthy inheritance victorian class duke butler',
     affinities: ['History'],
   },
-  battlefield: {
-    draw: drawBattlefield,
-    subjects: 'world_war vietnam_war anti_war battlefield wwii platoon',
-    themes: 'war soldier military army nazi marine troop veteran',
-    affinities: ['War'],
-  },
-} satisfies Record<string, Scene>;
+};

@@ -1,16 +1,12 @@
-import {drawStreetLamp, drawTowerRow} from '../drawing/buildings.js';
-import {getDepthColor, mixColors, setAlpha} from '../drawing/color.js';
-import {drawFigureGroup} from '../drawing/figures.js';
-import {drawPalm, drawPineRow, traceBlades} from '../drawing/plants.js';
+import {getDepthColor, isCoolPalette, mixColors, setAlpha} from '../drawing/color.js';
+import {traceBlades} from '../drawing/plants.js';
 import {drawBeam, drawBirds, drawHalo, drawParticles, drawSky, drawSun} from '../drawing/sky.js';
 import {
   drawFill,
   drawGradient,
   drawGroup,
-  drawStroke,
   mapIndexes,
   mapRange,
-  SCENE_LEFT,
   traceArch,
   traceBand,
   traceCircle,
@@ -19,14 +15,7 @@ import {
   type Markup,
   type Point,
 } from '../drawing/svg.js';
-import {
-  drawCliff,
-  drawGround,
-  drawKnoll,
-  drawWater,
-  traceRidge,
-  traceWaves,
-} from '../drawing/terrain.js';
+import {drawCliff, drawWater, traceRidge, traceWaves} from '../drawing/terrain.js';
 import type {Scene, SceneContext} from './scene.js';
 
 function drawSailboat({palette}: SceneContext, [x, y]: Point, scale: number): Markup {
@@ -62,10 +51,28 @@ function drawTallShip({palette}: SceneContext, [x, y]: Point, scale: number): Ma
   );
 }
 
+function drawSteamer({palette}: SceneContext, [x, y]: Point, scale: number): Markup {
+  return drawGroup(
+    {x, y, scale},
+    drawFill('M-40-56l-3-34h18l3 34ZM0-56l-3-34h18l3 34Z', palette.accent),
+    drawFill('M-104-30h24v-14h14v-14H48v14h16v14l48-8L92 6H-90ZM76-30v-62h2v62Z', palette.shadow),
+    drawFill(
+      mapRange(
+        -60,
+        44,
+        13,
+        portholeX => traceRect(portholeX, -47, 7, 5) + traceCircle(portholeX + 3, -20, 2),
+      ),
+      palette.light,
+    ),
+  );
+}
+
 function drawSea(context: SceneContext): Markup {
   const {palette, random, hasTerm} = context;
   const x = random.nextFloat(-50, 50);
-  const drawShip = hasTerm('pirate ship navy naval captain crew') ? drawTallShip : drawSailboat;
+  const drawMotorOrSailShip = hasTerm('ship navy naval cruise liner') ? drawSteamer : drawSailboat;
+  const drawShip = hasTerm('pirate viking') ? drawTallShip : drawMotorOrSailShip;
   const isStormy = hasTerm('storm shipwreck pirate survival');
   const waves = mapIndexes(4, index =>
     drawFill(
@@ -177,74 +184,7 @@ function drawUnderwater(context: SceneContext): Markup {
   ];
 }
 
-function drawBeach(context: SceneContext): Markup {
-  const {palette, random} = context;
-  const x = random.nextFloat(10, 70);
-  return [
-    drawSky(context, 325),
-    drawSun(context, x, random.nextFloat(250, 305), random.nextFloat(60, 95)),
-    drawFill(
-      `M${random.nextFloat(110, 190)} 326q40-8 64-40t50-8 60 14 80 34Z`,
-      getDepthColor(palette, 0.35),
-    ),
-    drawWater(context, 325, x),
-    drawKnoll(context, -50, 402),
-    drawPalm(random, [-150, 410], random.nextFloat(250, 310), palette.shadow),
-    drawPalm(random, [-112, 408], random.nextFloat(140, 190), palette.shadow),
-    drawPalm(random, [320, 450], 260, palette.shadow),
-    drawFigureGroup(context, [x - 14, 408], 84),
-  ];
-}
-
-function drawBridge(context: SceneContext): Markup {
-  const {palette, random} = context;
-  const x = random.nextFloat(-25, 25);
-  const arches = [-240, 0, 240].map(archX => `M${archX - 96} 440a96 84 0 0 1 192 0Z`);
-  return [
-    drawSky(context, 370),
-    drawSun(context, x, random.nextFloat(215, 255), random.nextFloat(70, 105)),
-    drawTowerRow(context, 290, 50, 0.24),
-    drawWater(context, 372, 0),
-    drawFill(['M-400 350V440H400V350Q0 310-400 350Z', ...arches], palette.shadow),
-    drawStroke(
-      [
-        'M-400 328Q0 288 400 328',
-        ...mapRange(-396, 400, 18, postX => `M${postX} ${308 + postX ** 2 / 8000}v24`),
-      ],
-      palette.shadow,
-      3,
-    ),
-    [-135, 135].map(lampX => drawStreetLamp(context, [lampX, 334], 140)),
-    drawFigureGroup(context, [x, 331], 92),
-    drawGround(context, 439),
-  ];
-}
-
-function drawLake(context: SceneContext): Markup {
-  const {palette, random} = context;
-  const x = random.nextFloat(-10, 50);
-  return [
-    drawSky(context, 300),
-    drawSun(context, x, random.nextFloat(130, 210), random.nextFloat(40, 66)),
-    drawFill(traceRidge(random, 255, 34), getDepthColor(palette, 0.2)),
-    drawPineRow(random, () => 298, 52, getDepthColor(palette, 0.48), 0.8),
-    drawWater(context, 300, x),
-    drawFill(
-      [
-        traceRect(SCENE_LEFT, 384, x + 460, 9),
-        ...mapRange(x - 448, x + 60, 62, postX => traceRect(postX, 374, 7, 56)),
-      ],
-      palette.shadow,
-    ),
-    drawFigureGroup(context, [x - 6, 384], 92),
-    drawFill(
-      traceBlades(random, () => 460, 11, 56),
-      palette.shadow,
-    ),
-  ];
-}
-
-export const WATER_SCENES = {
+export const SEA_SCENES: Record<string, Scene> = {
   sea: {
     draw: drawSea,
     subjects: 'sea pirate ship sailor sailing boat voyage shipwreck navy cruise viking',
@@ -263,26 +203,6 @@ export const WATER_SCENES = {
       'underwater shark whale submarine mermaid ocean dolphin fish diver reef atlantis octopus',
     themes: 'sea diving marine',
     affinities: [],
-    temperature: 'cool',
+    acceptsPalette: isCoolPalette,
   },
-  beach: {
-    draw: drawBeach,
-    subjects: 'beach island surfing surfer hawaii tropical caribbean resort',
-    themes: 'vacation summer miami florida paradise los_angeles honeymoon brazil travel dating',
-    affinities: ['Reality', 'Romance', 'Comedy'],
-  },
-  bridge: {
-    draw: drawBridge,
-    subjects: 'venice vienna amsterdam prague bridge',
-    themes:
-      'love_story romcom forbidden_love tragic_love love_triangle italy london romance lover affair',
-    affinities: ['Romance', 'romantic'],
-  },
-  lake: {
-    draw: drawLake,
-    subjects: 'lake fishing',
-    themes:
-      'grief melancholy fatherhood sibling divorce illness aging slow_burn character_study loss widow',
-    affinities: ['Drama', 'emotional', 'thoughtful'],
-  },
-} satisfies Record<string, Scene>;
+};

@@ -1,7 +1,7 @@
-import {traceArchRow, traceTurret} from '../drawing/buildings.js';
+import {drawTowerRow} from '../drawing/buildings.js';
 import {getDepthColor, mixColors, setAlpha} from '../drawing/color.js';
 import {drawFigure, type Outfit, type Pose} from '../drawing/figures.js';
-import {drawBareTree, drawPineRow} from '../drawing/plants.js';
+import {drawPineRow} from '../drawing/plants.js';
 import {drawRays, drawSky, drawSun} from '../drawing/sky.js';
 import {
   drawFill,
@@ -19,113 +19,8 @@ import {
   traceRect,
   type Markup,
 } from '../drawing/svg.js';
-import {createHillProfile, drawGround, drawKnoll, traceProfile} from '../drawing/terrain.js';
+import {drawGround} from '../drawing/terrain.js';
 import type {Scene, SceneContext} from './scene.js';
-
-function drawBats({palette, random}: SceneContext, x: number, y: number): Markup {
-  const bat = drawFill(
-    'M0-3l2-4 1 4q8 0 12-7 7 5 8 13-6-4-9 1-5-3-8 2-4 0-6 4-2-4-6-4-3-5-8-2-3-5-9-1 1-8 8-13 4 7 12 7l1-4Z',
-    palette.shadow,
-  );
-  return mapIndexes(random.nextInteger(3, 5), index =>
-    drawGroup(
-      {
-        x: x + index * 34,
-        y: y + random.nextFloat(-45, 45),
-        scale: random.nextFloat(0.5, 1),
-        rotation: random.nextFloat(-25, 25),
-      },
-      bat,
-    ),
-  );
-}
-
-function drawHauntedHouse(context: SceneContext): Markup {
-  const {palette, random} = context;
-  const x = random.nextFloat(-25, 45);
-  const towerX = random.pickItem([-22, 0, 30]);
-  const towerHeight = random.nextInteger(125, 160);
-  const windows = [...traceArchRow(0, -16, 5, 29, 24), ...traceArchRow(0, -56, 3, 30, 22)].filter(
-    () => random.nextBoolean(0.55),
-  );
-  return [
-    drawSky(context, 390),
-    drawSun(
-      context,
-      x + random.nextFloat(-40, 40),
-      random.nextFloat(170, 220),
-      random.nextFloat(80, 120),
-    ),
-    drawPineRow(random, createHillProfile(random, 405, 10), 80, getDepthColor(palette, 0.5)),
-    drawGroup(
-      {x, y: 370, rotation: random.nextFloat(-3, 3), scale: 1.08},
-      drawFill(
-        'M-78 20v-70h-10l26-26v-8h-8l30-48 24 30h50l4-22h10v22l18 26h-6v14l30 16h-10V20Z',
-        palette.shadow,
-      ),
-      drawFill(traceTurret(towerX, 0, 36, towerHeight), palette.shadow),
-      drawFill([...windows, traceArch(towerX, 32 - towerHeight, 13, 24)], palette.accent),
-    ),
-    drawKnoll(context, x, 370, 70),
-    [-155, 300].map(treeX =>
-      drawBareTree(random, [treeX, 425], random.nextFloat(170, 240), palette.shadow),
-    ),
-    drawBats(context, -130, 110),
-  ];
-}
-
-function drawGraveyard(context: SceneContext): Markup {
-  const {palette, random, hasTerm} = context;
-  const drawGraves = (baseY: number, scale: number, depth: number): Markup => {
-    const color = getDepthColor(palette, depth);
-    const graves = mapRange(-380, 400, 76 * scale, x => {
-      const outline = random.pickItem([
-        traceArch(0, 14, 30, 56),
-        'M-5 14v-54h-14v-10h14v-16H5v16h14v10H5v54Z',
-        'M-12 14l4-70 8-12 8 12 4 70Z',
-      ]);
-      return depth === 1 && Math.abs(x) < 60
-        ? ''
-        : drawGroup(
-            {
-              x: x + random.nextFloat(-10, 10),
-              y: baseY,
-              scale,
-              rotation: random.nextFloat(-10, 10),
-            },
-            drawFill(outline, color),
-          );
-    });
-    return [graves, drawFill(traceProfile(createHillProfile(random, baseY, 4)), color)];
-  };
-  const hand = drawGroup(
-    {y: 415, rotation: random.nextFloat(-8, 8)},
-    drawFill('M-18 10l5-92-12-34 8-18h36l6 26-10 28 9 90Z', palette.shadow),
-    drawStroke(
-      'M-18-108l-18-14-6-16M-13-130l-8-28 4-16M-2-132v-34l6-14M9-132l8-28 8-10M17-124l16-16 8-2',
-      palette.shadow,
-      8.5,
-    ),
-  );
-  return [
-    drawSky(context, 370),
-    drawSun(
-      context,
-      random.nextFloat(-25, 25),
-      random.nextFloat(230, 270),
-      random.nextFloat(90, 120),
-    ),
-    drawGraves(362, 0.6, 0.36),
-    drawGraves(412, 1.15, 1),
-    hasTerm('zombie undead')
-      ? hand
-      : drawFigure([0, 412], 135, palette.shadow, {
-          outfit: hasTerm('vampire dracula') ? 'cape' : 'coat',
-        }),
-    drawBareTree(random, [random.nextFloat(-200, -165), 420], 340, palette.shadow),
-    drawBats(context, 30, 100),
-  ];
-}
 
 function drawDoorway(context: SceneContext): Markup {
   const {palette, random} = context;
@@ -231,19 +126,36 @@ function drawEye(context: SceneContext): Markup {
   ];
 }
 
-export const HORROR_SCENES = {
-  hauntedHouse: {
-    draw: drawHauntedHouse,
-    subjects: 'haunted haunting ghost halloween gothic poltergeist',
-    themes: 'supernatural mansion witch demon curse paranormal slasher spooky',
-    affinities: ['Horror', 'scary'],
-  },
-  graveyard: {
-    draw: drawGraveyard,
-    subjects: 'vampire zombie cemetery graveyard undead dracula',
-    themes: 'funeral afterlife grave demon curse gothic occult devil',
-    affinities: ['Horror', 'scary'],
-  },
+function drawKeyhole(context: SceneContext): Markup {
+  const {palette, random} = context;
+  const traceKeyhole = (margin: number): string =>
+    `M${-46 - margin} ${266 + margin * 0.4}A${100 + margin} ${100 + margin} 0 1 1 ${46 + margin} ${266 + margin * 0.4}L${92 + margin * 1.2} ${420 + margin}H${-92 - margin * 1.2}Z`;
+  return [
+    drawSky(context, 340),
+    drawSun(
+      context,
+      random.nextFloat(-25, 25),
+      random.nextFloat(150, 200),
+      random.nextFloat(34, 52),
+    ),
+    random.nextBoolean()
+      ? drawTowerRow(context, 225, 70, 0.25)
+      : drawPineRow(random, () => 300, 80, getDepthColor(palette, 0.25)),
+    drawFill('M-100 420l60-90h80l60 90Z', palette.horizon),
+    drawFigure([0, 400], 118, palette.shadow, {
+      pose: 'walking',
+      outfit: random.pickItem<Outfit>(['hatAndCoat', 'dress', 'coat']),
+    }),
+    [0, 12, 52, 110].map((margin, index) =>
+      drawFill(
+        `M-400-100V600H400V-100Z${traceKeyhole(margin)}`,
+        index === 0 ? palette.accent : getDepthColor(palette, 0.45 + index * 0.14),
+      ),
+    ),
+  ];
+}
+
+export const SUSPENSE_SCENES: Record<string, Scene> = {
   doorway: {
     draw: drawDoorway,
     subjects: 'home_invasion exorcism basement possession portal',
@@ -265,4 +177,10 @@ export const HORROR_SCENES = {
       'obsession paranoia body_horror psychological witness identity disturbing unreliable_narrator',
     affinities: ['Thriller', 'Horror', 'Mystery', 'mind-bending'],
   },
-} satisfies Record<string, Scene>;
+  keyhole: {
+    draw: drawKeyhole,
+    subjects: 'blackmail keyhole',
+    themes: 'secret mystery twist whodunit infidelity erotic affair double_life con_artist',
+    affinities: ['Mystery', 'Thriller', 'Crime'],
+  },
+};

@@ -1,7 +1,7 @@
 import {drawDistantCity, drawTowerRow} from '../drawing/buildings.js';
-import {getDepthColor} from '../drawing/color.js';
-import {drawFigure, type Outfit, type Pose} from '../drawing/figures.js';
-import {drawBirds, drawHalo, drawSky, drawSkyGradient, drawStars, drawSun} from '../drawing/sky.js';
+import {getDepthColor, isNightPalette} from '../drawing/color.js';
+import {drawFigure, type Pose} from '../drawing/figures.js';
+import {drawHalo, drawSky, drawSkyGradient, drawStars, drawSun} from '../drawing/sky.js';
 import {
   drawFill,
   drawGradient,
@@ -10,12 +10,10 @@ import {
   getPolarPoint,
   mapIndexes,
   mapRange,
-  traceArch,
   traceBand,
   traceCircle,
   traceEllipse,
   traceLine,
-  tracePolygon,
   traceRect,
   type Markup,
 } from '../drawing/svg.js';
@@ -28,35 +26,6 @@ import {
   traceRidge,
 } from '../drawing/terrain.js';
 import type {Scene, SceneContext} from './scene.js';
-
-function drawSpiral(context: SceneContext): Markup {
-  const {palette, random} = context;
-  const sideCount = random.pickItem([3, 4, 4, 5, 6]);
-  const twist = random.nextFloat(7, 15);
-  const phase = random.nextFloat(0, 90);
-  const [x, y] = [random.nextFloat(-30, 30), random.nextFloat(205, 245)];
-  const layerCount = 17;
-  const layers = mapIndexes(layerCount, index => {
-    const corners = mapIndexes(sideCount, corner =>
-      getPolarPoint(x, y, 760 * 0.865 ** index, phase + index * twist + (corner * 360) / sideCount),
-    );
-    const depth = Math.max(0, 0.85 - index / 18 + (index % 2) * 0.16);
-    return drawFill(
-      tracePolygon(...corners),
-      index === layerCount - 1 ? palette.light : getDepthColor(palette, depth),
-    );
-  });
-  return [
-    drawFill(traceBand(0), palette.shadow),
-    layers,
-    drawGroup(
-      {x, y, rotation: random.pickItem([0, -35, 140])},
-      drawFigure([0, 36], 72, palette.shadow, {
-        pose: random.pickItem<Pose>(['running', 'dancing', 'walking']),
-      }),
-    ),
-  ];
-}
 
 function drawNeonGrid(context: SceneContext): Markup {
   const {palette, random} = context;
@@ -88,102 +57,6 @@ function drawNeonGrid(context: SceneContext): Markup {
       pose: random.pickItem<Pose>(['walking', 'heroic']),
       outfit: 'coat',
     }),
-  ];
-}
-
-function drawGear(x: number, y: number, radius: number, color: string): Markup {
-  const teeth = mapRange(0, 359, 30, degrees =>
-    tracePolygon(
-      getPolarPoint(x, y, radius, degrees - 9),
-      getPolarPoint(x, y, radius * 1.32, degrees - 5),
-      getPolarPoint(x, y, radius * 1.32, degrees + 5),
-      getPolarPoint(x, y, radius, degrees + 9),
-    ),
-  );
-  return [
-    drawFill(teeth, color),
-    drawStroke(
-      [
-        traceCircle(x, y, radius * 0.95),
-        `M${x - radius} ${y}h${radius * 2}M${x} ${y - radius}v${radius * 2}`,
-      ],
-      color,
-      radius * 0.3,
-    ),
-  ];
-}
-
-function drawClock(context: SceneContext): Markup {
-  const {palette, random} = context;
-  const [x, y, radius] = [random.nextFloat(-20, 20), 235, random.nextFloat(135, 160)];
-  const traceTicks = (step: number, innerRatio: number): string[] =>
-    mapRange(0, 359, step, degrees =>
-      traceLine(
-        getPolarPoint(x, y, radius * innerRatio, degrees),
-        getPolarPoint(x, y, radius * 0.91, degrees),
-      ),
-    );
-  return [
-    drawSkyGradient(context, 440),
-    [-320, -165, 170, 320].map(gearX =>
-      drawGear(
-        gearX,
-        random.nextFloat(40, 340),
-        random.nextFloat(42, 70),
-        getDepthColor(palette, 0.55),
-      ),
-    ),
-    drawHalo(x, y, radius * 0.85, palette.light),
-    drawGradient(traceCircle(x, y, radius), palette.light, palette.horizon),
-    drawStroke([...traceTicks(6, 0.87), traceCircle(x, y, radius * 0.62)], palette.midtone, 1.5),
-    drawStroke(
-      [...traceTicks(30, 0.74), traceCircle(x, y, radius)],
-      getDepthColor(palette, 0.8),
-      7,
-    ),
-    drawStroke(
-      traceLine(
-        getPolarPoint(x, y, radius * 0.46, random.nextFloat(170, 240)),
-        [x, y],
-        getPolarPoint(x, y, radius * 0.7, random.nextFloat(275, 350)),
-      ),
-      palette.shadow,
-      8,
-    ),
-    drawFill(traceCircle(x, y, 11), palette.accent),
-    drawGround(context, 392),
-    drawFigure([x + random.nextFloat(-30, 30), 393], 112, palette.shadow, {
-      pose: 'running',
-      outfit: random.pickItem<Outfit>(['plain', 'coat', 'dress']),
-    }),
-  ];
-}
-
-function drawStaircase(context: SceneContext): Markup {
-  const {palette, random} = context;
-  const stepCount = random.nextInteger(9, 13);
-  const [topX, topY] = [random.nextFloat(30, 80), random.nextFloat(190, 220)];
-  const [run, rise] = [270 / stepCount, (440 - topY) / stepCount];
-  const steps = mapIndexes(stepCount + 4, index => [
-    drawFill(
-      traceRect(topX - 40 - index * run, topY + index * rise, 80 + index * run, rise + 1),
-      getDepthColor(palette, Math.min(1, 0.45 + index * 0.045)),
-    ),
-    drawFill(traceRect(topX - 40 - index * run, topY + index * rise, 80, 3), palette.horizon),
-  ]);
-  const climberStep = random.nextInteger(4, 6);
-  return [
-    drawSky(context, 420),
-    drawHills(context, 370, 440),
-    drawHalo(topX, topY - 52, 62, palette.light),
-    drawStroke(traceArch(topX, topY, 56, 108), palette.accent, 10),
-    drawFill(traceArch(topX, topY, 56, 108), palette.light),
-    steps,
-    drawFigure([topX - 32 - climberStep * run, topY + climberStep * rise], 82, palette.shadow, {
-      pose: 'walking',
-      outfit: random.pickItem<Outfit>(['plain', 'coat', 'dress']),
-    }),
-    drawBirds(context, -150, 110),
   ];
 }
 
@@ -284,39 +157,19 @@ function drawAtom(context: SceneContext): Markup {
   ];
 }
 
-export const ABSTRACT_SCENES = {
-  spiral: {
-    draw: drawSpiral,
-    subjects: 'alternate_reality multiverse hypnosis subconscious amnesia parallel_universe',
-    themes:
-      'dream surreal nonlinear memory twist unreliable_narrator psychological puzzle hallucination dimension',
-    affinities: ['Mystery', 'Thriller', 'Science Fiction', 'mind-bending'],
-  },
+export const SCIENCE_SCENES: Record<string, Scene> = {
   neonGrid: {
     draw: drawNeonGrid,
     subjects: 'cyberpunk virtual_reality video_game hacker simulation arcade',
     themes:
       'computer internet technology artificial_intelligence futuristic neon digital online anime',
     affinities: ['Science Fiction', 'mind-bending'],
-    temperature: 'cool',
-  },
-  clock: {
-    draw: drawClock,
-    subjects: 'time_travel time_loop time_machine clock',
-    themes: 'nonlinear immortal countdown body_swap',
-    affinities: ['mind-bending'],
-  },
-  staircase: {
-    draw: drawStaircase,
-    subjects: 'afterlife heaven',
-    themes:
-      'surreal philosophical identity religion angel dream ambition class absurd social_commentary existential',
-    affinities: ['Drama', 'Fantasy', 'thoughtful', 'inspiring', 'quirky'],
+    acceptsPalette: isNightPalette,
   },
   robot: {
     draw: drawRobot,
-    subjects: 'robot android mecha cyborg',
-    themes: 'artificial_intelligence machine inventor',
+    subjects: 'robot mecha',
+    themes: 'android machine inventor',
     affinities: ['Science Fiction'],
   },
   heartbeat: {
@@ -331,4 +184,4 @@ export const ABSTRACT_SCENES = {
     themes: 'genius scientist nuclear experiment chemistry',
     affinities: ['Documentary'],
   },
-} satisfies Record<string, Scene>;
+};
