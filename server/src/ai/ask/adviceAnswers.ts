@@ -16,8 +16,8 @@ const SEQUEL_NAME =
 
 const RATING_VERDICTS: [minRating: number, verdict: string][] = [
   [8, 'People love it'],
-  [7, 'It is well liked'],
-  [6, 'It is decent rather than great'],
+  [7, "It's well liked"],
+  [6, "It's decent rather than great"],
   [5, 'Opinions are mixed'],
   [0, 'Most people were not won over'],
 ];
@@ -86,7 +86,7 @@ export function answerSimilar(subject: Subject): string {
     const {name} = catalog.titles[other.titleIndex];
     const verdict = findNeighbors(subject).includes(other.titleIndex)
       ? `It has a lot in common with ${name}.`
-      : `I would not call it a close match for ${name}.`;
+      : `I wouldn't call it a close match for ${name}.`;
     return joinSentences(verdict, describeMoods(subject));
   }
 
@@ -105,7 +105,7 @@ export function answerSimilar(subject: Subject): string {
 export function answerViewingOrder(subject: Subject): string {
   const {title, isLabelled} = subject;
   if (hasTag(subject, /^sequel$/) || SEQUEL_NAME.test(title.name)) {
-    return 'It continues an earlier story, so you will get more out of it if you see that first.';
+    return "It continues an earlier story, so you'll get more out of it if you see that first.";
   }
   if (!isLabelled) return "I don't know of anything you need to see first.";
   return title.kind === 'series'

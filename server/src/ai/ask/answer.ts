@@ -39,7 +39,10 @@ const UNKNOWN_ANSWER =
 const ANIMAL_HARM =
   /\b(?:dogs?|cats?|pets?|animals?|horses?|pupp(?:y|ies))\b.*\b(?:dies?|death|killed|hurt|harm(?:ed)?|survives?|lives?|ok|okay|cruelty|abuse)\b|\b(?:kill|hurt|harm)\w* (?:\w+ )?(?:dogs?|cats?|pets?|animals?)\b/;
 const SPOILER =
-  /\b(?:endings?|twists?|finale|spoil (?:it|me|the)|cliffhanger|dies?|survives?|whodunn?it|who (?:did it|wins|kill\w*|is the (?:killer|murderer|villain|traitor))|(?:how|does|it) (?:does )?(?:it |the \w+ )?ends?|the end|end up|get together|(?:really|actually|secretly) (?:a |an |the )?(?:dead|alive|ghost|dream)|is \w+ (?:\w+ )?(?:dead|alive|the killer)|what happens to)\b/;
+  /\b(?:endings?|twists?|finale|spoil (?:it|me|the)|cliffhanger|dies?|survives?|whodunn?it|who (?:did it|wins|kill\w*|is the (?:killer|murderer|villain|traitor))|(?:how|does|it) (?:does )?(?:it |the \w+ )?ends?|the end|end up|get together|(?:really|actually|secretly) (?:a |an |the )?(?:dead|alive|ghost|dream)|is \w+ (?:\w+ )?(?:dead|alive|the killer)|what happens to|(?:it|all) (?:just )?a dream)\b/;
+
+const PRESENCE =
+  /\b(?:(?:is|are) there|does it have|is (?:it|this)(?: about| set in)?)(?: an?y?)? (\w+(?: \w+)??)(?: movie| film| show| in it| in this)?$/;
 
 function createMoodTopic(pattern: RegExp, mood: Mood): Topic {
   return [pattern, subject => answerMood(subject, mood)];
@@ -128,7 +131,7 @@ const SPECIFIC_TOPICS: Topic[] = [
     answerOrigin,
   ],
   [
-    /\b(?:(?:will|would|might|do you think) (?:i|id|ill) (?:\w+ )?(?:like|enjoy|love)|for me|my (?:taste|kind|type|thing)|should i watch)\b/,
+    /\b(?:(?:will|would|might|do you think) (?:i|id|ill) (?:\w+ )?(?:like|enjoy|love)|for me|my (?:taste|kind|type|thing)|(?<!why )should i watch)\b/,
     answerTasteFit,
   ],
   [
@@ -160,12 +163,9 @@ const GENERAL_TOPICS: Topic[] = [
 
 /** Answers "are there sharks?" from the premise and the tags. Returns null for any other question. */
 function answerPresence(subject: Subject): string | null {
-  const match =
-    /\b(?:(?:is|are) there|does it have|is (?:it|this) about)(?: an?y?)? (\w+?)s?(?: in it| in this)?$/.exec(
-      subject.question,
-    );
+  const match = PRESENCE.exec(subject.question);
   if (!match) return null;
-  const pattern = new RegExp(`\\b${match[1]}s?\\b`);
+  const pattern = new RegExp(`\\b${match[1].replace(/s$/, '')}s?\\b`);
   const isPresent = [...subject.tags, getPremise(subject)].some(text =>
     pattern.test(normalizeName(text)),
   );
@@ -188,7 +188,8 @@ export function createAnswer(subject: Subject): string {
   const answers = SPECIFIC_TOPICS.filter(([pattern]) => pattern.test(question))
     .sort(([a], [b]) => question.search(a) - question.search(b))
     .slice(0, MAX_TOPIC_COUNT)
-    .map(([, answer]) => answer(subject));
+    .map(([, answer]) => answer(subject))
+    .map(answer => (question.startsWith('how ') ? removeYesOrNo(answer) : answer));
   if (answers.length > 0) return mergeAnswers(answers);
 
   return (
@@ -197,6 +198,10 @@ export function createAnswer(subject: Subject): string {
     answerPresence(subject) ??
     UNKNOWN_ANSWER
   );
+}
+
+function removeYesOrNo(answer: string): string {
+  return answer.replace(/^(?:Yes|No), (?:and )?(\w)/, (_, letter: string) => letter.toUpperCase());
 }
 
 /** Joins answers, keeping one copy of a sentence that both contain. */

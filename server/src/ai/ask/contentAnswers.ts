@@ -11,6 +11,8 @@ const R_LEVEL = CONTENT_RATINGS.indexOf('R');
 const CHILD_AGE = 8;
 const TEEN_AGE = 14;
 const TODDLER_AGE = 3;
+const FIRST_TEEN_AGE = 13;
+const BORDERLINE_YEARS = 2;
 
 const GORE_TAG = /^(?:gory|gore|body horror|slasher|extreme violence|torture|splatter)$/;
 const VIOLENCE_TAG = /^(?:violent|violence|gunfights?|shootout|brutality|martial arts)$/;
@@ -26,7 +28,7 @@ function getContentLevel({catalog, titleIndex}: Subject): number {
 function describeRating(subject: Subject): string {
   return getContentLevel(subject) === UNRATED_LEVEL
     ? "I don't have an age rating for it."
-    : `It is rated ${subject.title.advisory}.`;
+    : `It's rated ${subject.title.advisory}.`;
 }
 
 function describeConcerns(subject: Subject): string | null {
@@ -55,7 +57,7 @@ export function answerAudience(subject: Subject): string {
   const level = getContentLevel(subject);
   const concerns = describeConcerns(subject);
   if (level === UNRATED_LEVEL) {
-    const hint = title.genres.includes('Family') ? 'It is listed as a family title.' : null;
+    const hint = title.genres.includes('Family') ? "It's listed as a family title." : null;
     return joinSentences(
       "I don't have an age rating for it, so I can't promise.",
       concerns ?? hint,
@@ -71,7 +73,7 @@ export function answerAudience(subject: Subject): string {
       : CHILD_AGE;
   const age = statedAge ?? impliedAge;
   const audience = statedAge === null ? 'for them' : `at ${statedAge}`;
-  const rating = `It is rated ${title.advisory}, which usually suits ${minAge === 0 ? 'all ages' : `ages ${minAge} and up`}.`;
+  const rating = `It's rated ${title.advisory}, which usually suits ${minAge === 0 ? 'all ages' : `ages ${minAge} and up`}.`;
   if (
     statedAge === null &&
     !/\b(?:kid|child|teen|toddler|son|daughter|family|young)/.test(question)
@@ -79,12 +81,14 @@ export function answerAudience(subject: Subject): string {
     return joinSentences(rating, concerns);
   }
 
-  if (age < minAge - 2) return joinSentences(`I would skip it ${audience}.`, rating, concerns);
-  if (age < minAge || (concerns !== null && age < 13)) {
-    return joinSentences(`It is a judgment call ${audience}.`, rating, concerns);
+  if (level > PG_LEVEL && age < minAge - BORDERLINE_YEARS)
+    return joinSentences(`I'd skip it ${audience}.`, rating, concerns);
+  if (age < minAge || (concerns !== null && age < FIRST_TEEN_AGE)) {
+    return joinSentences(`It's a judgment call ${audience}.`, rating, concerns);
   }
   const isForAdults =
-    age < 13 && !title.genres.some(genre => genre === 'Family' || genre === 'Animation');
+    age < FIRST_TEEN_AGE &&
+    !title.genres.some(genre => genre === 'Family' || genre === 'Animation');
   return joinSentences(
     `It should be fine ${audience}.`,
     rating,
@@ -104,7 +108,7 @@ export function answerViolence(subject: Subject): string {
     return `Expect some, given the genre, though I don't know how graphic it gets. ${rating}`;
   }
   return isLabelled
-    ? `It is not known for violence. ${rating}`
+    ? `It's not known for violence. ${rating}`
     : `I don't know for sure, but nothing in its genres points that way. ${rating}`;
 }
 
@@ -130,7 +134,7 @@ export function answerProfanity(subject: Subject): string {
 
 export function answerAnimalHarm(subject: Subject): string {
   return hasTag(subject, ANIMAL_DEATH_TAG)
-    ? 'It is flagged for harm to an animal, so skip it if that would upset you.'
+    ? "It's flagged for harm to an animal, so skip it if that would upset you."
     : `I don't know, and I won't guess about that. ${CONTENT_GUIDE_ADVICE}`;
 }
 

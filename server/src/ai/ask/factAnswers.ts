@@ -22,19 +22,19 @@ function formatDuration(totalMinutes: number): string {
 export function answerLength({title}: Subject): string {
   const {kind, runtimeMinutes, seasonCount} = title;
   if (kind === 'movie') {
-    if (!runtimeMinutes) return "It is a movie, so one sitting, but I don't know how long it runs.";
+    if (!runtimeMinutes) return "It's a movie, so one sitting, but I don't know how long it runs.";
     const duration = `It runs ${formatDuration(runtimeMinutes)}`;
-    if (runtimeMinutes <= SHORT_MOVIE_MINUTES) return `${duration}, so it is an easy fit tonight.`;
+    if (runtimeMinutes <= SHORT_MOVIE_MINUTES) return `${duration}, so it's an easy fit tonight.`;
     return runtimeMinutes >= LONG_MOVIE_MINUTES
       ? `${duration}, so start early and get comfortable.`
       : `${duration}, a regular movie night.`;
   }
   const seasons =
-    seasonCount === 1 ? 'There is just one season.' : `There are ${seasonCount} seasons.`;
+    seasonCount === 1 ? "There's just one season." : `There are ${seasonCount} seasons.`;
   return joinSentences(
     seasonCount ? seasons : "I don't know how many seasons there are.",
     !!runtimeMinutes && `Episodes run about ${formatDuration(runtimeMinutes)}.`,
-    (seasonCount ?? 0) >= 5 && 'That is a real commitment, so try an episode or two first.',
+    (seasonCount ?? 0) >= 5 && "That's a real commitment, so try an episode or two first.",
   );
 }
 
@@ -51,7 +51,7 @@ export function answerServices({title, question}: Subject): string {
   );
   if (!askedService) return `You can stream it on ${names}.`;
   return title.services.includes(askedService)
-    ? `Yes, it is on ${names}.`
+    ? `Yes, it's on ${names}.`
     : `Not on ${SERVICE_NAMES[askedService]}, but you can stream it on ${names}.`;
 }
 
@@ -64,7 +64,8 @@ export function answerCast({title}: Subject): string {
 
 export function answerDirectors({title}: Subject): string {
   if (title.directors.length === 0) return "I don't know who made it.";
-  return `It comes from ${formatList(title.directors.slice(0, MAX_CAST_COUNT))}.`;
+  const names = formatList(title.directors.slice(0, MAX_CAST_COUNT));
+  return title.kind === 'movie' ? `${names} directed it.` : `It comes from ${names}.`;
 }
 
 /** Answers "is Tom Hanks in it?". Returns null when the question names nobody. */
@@ -72,14 +73,14 @@ export function answerNamedPerson(subject: Subject): string | null {
   const {catalog, title, titleIndex, question} = subject;
   const person = findPersonMentions(catalog, question).at(0);
   if (!person) return null;
-  if (title.directors.includes(person.name)) return `Yes, it comes from ${person.name}.`;
+  if (title.directors.includes(person.name)) return `Yes, ${person.name} made it.`;
   return person.titleIndexes.includes(titleIndex)
     ? `Yes, ${person.name} is in it.`
     : `I don't see ${person.name} in the main credits. ${answerCast(subject)}`;
 }
 
 export function answerYear({title}: Subject): string {
-  if (title.year > new Date().getFullYear()) return `It is due in ${title.year}.`;
+  if (title.year > new Date().getFullYear()) return `It's due in ${title.year}.`;
   return title.kind === 'series' ? `It began in ${title.year}.` : `It came out in ${title.year}.`;
 }
 
@@ -97,9 +98,9 @@ export function answerOrigin({title, question}: Subject): string {
 
 export function answerGenres(subject: Subject): string {
   const {genres, kind} = subject.title;
-  if (genres.length === 0) return `It is a ${kind}, but I don't know its genre.`;
+  if (genres.length === 0) return `It's a ${kind}, but I don't know its genre.`;
   const nouns = formatList(genres.slice(0, 4).map(genre => GENRE_NOUNS[genre]));
-  return joinSentences(`It is a ${kind}, filed under ${nouns}.`, describeMoods(subject));
+  return joinSentences(`It's a ${kind}, filed under ${nouns}.`, describeMoods(subject));
 }
 
 /** Returns the opening of the synopsis: its later sentences are the ones that give the plot away. */
@@ -123,7 +124,7 @@ export function answerPremise(subject: Subject): string {
 
 export function answerTrueStory(subject: Subject): string {
   const {title, isLabelled} = subject;
-  if (title.genres.includes('Documentary')) return 'Yes, it is a documentary.';
+  if (title.genres.includes('Documentary')) return "Yes, it's a documentary.";
   if (
     hasTag(
       subject,
@@ -144,10 +145,10 @@ export function answerTrueStory(subject: Subject): string {
 
 export function answerSource(subject: Subject): string {
   if (hasTag(subject, /^based on (?:a )?(?:book|novel|young adult novel)/)) {
-    return 'Yes, it is based on a book.';
+    return "Yes, it's based on a book.";
   }
   if (hasTag(subject, /^(?:comic book|based on (?:comic|manga))/))
     return 'It comes from the comics.';
-  if (hasTag(subject, /^remake$/)) return 'It is a remake.';
+  if (hasTag(subject, /^remake$/)) return "It's a remake.";
   return "I don't know of a book or an earlier version behind it.";
 }

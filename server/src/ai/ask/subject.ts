@@ -18,10 +18,13 @@ export interface Subject {
   question: string;
 }
 
+/** After these words, a name is an ordinary word: "is it dark?" about Dark, "with friends" about Friends. */
+const NOT_BEFORE_NAME = '(?<!\\b(?:it|this|with|too|very|me|my|a))';
+
 export function createSubject(catalog: Catalog, titleIndex: number, request: AskRequest): Subject {
   const title = catalog.titles[titleIndex];
-  const question = ` ${normalizeName(request.question)} `;
-  const withoutName = question.replace(` ${normalizeName(title.name)} `, ' it ').trim();
+  // A normalized name has only letters, digits and spaces, so it needs no escaping.
+  const name = new RegExp(`${NOT_BEFORE_NAME} ${normalizeName(title.name)} `);
   return {
     catalog,
     titleIndex,
@@ -29,8 +32,7 @@ export function createSubject(catalog: Catalog, titleIndex: number, request: Ask
     tags: getTags(catalog, titleIndex),
     isLabelled: getHook(catalog, titleIndex) !== null,
     request,
-    // In "is it dark?" about the series Dark, the name is the topic.
-    question: /^(?:is )?it it$/.test(withoutName) ? question.trim() : withoutName,
+    question: ` ${normalizeName(request.question)} `.replace(name, ' it ').trim(),
   };
 }
 

@@ -13,15 +13,15 @@ interface MoodWording {
 
 const MOOD_WORDINGS: Record<Mood, MoodWording> = {
   scary: {
-    high: 'Yes, it is properly scary. Keep a light on if you spook easily.',
-    medium: 'It has its scary moments, but it is not wall-to-wall terror.',
-    low: 'No, it is not out to scare you.',
+    high: "Yes, it's properly scary. Keep a light on if you spook easily.",
+    medium: "It has its scary moments, but it's not wall-to-wall terror.",
+    low: "No, it's not out to scare you.",
     genre: 'Horror',
   },
   emotional: {
     high: 'Yes, it goes for the heart. Have tissues nearby.',
-    medium: 'It has moving moments, but it should not wreck your evening.',
-    low: 'No, it is not a tearjerker.',
+    medium: "It has moving moments, but it shouldn't wreck your evening.",
+    low: "No, it's not a tearjerker.",
   },
   funny: {
     high: 'Yes, the laughs are a big part of it.',
@@ -31,19 +31,19 @@ const MOOD_WORDINGS: Record<Mood, MoodWording> = {
   },
   romantic: {
     high: 'Yes, the love story is at the heart of it.',
-    medium: 'There is some romance, but it shares the screen.',
+    medium: "There's some romance, but it shares the screen.",
     low: 'Not really, romance is not the focus.',
     genre: 'Romance',
   },
   cozy: {
-    high: 'Yes, it is real comfort viewing.',
+    high: "Yes, it's real comfort viewing.",
     medium: 'It has a good deal of warmth, without being pure comfort viewing.',
-    low: 'No, I would not pick it for comfort.',
+    low: "No, I wouldn't pick it for comfort.",
   },
   dark: {
-    high: 'Yes, it gets dark. Save it for a night when you are up for that.',
-    medium: 'It has a dark streak, but it is not relentless.',
-    low: 'No, it is not a bleak watch.',
+    high: "Yes, it gets dark. Save it for a night when you're up for that.",
+    medium: "It has a dark streak, but it's not relentless.",
+    low: "No, it's not a bleak watch.",
   },
   thrilling: {
     high: 'Yes, it keeps the tension high.',
@@ -53,22 +53,22 @@ const MOOD_WORDINGS: Record<Mood, MoodWording> = {
   },
   'mind-bending': {
     high: 'It rewards your full attention, so put the phone away.',
-    medium: 'It asks for some attention, but you should not get lost.',
+    medium: "It asks for some attention, but you shouldn't get lost.",
     low: 'You should have no trouble following it.',
   },
   adventurous: {
-    high: 'Yes, it is a proper adventure.',
-    medium: 'There is some adventure in it.',
-    low: 'No, it is not much of an adventure.',
+    high: "Yes, it's a proper adventure.",
+    medium: "There's some adventure in it.",
+    low: "No, it's not much of an adventure.",
     genre: 'Adventure',
   },
   inspiring: {
-    high: 'Yes, it is a real lift.',
+    high: "Yes, it's a real lift.",
     medium: 'It has its uplifting moments.',
     low: 'Not especially.',
   },
   quirky: {
-    high: 'Yes, it is happily odd.',
+    high: "Yes, it's happily odd.",
     medium: 'It has an offbeat streak.',
     low: 'No, it plays things fairly straight.',
   },
@@ -103,7 +103,7 @@ export function answerMood(subject: Subject, mood: Mood): string {
   const isTense =
     mood === 'scary' && level === 'low' && getMoodLevel(subject, 'thrilling') !== 'low';
   return joinSentences(
-    isTense ? 'It is tense rather than scary.' : wording[level],
+    isTense ? "It's tense rather than scary." : wording[level],
     level === 'low' && !isTense && describeMoods(subject, mood),
     mood === 'scary' && hasTag(subject, /^(?:gory|gore|body horror)$/) && 'It gets gory, too.',
     isEstimated && "That's my read from its genres and description.",
@@ -116,7 +116,7 @@ export function answerTone(subject: Subject): string {
 
 export function answerPace(subject: Subject): string {
   const energy = getEnergy(subject.catalog, subject.titleIndex);
-  if (hasTag(subject, /^slow burn$/)) return 'It is a slow burn, so give it time to build.';
+  if (hasTag(subject, /^slow burn$/)) return "It's a slow burn, so give it time to build.";
   if (energy >= 4) return 'It moves fast, with plenty going on.';
   return energy <= 2
     ? 'The pace is gentle and unhurried.'
@@ -130,7 +130,7 @@ export function answerCompany(subject: Subject): string {
   }
   const isEasy = isHigh('romantic') || isHigh('funny') || isHigh('cozy') || isHigh('adventurous');
   return joinSentences(
-    isEasy ? 'It is a good one to share.' : 'That depends on their taste.',
+    isEasy ? "It's a good one to share." : 'That depends on their taste.',
     describeMoods(subject),
   );
 }
