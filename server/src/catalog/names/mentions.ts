@@ -85,12 +85,16 @@ export function findTitleMentions(
   const mentions = selectMentions(catalog, {text, tokens, isTitleList}, people);
   const spans = mentions.map(getFullSpan);
   const sentiments = getSentiments(tokens, spans);
-  return mentions.map(({titleIndex}, position) => ({
-    titleIndex,
-    start: tokens[spans[position].first].start,
-    end: tokens[spans[position].last].end,
-    sentiment: sentiments[position],
-  }));
+  return mentions.map(({titleIndex, yearTokenIndex}, position) => {
+    const {end} = tokens[spans[position].last];
+    const closesYear = yearTokenIndex !== null && /[)\]]/.test(text.charAt(end));
+    return {
+      titleIndex,
+      start: tokens[spans[position].first].start,
+      end: closesYear ? end + 1 : end,
+      sentiment: sentiments[position],
+    };
+  });
 }
 
 /** Finds the actors and directors that `text` names, in order. */
