@@ -4,8 +4,9 @@ import type {CatalogTitle} from '../catalogTitle.js';
 import type {Service} from '../vocabulary.js';
 import {getIdentityKey} from './identity.js';
 import {matchRows} from './matchRows.js';
+import {EMPTY_FIELDS, OPTIONAL_FIELD_NAMES} from './optionalFields.js';
 import type {RejectedRow, SourceRows} from './readRows.js';
-import {EMPTY_FIELDS, OPTIONAL_FIELD_NAMES, type TitleRow} from './titleRow.js';
+import type {TitleRow} from './titleRow.js';
 
 export interface StoredTitle {
   title: CatalogTitle;

@@ -82,6 +82,17 @@ function parseCsvHeader({lineNumber, text}: SourceLine): CsvHeader | null {
   return null;
 }
 
+/** A spreadsheet separates cells with semicolons exactly where its decimal mark is a comma. */
+function replaceDecimalCommas(values: FieldValues): FieldValues {
+  const replaceComma = (cell: unknown): unknown =>
+    typeof cell === 'string' ? cell.replace(/^(\d+),(\d+)$/, '$1.$2') : cell;
+  return {
+    ...values,
+    averageRating: replaceComma(values.averageRating),
+    popularity: replaceComma(values.popularity),
+  };
+}
+
 async function* readCsvRecords(
   lines: AsyncIterable<SourceLine>,
   header: CsvHeader,
@@ -123,9 +134,10 @@ async function* readCsvRecords(
         throw createTruncationError(lineNumber);
       }
       const isAligned = cells.length >= header.columnCount && filledCount <= header.columnCount;
+      const values = selectFields(header.columnByField, cells);
       yield {
         lineNumber,
-        values: selectFields(header.columnByField, cells),
+        values: header.delimiter === ';' ? replaceDecimalCommas(values) : values,
         syntaxError: isAligned
           ? undefined
           : `the row has ${cells.length} columns and the header has ${header.columnCount}`,
