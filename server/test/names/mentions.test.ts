@@ -31,6 +31,7 @@ describe('findTitleMentions in prose', () => {
       'seen inception, dark, interstellar',
       ['Inception', 'Dark', 'Interstellar'],
     ],
+    ['a numbered list', '1. The Godfather 2. Moon', ['The Godfather', 'Moon']],
     ['a list with unknown items', 'movies like zorblax, the quiet hours, moon', ['Moon']],
   ])('finds %s', (_, text, expected) => {
     expect(findNames(text)).toEqual(expected);
@@ -46,6 +47,7 @@ describe('findTitleMentions in prose', () => {
     'a documentary about the moon landing',
     'I watched Dark City',
     'jackie chan movies',
+    'loved Moon of the Wolf',
   ])('finds nothing in %j', text => {
     expect(findNames(text)).toEqual([]);
   });
@@ -58,6 +60,7 @@ describe('findTitleMentions in prose', () => {
     ['inception was boring. interstellar was great', ['disliked', 'liked']],
     ['saw inception and loved it, interstellar too', ['liked', 'neutral']],
     ['Inception (loved), Interstellar (hated)', ['liked', 'disliked']],
+    ["i don't want anything like inception", ['disliked']],
     ['nothing like inception', ['disliked']],
   ])('reads the sentiment of %j', (text, expected) => {
     const mentions = findTitleMentions(catalog, text, {isTitleList: false});

@@ -65,6 +65,7 @@ const ABBREVIATIONS_BY_NAME: Record<string, string[]> = {
   'The Lord of the Rings: The Fellowship of the Ring': ['lotr', 'fotr'],
   'The Lord of the Rings: The Return of the King': ['rotk'],
   'The Perks of Being a Wallflower': ['perks of being'],
+  'The Pursuit of Happyness': ['pursuit of happiness'],
   'The Secret Life of Walter Mitty': ['walter mitty'],
   'The Shawshank Redemption': ['shawshank'],
   'The Sixth Sense': ['6th sense'],

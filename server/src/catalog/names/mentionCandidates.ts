@@ -21,13 +21,14 @@ const FORM_PENALTIES: Record<AliasForm, number> = {
   abbreviation: 0,
   articleless: 0.6,
   mainTitle: 0.6,
-  subtitle: 1.2,
+  subtitle: 2,
 };
 const TYPO_PENALTY = 1;
 const MAX_NAME_WORD_COUNT = 15;
 const MAX_DELIMITER_COUNT = 2;
 const MIN_TYPO_LENGTH = 5;
 const MAX_CORRECTED_WORD_COUNT = 8;
+const MAX_CORRECTED_RANK = 6000;
 const CORRECTIONS_PER_WORD = 3;
 /** Titles up to this rank are all taken to be familiar. */
 const FAMILIAR_RANK = 600;
@@ -65,6 +66,10 @@ function findCorrections(index: NameIndex, tokens: Token[]): Map<number, string[
   for (const [tokenIndex, {word}] of tokens.entries()) {
     if (word.length < MIN_TYPO_LENGTH || isEnglishWord(word) || /\d/.test(word)) continue;
     const terms = [...findTypoMatches(index.titleIndexesByWord, word)]
+      .filter(
+        ([term, [titleIndex]]) =>
+          term[0] === word[0] && index.ranks[titleIndex] < MAX_CORRECTED_RANK,
+      )
       .sort(([, a], [, b]) => index.ranks[a[0]] - index.ranks[b[0]])
       .slice(0, CORRECTIONS_PER_WORD)
       .map(([term]) => term);

@@ -63,6 +63,13 @@ function getCapitalEvidence(tokens: Token[], {first, last}: Span): number {
   return tokens[last].isCapitalized ? CAPITAL_EVIDENCE : 0;
 }
 
+/** Detects "silence" in "silence of the lambs", for a catalog that lacks the longer name. */
+function startsLongerName(tokens: Token[], {first, last}: Span): boolean {
+  if (first !== last || tokens[last + 1]?.gap !== ' ' || !isEnglishWord(tokens[last].word))
+    return false;
+  return /^(?:of \w+|for a)$/.test(getWords(tokens, {first: last + 1, last: last + 2}).join(' '));
+}
+
 function getPunctuationEvidence({text, tokens}: MentionContext, candidate: Candidate): number {
   const {first, last, yearTokenIndex} = candidate;
   if (yearTokenIndex !== null) {
@@ -94,6 +101,7 @@ export function scoreCandidate(context: MentionContext, candidate: Candidate): S
   if (!isStart && DETERMINERS.has(tokens[first - 1].word)) evidence -= COMMON_NOUN_PENALTY;
   const isEmbeddedWord = !isStart && words.length === 1 && capitalEvidence === 0;
   if (isEmbeddedWord && isEnglishWord(words[0])) evidence -= EMBEDDED_WORD_PENALTY;
+  if (startsLongerName(tokens, candidate)) evidence -= LONGER_NAME_PENALTY;
   if (isPronoun) evidence -= PRONOUN_PENALTY;
 
   // "and it was great" and "loved it" are prose, whereas ", it," is an item.

@@ -5,7 +5,7 @@ export type Sentiment = 'liked' | 'disliked' | 'neutral';
 
 const NEGATION = '(?:not|never|dont|didnt|doesnt|wasnt|isnt|werent|couldnt|cant|wouldnt|nothing)';
 const APPROVAL =
-  '(?:lov(?:e|ed|es|ing)|lik(?:e|ed|es)|enjoy(?:ed|s)?|adored?|fans?|favou?rites?|favs?|faves?|obsessed)';
+  '(?:lov(?:e|ed|es|ing)|lik(?:e|ed|es)|enjoy(?:ed|s)?|adored?|prefer|fans?|favou?rites?|favs?|faves?|obsessed)';
 const DISAPPROVAL =
   '(?:hat(?:e|ed|es)|dislike[ds]?|(?:tired|sick) of|bored (?:by|of|with)|gave up on|disappointed (?:by|in|with))';
 const PRAISE =
@@ -19,14 +19,17 @@ const COPULA =
 const LEADING_CUES: [RegExp, Sentiment][] = [
   [
     new RegExp(
-      `\\b${NEGATION} (?:\\w+ ){0,3}?(?:${APPROVAL}|into|stand|finish|care for|want)\\b`,
+      `\\b${NEGATION} (?:\\w+ ){0,3}?(?:${APPROVAL}|into|stand|finish|care for|watch|want(?: \\w+ like)?)\\b`,
       'g',
     ),
     'disliked',
   ],
   [new RegExp(`\\b(?:${DISAPPROVAL}|unlike|avoid|anything but)\\b`, 'g'), 'disliked'],
   [/\b(?:least fav\w+|(?:not|no|nor|without|no more)(?: the)?$)/g, 'disliked'],
-  [new RegExp(`\\b(?:${APPROVAL}|similar|such as|vein of|vibes? (?:of|as))\\b`, 'g'), 'liked'],
+  [
+    new RegExp(`\\b(?:${APPROVAL}|similar|such as|as \\w+ as|vein of|vibes? (?:of|as))\\b`, 'g'),
+    'liked',
+  ],
   [/\b(?:seen|watched|saw|finished|except|besides|other than|apart from)\b/g, 'neutral'],
 ];
 

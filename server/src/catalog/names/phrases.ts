@@ -16,10 +16,13 @@ const CUE_WORD_COUNT = 4;
 const LEADING_CUES: [RegExp, number][] = [
   [/\b(?:movies?|films?|shows?|series|something|anything|stuff|more|vibes?|ones?) like$/, 4.3],
   [
-    /\b(?:similar to|such as|(?:vein|style|vibes?|lines|fan|fans) of|(?:vibes?|feel|feeling|energy|style|tone|good|way) as|ending of|reminds? me of|called)$/,
+    /\b(?:similar to|such as|(?:vein|style|vibes?|lines|fan|fans) of|(?:vibes?|feel|feeling|energy|style|tone|way|as \w+) as|ending of|reminds? me of|called)$/,
     4.3,
   ],
-  [/\b(?:loved|liked|enjoyed|adored|hated|disliked|watched|rewatched|seen|saw|finished)$/, 3.6],
+  [
+    /\b(?:loved|liked|enjoyed|adored|hated|disliked|prefer|watched|rewatched|seen|saw|finished)$/,
+    3.6,
+  ],
   [/\b(?:binged|watching|fav\w* (?:\w+ )?(?:is|are)|examples?|eg|e g|think)$/, 3],
   [/\b(?:i|we|really|also|dont|didnt|not) (?:like|love|enjoy|hate)$|\b(?:likes|loves)$/, 2.6],
   [/\blike$/, 3],

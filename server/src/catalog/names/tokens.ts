@@ -14,8 +14,15 @@ export interface Token {
 const SOURCE_WORD = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*(?:['‘’ʼ`´]\p{L}+)*|&/gu;
 const SENTENCE_END = /[.!?\n]/;
 
-/** Splits prose into the words of `normalizeName`, each with its offsets into `text`. */
-export function tokenizeText(text: string): Token[] {
+/** Replaces the numbers of "1. Dune 2. Up" with commas of the same length, which keeps all offsets. */
+function replaceListNumbers(text: string): string {
+  if (!/(?:^|\s)1[.)]\s/.test(text)) return text;
+  return text.replace(/(?<=^|\s)\d{1,2}[.)](?=\s)/g, marker => ','.padEnd(marker.length));
+}
+
+/** Splits prose into the words of `normalizeName`, each with its offsets into `sourceText`. */
+export function tokenizeText(sourceText: string): Token[] {
+  const text = replaceListNumbers(sourceText);
   // In text typed in capitals or in title case, a capital says nothing.
   const hasLowerCaseWord = /(?:^|\s)(?!(?:an?|and|the|of|in|to)\s)\p{Ll}/u.test(text);
   const tokens: Token[] = [];
