@@ -29,6 +29,7 @@ body,
 }
 input,
 textarea {
+  field-sizing: content;
   outline: none;
 }
 

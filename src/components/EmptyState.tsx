@@ -20,7 +20,7 @@ interface EmptyStateProps {
 }
 
 /** A blank poster at dusk, with `icon` as its sun, between two glass ones. */
-function Illustration({icon}: {icon: Icon}): ReactElement {
+export function Illustration({icon}: {icon: Icon}): ReactElement {
   const {Gradient} = useAdapters();
   return (
     <View aria-hidden style={styles.illustration}>

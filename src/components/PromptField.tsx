@@ -1,6 +1,6 @@
 import {ArrowUpIcon} from '@solar-icons/react-native/linear/arrow-up';
 import type {ReactElement} from 'react';
-import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 
 import type {PromptState} from '../hooks/usePrompt';
 import {getErrorMessage} from '../services/apiError';
@@ -19,7 +19,8 @@ interface PromptFieldProps {
   placeholder: string;
   sendLabel: string;
   maxLength: number;
-  fieldStyle?: StyleProp<ViewStyle>;
+  /** Makes the surfaces opaque, for a field that content scrolls under. */
+  isFloating?: boolean;
 }
 
 /** The input of an AI request, with its send button and the message of a failed request. */
@@ -29,13 +30,14 @@ export function PromptField({
   placeholder,
   sendLabel,
   maxLength,
-  fieldStyle,
+  isFloating = false,
 }: PromptFieldProps): ReactElement {
   const {draft} = prompt;
   const text = draft.trim();
 
   function sendDraft(): void {
     if (text) {
+      Keyboard.dismiss();
       prompt.send({text, isTyped: true});
     }
   }
@@ -46,6 +48,7 @@ export function PromptField({
         <InlineMessage
           message={getErrorMessage(prompt.error)}
           action={{label: 'Try again', onPress: prompt.retry}}
+          style={isFloating && styles.floatingMessage}
         />
       )}
       <TextField
@@ -54,10 +57,11 @@ export function PromptField({
         value={draft}
         maxLength={maxLength}
         enterKeyHint="send"
-        submitBehavior="submit"
+        multiline
+        blurOnSubmit
         onChangeText={prompt.setDraft}
         onSubmitEditing={sendDraft}
-        style={fieldStyle}
+        style={isFloating && styles.floatingField}
         trailing={
           <>
             {draft.length >= maxLength * COUNTER_THRESHOLD && (
@@ -81,4 +85,8 @@ export function PromptField({
   );
 }
 
-const styles = StyleSheet.create({container: {gap: spacing.sm}});
+const styles = StyleSheet.create({
+  container: {gap: spacing.sm},
+  floatingField: {backgroundColor: '#281A2D'},
+  floatingMessage: {backgroundColor: '#33191D'},
+});

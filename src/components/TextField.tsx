@@ -58,6 +58,7 @@ const styles = StyleSheet.create({
     lineHeight: undefined,
     flex: 1,
     minWidth: 0,
+    maxHeight: 128,
     paddingHorizontal: 0,
     paddingVertical: 14,
     color: colors.text,

@@ -40,3 +40,8 @@ export function formatTitleFacts(title: Title, viewerServices: Service[]): strin
     service && SERVICE_NAMES[service],
   );
 }
+
+/** Returns "8 pm" for the hour 20. */
+export function formatHour(hour: number): string {
+  return `${hour % 12 || 12} ${hour < 12 ? 'am' : 'pm'}`;
+}

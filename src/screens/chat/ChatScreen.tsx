@@ -1,9 +1,122 @@
-import type {ReactElement} from 'react';
+import {HistoryIcon} from '@solar-icons/react-native/linear/history';
+import {PenNewRoundIcon} from '@solar-icons/react-native/linear/pen-new-round';
+import {type ReactElement, useMemo, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 
+import {EdgeFade} from '../../components/EdgeFade';
+import {IconButton} from '../../components/IconButton';
+import {PromptField} from '../../components/PromptField';
 import {Screen} from '../../components/Screen';
-import {ScreenHeader} from '../../components/ScreenHeader';
-import {tints} from '../../styles/theme';
+import {TabHeader} from '../../components/TabHeader';
+import {getThreadMessages, selectChatThread, summarizeThreads} from '../../domain/chat';
+import {useServices} from '../../hooks/useAppContext';
+import {useTabBarClearance} from '../../hooks/useBottomClearance';
+import {useUserData} from '../../hooks/useUserData';
+import {createId} from '../../services/createId';
+import {colors, spacing, tints} from '../../styles/theme';
+import {MessageList} from './MessageList';
+import {StarterPrompts} from './StarterPrompts';
+import {ThreadSheet} from './ThreadSheet';
+import {useChatPrompt} from './useChatPrompt';
+
+const MAX_MESSAGE_LENGTH = 500;
+const INITIAL_COMPOSER_HEIGHT = 52;
 
 export function ChatScreen(): ReactElement {
-  return <Screen tint={tints.teal}><ScreenHeader title="Chat" /></Screen>;
+  const {store} = useServices();
+  const prompt = useChatPrompt();
+  const allMessages = useUserData(data => data.chatMessages);
+  const thread = useUserData(data => data.chatThread);
+  const messages = useMemo(() => getThreadMessages(allMessages, thread), [allMessages, thread]);
+  const otherThreads = useMemo(
+    () => summarizeThreads(allMessages).filter(summary => summary.thread !== thread),
+    [allMessages, thread],
+  );
+  const [isThreadSheetOpen, setIsThreadSheetOpen] = useState(false);
+  const [composerHeight, setComposerHeight] = useState(INITIAL_COMPOSER_HEIGHT);
+  const composerBottom = useTabBarClearance() - spacing.xs;
+  const bottomClearance = composerBottom + composerHeight + spacing.sm;
+  const isPending = prompt.pendingPrompt !== null;
+
+  function openThread(nextThread: string): void {
+    store.update(data => selectChatThread(data, nextThread));
+    prompt.dismissError();
+    setIsThreadSheetOpen(false);
+  }
+
+  return (
+    <Screen tint={tints.plum} tintOpacity={0.7} backgroundColor={colors.chatPage}>
+      <TabHeader
+        overline="Say what you’re after"
+        title="Chat"
+        action={
+          <>
+            {otherThreads.length > 0 && (
+              <IconButton
+                icon={HistoryIcon}
+                label="Earlier chats"
+                disabled={isPending}
+                onPress={() => setIsThreadSheetOpen(true)}
+              />
+            )}
+            {messages.length > 0 && (
+              <IconButton
+                icon={PenNewRoundIcon}
+                label="New chat"
+                disabled={isPending}
+                onPress={() => openThread(createId())}
+              />
+            )}
+          </>
+        }
+      />
+      {/* The keyboard covers the tab bar, so the offset takes back the space kept for it. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={spacing.sm - composerBottom}
+        style={styles.fill}>
+        <View style={styles.fill}>
+          {messages.length === 0 && !isPending ? (
+            <StarterPrompts
+              bottomClearance={bottomClearance}
+              onSelect={text => prompt.send({text})}
+            />
+          ) : (
+            <MessageList
+              key={thread}
+              messages={messages}
+              prompt={prompt}
+              bottomClearance={bottomClearance}
+            />
+          )}
+          <EdgeFade height={bottomClearance} color={colors.chatPage} />
+          <View
+            onLayout={event => setComposerHeight(event.nativeEvent.layout.height)}
+            style={[styles.composer, {bottom: composerBottom}]}>
+            <PromptField
+              prompt={prompt}
+              label="Message"
+              placeholder="Ask for anything"
+              sendLabel="Send"
+              maxLength={MAX_MESSAGE_LENGTH}
+              isFloating
+            />
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+      {isThreadSheetOpen && (
+        <ThreadSheet
+          threads={otherThreads}
+          onSelect={openThread}
+          onClose={() => setIsThreadSheetOpen(false)}
+        />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  composer: {position: 'absolute', left: spacing.md, right: spacing.md},
+});

@@ -1,8 +1,8 @@
 import {StarsIcon} from '@solar-icons/react-native/bold/stars';
-import {type ReactElement, type ReactNode, useState} from 'react';
-import {AccessibilityInfo, ScrollView, StyleSheet, View} from 'react-native';
+import {type ReactElement, useState} from 'react';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 
-import {Chip} from '../../components/Chip';
+import {ChipRow} from '../../components/ChipRow';
 import {FadeIn} from '../../components/FadeIn';
 import {Glyph} from '../../components/Glyph';
 import {PromptField} from '../../components/PromptField';
@@ -27,17 +27,6 @@ const SUGGESTED_QUESTIONS = [
 interface Exchange {
   question: string;
   answer: string;
-}
-
-function ExchangeRow({question, children}: {question: string; children: ReactNode}): ReactElement {
-  return (
-    <FadeIn style={styles.exchange}>
-      <Text variant="label" color={colors.lilac}>
-        {question}
-      </Text>
-      {children}
-    </FadeIn>
-  );
 }
 
 export function AskPanel({title}: {title: Title}): ReactElement {
@@ -66,25 +55,19 @@ export function AskPanel({title}: {title: Title}): ReactElement {
           Ask about this
         </Text>
       </View>
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
+      <ChipRow
+        labels={SUGGESTED_QUESTIONS}
+        selectedLabel={currentQuestion}
+        onPress={text => prompt.send({text})}
         style={styles.suggestions}
-        contentContainerStyle={styles.suggestionList}>
-        {SUGGESTED_QUESTIONS.map(text => (
-          <Chip
-            key={text}
-            label={text}
-            selected={text === currentQuestion}
-            onPress={() => prompt.send({text})}
-          />
-        ))}
-      </ScrollView>
+      />
       {currentQuestion && (
-        <ExchangeRow question={currentQuestion}>
+        <FadeIn style={styles.exchange}>
+          <Text variant="label" color={colors.lilac}>
+            {currentQuestion}
+          </Text>
           {pendingPrompt ? <TypingIndicator /> : <Text selectable>{exchange?.answer}</Text>}
-        </ExchangeRow>
+        </FadeIn>
       )}
       <PromptField
         prompt={prompt}
@@ -107,7 +90,6 @@ const styles = StyleSheet.create({
   },
   heading: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   suggestions: {marginHorizontal: -spacing.md},
-  suggestionList: {gap: spacing.sm, paddingHorizontal: spacing.md},
   exchange: {
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,
