@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 
 import {formatLength, joinFacts} from '../domain/format';
 import type {Title} from '../domain/title';
-import {colors, spacing} from '../styles/theme';
+import {colors, sizes, spacing} from '../styles/theme';
 import {Poster} from './Poster';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -13,6 +13,11 @@ interface TitleTileProps {
   width: number;
   hasCaption?: boolean;
   onPress: (title: Title) => void;
+}
+
+/** The caption of a tile that is too narrow for the length. */
+function formatYear({year, kind}: Title): string {
+  return joinFacts(year, kind === 'series' ? 'Series' : null);
 }
 
 export const TitleTile = memo(function TitleTile({
@@ -33,7 +38,9 @@ export const TitleTile = memo(function TitleTile({
             {title.name}
           </Text>
           <Text variant="caption" color={colors.textSupporting} numberOfLines={1}>
-            {joinFacts(title.year, formatLength(title))}
+            {width < sizes.railPoster
+              ? formatYear(title)
+              : joinFacts(title.year, formatLength(title))}
           </Text>
         </>
       )}

@@ -2,6 +2,7 @@ import {useInfiniteQuery, useQuery} from '@tanstack/react-query';
 import {useEffect, useMemo} from 'react';
 
 import {filterSuggestions, getExcludedIds, getServiceNote} from '../domain/exclusions';
+import {mergePages} from '../domain/mergePages';
 import type {Settings} from '../domain/records';
 import type {Title, TitlePick} from '../domain/title';
 import type {Genre, Kind, Mood} from '../domain/vocabulary';
@@ -13,7 +14,7 @@ import {useSettings, useUserData} from './useUserData';
 const MIN_VISIBLE_TITLE_COUNT = 10;
 
 export type ListSource =
-  | {type: 'trending'}
+  | {type: 'trending'; kind?: Kind}
   | {type: 'genre'; genre: Genre}
   | {type: 'mood'; mood: Mood}
   | {type: 'similar'; kind: Kind; id: string};
@@ -27,6 +28,8 @@ export interface TitleList {
   isLoading: boolean;
   /** Set only when there is nothing to show, from the server or the cache. */
   error: Error | null;
+  isLoadingMore: boolean;
+  hasLoadMoreFailed: boolean;
   loadMore(): void;
   retry(): void;
 }
@@ -39,7 +42,7 @@ function buildRequest(source: ListSource, settings: Settings): {path: string; qu
   };
   switch (source.type) {
     case 'trending':
-      return {path: '/titles/trending', query};
+      return {path: '/titles/trending', query: {...query, kind: source.kind}};
     case 'genre':
       return {path: '/titles', query: {...query, genre: source.genre}};
     case 'mood':
@@ -61,7 +64,16 @@ export function useTitleList(source: ListSource): TitleList {
     queryKey: ['cachedList', listKey],
     queryFn: () => store.titles.readList(listKey),
   });
-  const {data, error, isFetching, hasNextPage, fetchNextPage, refetch} = useInfiniteQuery({
+  const {
+    data,
+    error,
+    isFetching,
+    isFetchingNextPage,
+    isFetchNextPageError,
+    hasNextPage,
+    fetchNextPage,
+    refetch,
+  } = useInfiniteQuery({
     queryKey: ['titleList', path, query],
     initialPageParam: 1,
     queryFn: async ({pageParam: page, signal}) => {
@@ -77,10 +89,8 @@ export function useTitleList(source: ListSource): TitleList {
 
   const {titles, picks} = useMemo(() => {
     const pages = data?.pages ?? (cached.data ? [cached.data] : []);
-    // An import between two page requests can repeat a title.
-    const titlesById = new Map(pages.flatMap(page => page.titles).map(title => [title.id, title]));
     return {
-      titles: filterSuggestions([...titlesById.values()], excludedIds, settings),
+      titles: filterSuggestions(mergePages(pages), excludedIds, settings),
       picks: pages.flatMap(page => page.picks ?? []),
     };
   }, [data, cached.data, excludedIds, settings]);
@@ -100,6 +110,8 @@ export function useTitleList(source: ListSource): TitleList {
     serviceNote: data && !hasNextPage ? getServiceNote(titles.length, settings.services) : null,
     isLoading,
     error: titles.length === 0 && !isLoading ? error : null,
+    isLoadingMore: isFetchingNextPage,
+    hasLoadMoreFailed: isFetchNextPageError,
     loadMore: () => canLoadMore && fetchNextPage(),
     retry: refetch,
   };

@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {IconButton} from '../../components/IconButton';
 import {InlineMessage} from '../../components/InlineMessage';
+import {CACHED_LIST_MESSAGE} from '../../components/ListNote';
 import {TabHeader} from '../../components/TabHeader';
 import {formatGreeting} from '../../domain/greeting';
 import type {Title} from '../../domain/title';
@@ -37,11 +38,7 @@ export function HomeHeader({now, heroTitles, hasOfflineNote}: HomeHeaderProps): 
       />
       <View style={styles.blocks}>
         {hasOfflineNote && (
-          <InlineMessage
-            tone="info"
-            message="You're offline. These are from your last visit."
-            style={styles.note}
-          />
+          <InlineMessage tone="info" message={CACHED_LIST_MESSAGE} style={styles.note} />
         )}
         <FollowUpCard now={now} />
         <VibeHero titles={heroTitles} />

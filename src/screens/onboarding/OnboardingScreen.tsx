@@ -1,9 +1,83 @@
-import type {ReactElement} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {type ReactElement, useCallback, useState} from 'react';
+import {BackHandler, Platform, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {Button} from '../../components/Button';
 import {Screen} from '../../components/Screen';
-import {ScreenHeader} from '../../components/ScreenHeader';
-import {tints} from '../../styles/theme';
+import {type Settings, updateSettings} from '../../domain/records';
+import {useServices} from '../../hooks/useAppContext';
+import {useBottomClearance} from '../../hooks/useBottomClearance';
+import {colors, sizes, spacing, tints} from '../../styles/theme';
+import {BlindModePage} from './BlindModePage';
+import {OnboardingHeader} from './OnboardingHeader';
+import {PageDots} from './PageDots';
+import {ReminderButtons} from './ReminderButtons';
+import {ReminderPage} from './ReminderPage';
+import {ServicesPage} from './ServicesPage';
+import {WelcomePage} from './WelcomePage';
 
+const HEADER_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
+const PAGES = [
+  {Page: WelcomePage, tint: colors.page},
+  {Page: ServicesPage, tint: tints.teal},
+  {Page: BlindModePage, tint: tints.violet},
+  {Page: ReminderPage, tint: tints.plum},
+];
+
+/** Each page saves its answer at once, so "Skip" keeps what was already chosen. */
 export function OnboardingScreen(): ReactElement {
-  return <Screen tint={tints.teal}><ScreenHeader title="Onboarding" /></Screen>;
+  const {store} = useServices();
+  const insets = useSafeAreaInsets();
+  const paddingBottom = useBottomClearance();
+  const [pageIndex, setPageIndex] = useState(0);
+  const {Page, tint} = PAGES[pageIndex];
+  const isFirstPage = pageIndex === 0;
+
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android' || pageIndex === 0) {
+        return undefined;
+      }
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        setPageIndex(pageIndex - 1);
+        return true;
+      });
+      return () => subscription.remove();
+    }, [pageIndex]),
+  );
+
+  function finishOnboarding(changes: Partial<Settings> = {}): void {
+    store.update(data => updateSettings(data, {...changes, onboarded: true}));
+  }
+
+  // The poster wall runs under the header and the status bar.
+  const marginTop = isFirstPage ? -(insets.top + HEADER_HEIGHT) : 0;
+  return (
+    <Screen tint={tint}>
+      <OnboardingHeader
+        onBack={isFirstPage ? undefined : () => setPageIndex(pageIndex - 1)}
+        onSkip={() => finishOnboarding()}
+      />
+      <View style={[styles.page, {marginTop}]}>
+        <Page />
+      </View>
+      <View style={[styles.footer, {paddingBottom}]}>
+        <PageDots pageIndex={pageIndex} pageCount={PAGES.length} />
+        {pageIndex === PAGES.length - 1 ? (
+          <ReminderButtons onAnswer={reminderOn => finishOnboarding({reminderOn})} />
+        ) : (
+          <Button
+            label={isFirstPage ? 'Get started' : 'Continue'}
+            onPress={() => setPageIndex(pageIndex + 1)}
+          />
+        )}
+      </View>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  page: {flex: 1},
+  footer: {gap: spacing.md, paddingHorizontal: spacing.md, paddingTop: spacing.md},
+});

@@ -1,0 +1,76 @@
+import {MoonStarsIcon} from '@solar-icons/react-native/bold/moon-stars';
+import type {ReactElement} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+
+import {Glyph} from '../../components/Glyph';
+import {Text} from '../../components/Text';
+import {Watermark} from '../../components/Watermark';
+import {useAdapters} from '../../hooks/useAppContext';
+import {colors, glassSurface, gradients, radii, spacing} from '../../styles/theme';
+import {MoodPoster} from './MoodPoster';
+import {QuestionPage} from './QuestionPage';
+
+const POSTER_WIDTH_RATIO = 0.18;
+
+export function ReminderPage(): ReactElement {
+  const {Gradient} = useAdapters();
+  const posterWidth = useWindowDimensions().height * POSTER_WIDTH_RATIO;
+  return (
+    <QuestionPage
+      question="A nudge at 8 pm?"
+      explanation="One reminder, only on evenings when you’ve saved titles and haven’t picked one yet.">
+      <View aria-hidden style={styles.illustration}>
+        <Watermark text="8 pm" style={styles.watermark} />
+        <View>
+          <View style={[styles.backPoster, styles.leftPoster]}>
+            <MoodPoster mood="emotional" width={posterWidth} />
+          </View>
+          <View style={[styles.backPoster, styles.rightPoster]}>
+            <MoodPoster mood="adventurous" width={posterWidth} />
+          </View>
+          <MoodPoster mood="romantic" width={posterWidth} />
+        </View>
+        <View style={styles.notification}>
+          <Gradient colors={gradients.mainButton} direction="diagonal" style={styles.appIcon}>
+            <Glyph icon={MoonStarsIcon} />
+          </Gradient>
+          <View style={styles.message}>
+            <Text variant="bodyStrong">Ready to pick?</Text>
+            <Text variant="caption" color={colors.textSupporting}>
+              Your Tonight queue is waiting.
+            </Text>
+          </View>
+          <Text variant="caption" color={colors.textSupporting} style={styles.time}>
+            8:00 pm
+          </Text>
+        </View>
+      </View>
+    </QuestionPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  illustration: {alignItems: 'center'},
+  watermark: {marginBottom: -spacing.lg},
+  backPoster: {position: 'absolute'},
+  leftPoster: {
+    transform: [{translateX: '-58%'}, {translateY: 8}, {rotate: '-13deg'}, {scale: 0.84}],
+  },
+  rightPoster: {
+    transform: [{translateX: '58%'}, {translateY: 8}, {rotate: '13deg'}, {scale: 0.84}],
+  },
+  notification: {
+    ...glassSurface,
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    marginTop: -40,
+    padding: 14,
+    borderRadius: radii.lg,
+    backgroundColor: colors.raised,
+  },
+  appIcon: {padding: 9, borderRadius: radii.md, overflow: 'hidden'},
+  message: {flex: 1},
+  time: {alignSelf: 'flex-start'},
+});
