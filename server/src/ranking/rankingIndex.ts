@@ -39,7 +39,7 @@ export async function buildRankingIndex(
   const appeal = await computeAppeal({titles, labels, attributes, quality, franchises});
   const titlesByAppeal = sortByScore(titles.length, index => appeal.scores[index]);
   const terms = await buildTermIndex(titles, labels, titlesByAppeal);
-  const tags = await buildTagIndex(editorialLabels, labels, terms, titlesByAppeal);
+  const tags = await buildTagIndex(labels, editorialLabels, terms, titlesByAppeal);
   const moods = await computeMoodScores({titles, labels, attributes, quality, terms});
   const titlesByVibeKey = await buildVibeLists({moods, appeal});
   return {

@@ -4,7 +4,7 @@ import type {EditorialLabel} from './editorialLabels.js';
 import {forEachYielding} from './forEachYielding.js';
 import {MOOD_LEXICON} from './moodLexicon.js';
 import type {QualityScores} from './quality.js';
-import {buildMatrix, type SparseMatrix} from './sparseMatrix.js';
+import {buildMatrix, forEachRowEntry, type SparseMatrix} from './sparseMatrix.js';
 import {extractTerms, type TermIndex} from './termIndex.js';
 import {UNRATED_LEVEL, type TitleAttributes} from './titleAttributes.js';
 
@@ -48,22 +48,22 @@ const INITIAL_ENERGY_WEIGHTS: Partial<Record<Genre, number>> = {
   History: -0.3,
   Documentary: -0.9,
 };
-const EPOCH_COUNT = 8;
+const EPOCH_COUNT = 4;
 const METADATA_LEARNING_RATE = 0.04;
 const TERM_LEARNING_RATE = 0.7;
 
-/** For each term, one bit for each mood whose lexicon lists it. */
-function createLexiconMasks({idByTerm}: TermIndex): Uint16Array {
-  const masks = new Uint16Array(idByTerm.size);
+/** For each term id, the indexes of the moods whose lexicon lists the term. */
+function indexLexicon({idByTerm, idf}: TermIndex): (number[] | undefined)[] {
+  const moodIndexesByTermId = new Array<number[] | undefined>(idf.length).fill(undefined);
   MOODS.forEach((mood, moodIndex) => {
-    for (const term of extractTerms(MOOD_LEXICON[mood].words)) {
+    for (const term of new Set(extractTerms(MOOD_LEXICON[mood].words))) {
       const termId = idByTerm.get(term);
       if (termId !== undefined) {
-        masks[termId] |= 1 << moodIndex;
+        (moodIndexesByTermId[termId] ??= []).push(moodIndex);
       }
     }
   });
-  return masks;
+  return moodIndexesByTermId;
 }
 
 function buildMetadata({
@@ -72,33 +72,27 @@ function buildMetadata({
   quality,
   terms,
 }: ClassifierInput): Promise<SparseMatrix> {
-  const lexiconMasks = createLexiconMasks(terms);
-  const {offsets, columns} = terms.vectors;
-  return buildMatrix(titles, METADATA_COLUMN_COUNT, (title, titleIndex) => {
-    const row: [number, number][] = [
-      [BIAS_COLUMN, 1],
-      [SERIES_COLUMN, Number(title.kind === 'series')],
-      [ACCLAIM_COLUMN, 2 * quality.acclaim[titleIndex] - 1],
-      [FIRST_CONTENT_COLUMN + attributes.contentLevels[titleIndex], 1],
-    ];
+  const moodIndexesByTermId = indexLexicon(terms);
+  const hitCounts = new Uint8Array(MOODS.length);
+  return buildMatrix(titles, METADATA_COLUMN_COUNT, (title, titleIndex, addEntry) => {
+    addEntry(BIAS_COLUMN, 1);
+    addEntry(SERIES_COLUMN, Number(title.kind === 'series'));
+    addEntry(ACCLAIM_COLUMN, 2 * quality.acclaim[titleIndex] - 1);
+    addEntry(FIRST_CONTENT_COLUMN + attributes.contentLevels[titleIndex], 1);
     // A title with six genres says less by each of them than a title with two.
     const genreValue = Math.min(1, Math.sqrt(2 / title.genres.length));
     for (const genre of title.genres) {
-      row.push([FIRST_GENRE_COLUMN + GENRES.indexOf(genre), genreValue]);
+      addEntry(FIRST_GENRE_COLUMN + GENRES.indexOf(genre), genreValue);
     }
-    const hitMasks: number[] = [];
-    for (let entry = offsets[titleIndex]; entry < offsets[titleIndex + 1]; entry++) {
-      if (lexiconMasks[columns[entry]] !== 0) {
-        hitMasks.push(lexiconMasks[columns[entry]]);
-      }
-    }
-    for (let moodIndex = 0; moodIndex < MOODS.length; moodIndex++) {
-      const hitCount = hitMasks.reduce((count, mask) => count + ((mask >> moodIndex) & 1), 0);
+    hitCounts.fill(0);
+    forEachRowEntry(terms.vectors, titleIndex, termId => {
+      moodIndexesByTermId[termId]?.forEach(moodIndex => hitCounts[moodIndex]++);
+    });
+    hitCounts.forEach((hitCount, moodIndex) => {
       if (hitCount > 0) {
-        row.push([FIRST_LEXICON_COLUMN + moodIndex, hitCount / (hitCount + 2)]);
+        addEntry(FIRST_LEXICON_COLUMN + moodIndex, hitCount / (hitCount + 2));
       }
-    }
-    return row;
+    });
   });
 }
 

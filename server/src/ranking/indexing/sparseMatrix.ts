@@ -15,38 +15,49 @@ export function addToVector(vector: SparseVector, column: number, value: number)
   vector.set(column, (vector.get(column) ?? 0) + value);
 }
 
-/** Builds one row for each of `items`. Entries past `maxRowLength` are dropped. */
+export type EntryWriter = (column: number, value: number) => void;
+
+/**
+ * Builds one row for each of `items`. Values written to the same column of a row add up, and
+ * entries past `maxRowLength` are dropped.
+ */
 export async function buildMatrix<Item>(
   items: ArrayLike<Item>,
   maxRowLength: number,
-  createRow: (item: Item, row: number) => Iterable<[column: number, value: number]>,
+  writeRow: (item: Item, row: number, addEntry: EntryWriter) => void,
 ): Promise<SparseMatrix> {
   const offsets = new Uint32Array(items.length + 1);
   const columns = new Uint32Array(items.length * maxRowLength);
   const values = new Float32Array(items.length * maxRowLength);
+  const lastEntryByColumn: number[] = [];
+  let rowStart = 0;
   let entryCount = 0;
-  let columnCount = 0;
-  await forEachYielding(items, (item, row) => {
-    for (const [column, value] of createRow(item, row)) {
-      if (entryCount - offsets[row] === maxRowLength) {
-        break;
-      }
+  const addEntry: EntryWriter = (column, value) => {
+    while (lastEntryByColumn.length <= column) {
+      lastEntryByColumn.push(-1);
+    }
+    if (lastEntryByColumn[column] >= rowStart) {
+      values[lastEntryByColumn[column]] += value;
+    } else if (entryCount - rowStart < maxRowLength) {
+      lastEntryByColumn[column] = entryCount;
       columns[entryCount] = column;
       values[entryCount++] = value;
-      columnCount = Math.max(columnCount, column + 1);
     }
-    offsets[row + 1] = entryCount;
+  };
+  await forEachYielding(items, (item, row) => {
+    writeRow(item, row, addEntry);
+    offsets[row + 1] = rowStart = entryCount;
   });
   // The unused tail is never written, so the operating system does not make it resident.
   return {
-    columnCount,
+    columnCount: lastEntryByColumn.length,
     offsets,
     columns: columns.subarray(0, entryCount),
     values: values.subarray(0, entryCount),
   };
 }
 
-function countColumnEntries({columnCount, columns}: SparseMatrix): Uint32Array {
+export function countColumnEntries({columnCount, columns}: SparseMatrix): Uint32Array {
   const counts = new Uint32Array(columnCount);
   for (let entry = 0; entry < columns.length; entry++) {
     counts[columns[entry]]++;
@@ -57,12 +68,15 @@ function countColumnEntries({columnCount, columns}: SparseMatrix): Uint32Array {
 /** Each column's inverse document frequency, with rows as documents. */
 export function computeIdf(matrix: SparseMatrix): Float32Array {
   const rowCount = matrix.offsets.length - 1;
-  return Float32Array.from(countColumnEntries(matrix), count =>
+  return new Float32Array(countColumnEntries(matrix)).map(count =>
     Math.log(1 + rowCount / (1 + count)),
   );
 }
 
-/** Multiplies each column by its weight, then scales each row to unit length, in place. */
+/**
+ * Turns counts into TF-IDF vectors, in place: takes each value's square root, so that repetition
+ * counts for less, multiplies it by its column's weight and scales each row to unit length.
+ */
 export async function normalizeRows(
   {offsets, columns, values}: SparseMatrix,
   columnWeights: Float32Array,
@@ -70,7 +84,7 @@ export async function normalizeRows(
   await forEachYielding(offsets.subarray(0, -1), (start, row) => {
     let squaredLength = 0;
     for (let entry = start; entry < offsets[row + 1]; entry++) {
-      values[entry] *= columnWeights[columns[entry]];
+      values[entry] = Math.sqrt(values[entry]) * columnWeights[columns[entry]];
       squaredLength += values[entry] ** 2;
     }
     const length = Math.sqrt(squaredLength);

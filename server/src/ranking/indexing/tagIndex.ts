@@ -3,9 +3,11 @@ import {
   addRow,
   buildMatrix,
   computeIdf,
+  countColumnEntries,
   getRowColumns,
   normalizeRows,
   transposeMatrix,
+  type EntryWriter,
   type SparseMatrix,
 } from './sparseMatrix.js';
 import {getPhraseTerm, type TermIndex} from './termIndex.js';
@@ -21,7 +23,10 @@ export interface TagIndex {
   relatedTags: SparseMatrix;
 }
 
-type Entry = [column: number, value: number];
+interface TagValue {
+  tagId: number;
+  value: number;
+}
 
 const MAX_TAGS_PER_TITLE = 14;
 const MAX_ASSOCIATION_COUNT = 6;
@@ -32,37 +37,37 @@ const MIN_INFERRED_STRENGTH = 0.2;
 /** The strength with which a term implies the tag that is spelled like it. */
 const SAME_NAME_STRENGTH = 0.5;
 /** Labels list their most characteristic tags first. */
-const POSITION_DECAY = 0.05;
+const POSITION_DECAY = 0.88;
 
-function sortEntries(entries: Entry[]): Entry[] {
-  return entries.sort((left, right) => right[1] - left[1]);
-}
-
-/** Sums rows of a matrix in a reused dense vector, which is much faster than a `Map`. */
-function createRowSummer(
-  columnCount: number,
-): (matrix: SparseMatrix, rows: ArrayLike<number>) => Entry[] {
-  const sums = new Float32Array(columnCount);
-  return (matrix, rows) => {
+/**
+ * Returns a function that sums rows of `matrix` and lists the sums of at least `minSum`. It reuses
+ * one dense vector, which is much faster than a `Map`.
+ */
+function createRowSummer(matrix: SparseMatrix, minSum: number): (rows: Uint32Array) => TagValue[] {
+  const {offsets, columns} = matrix;
+  const sums = new Float32Array(matrix.columnCount);
+  return rows => {
     for (let index = 0; index < rows.length; index++) {
       addRow(matrix, rows[index], 1, sums);
     }
-    const entries: Entry[] = [];
+    const tagValues: TagValue[] = [];
     for (let index = 0; index < rows.length; index++) {
-      for (
-        let entry = matrix.offsets[rows[index]];
-        entry < matrix.offsets[rows[index] + 1];
-        entry++
-      ) {
-        const column = matrix.columns[entry];
-        if (sums[column] !== 0) {
-          entries.push([column, sums[column]]);
-          sums[column] = 0;
+      for (let entry = offsets[rows[index]]; entry < offsets[rows[index] + 1]; entry++) {
+        const tagId = columns[entry];
+        if (sums[tagId] >= minSum) {
+          tagValues.push({tagId, value: sums[tagId]});
         }
+        sums[tagId] = 0;
       }
     }
-    return entries;
+    return tagValues;
   };
+}
+
+function addStrongestFirst(tagValues: TagValue[], addEntry: EntryWriter): void {
+  for (const {tagId, value} of tagValues.sort((left, right) => right.value - left.value)) {
+    addEntry(tagId, value);
+  }
 }
 
 /**
@@ -71,75 +76,83 @@ function createRowSummer(
  */
 function createAssociationFinder(
   labelTags: SparseMatrix,
-  isLabelled: (titleIndex: number) => boolean,
-  labelledTitles: number[],
-): (titleIndexes: Uint32Array) => Entry[] {
-  const sumRows = createRowSummer(labelTags.columnCount);
-  const totalCounts = new Map(sumRows(labelTags, labelledTitles));
+): (titleIndexes: Uint32Array) => TagValue[] {
+  const {offsets} = labelTags;
+  const countLabelled = (titleIndexes: Uint32Array): number => {
+    let count = 0;
+    for (let index = 0; index < titleIndexes.length; index++) {
+      count += Number(offsets[titleIndexes[index] + 1] > offsets[titleIndexes[index]]);
+    }
+    return count;
+  };
+  const totalCounts = countColumnEntries(labelTags);
+  const labelledCount = countLabelled(Uint32Array.from(offsets.subarray(1).keys()));
+  const countTags = createRowSummer(labelTags, MIN_ASSOCIATION_SUPPORT);
+
   return titleIndexes => {
-    if (titleIndexes.length < MIN_ASSOCIATION_SUPPORT) {
+    const exampleCount = countLabelled(titleIndexes);
+    if (exampleCount < MIN_ASSOCIATION_SUPPORT) {
       return [];
     }
-    const examples = titleIndexes.filter(isLabelled);
-    const associations = sumRows(labelTags, examples)
-      .filter(([, count]) => count >= MIN_ASSOCIATION_SUPPORT)
-      .map(([tagId, count]): Entry => [
+    return countTags(titleIndexes)
+      .map(({tagId, value}) => ({
         tagId,
-        count / (examples.length + SUPPORT_SMOOTHING) -
-          (totalCounts.get(tagId) ?? 0) / labelledTitles.length,
-      ])
-      .filter(([, strength]) => strength >= MIN_ASSOCIATION_STRENGTH);
-    return sortEntries(associations);
+        value: value / (exampleCount + SUPPORT_SMOOTHING) - totalCounts[tagId] / labelledCount,
+      }))
+      .filter(({value}) => value >= MIN_ASSOCIATION_STRENGTH);
   };
 }
 
 export async function buildTagIndex(
-  allLabels: readonly EditorialLabel[],
   labels: readonly (EditorialLabel | undefined)[],
+  allLabels: readonly EditorialLabel[],
   terms: TermIndex,
   titlesByAppeal: Uint32Array,
 ): Promise<TagIndex> {
   const tags = [...new Set(allLabels.flatMap(label => label.tags))];
   const idByTag = new Map(tags.map((tag, tagId) => [tag, tagId]));
-  const getTagIds = (label?: EditorialLabel): number[] =>
+  const getTagIds = (label: EditorialLabel | undefined): number[] =>
     label?.tags.flatMap(tag => idByTag.get(tag) ?? []) ?? [];
 
-  const labelTags = await buildMatrix(labels, MAX_TAGS_PER_TITLE, label =>
-    getTagIds(label).map(tagId => [tagId, 1]),
+  const labelTags = await buildMatrix(labels, MAX_TAGS_PER_TITLE, (label, _row, addEntry) =>
+    getTagIds(label).forEach(tagId => addEntry(tagId, 1)),
   );
   labelTags.columnCount = tags.length;
-  const isLabelled = (titleIndex: number): boolean => labels[titleIndex] !== undefined;
-  const findAssociations = createAssociationFinder(
-    labelTags,
-    isLabelled,
-    [...labels.keys()].filter(isLabelled),
-  );
+  const findAssociations = createAssociationFinder(labelTags);
 
   const tagIdByTermId = new Map(
     tags.map((tag, tagId) => [terms.idByTerm.get(getPhraseTerm(tag)), tagId]),
   );
-  const tagsByTerm = await buildMatrix(terms.idf, MAX_ASSOCIATION_COUNT, (_idf, termId) => {
-    const associations = findAssociations(getRowColumns(terms.postings, termId));
-    const tagId = tagIdByTermId.get(termId);
-    return tagId === undefined ? associations : [[tagId, SAME_NAME_STRENGTH], ...associations];
-  });
+  const tagsByTerm = await buildMatrix(
+    terms.idf,
+    MAX_ASSOCIATION_COUNT,
+    (_idf, termId, addEntry) => {
+      const sameNameTagId = tagIdByTermId.get(termId);
+      if (sameNameTagId !== undefined) {
+        addEntry(sameNameTagId, SAME_NAME_STRENGTH);
+      }
+      addStrongestFirst(findAssociations(getRowColumns(terms.postings, termId)), addEntry);
+    },
+  );
 
-  const sumRows = createRowSummer(tags.length);
-  const vectors = await buildMatrix(labels, MAX_TAGS_PER_TITLE, (label, titleIndex): Entry[] => {
+  const inferTags = createRowSummer(tagsByTerm, MIN_INFERRED_STRENGTH);
+  const vectors = await buildMatrix(labels, MAX_TAGS_PER_TITLE, (label, titleIndex, addEntry) => {
     if (label) {
-      return getTagIds(label).map((tagId, position) => [tagId, 1 - POSITION_DECAY * position]);
+      getTagIds(label).forEach((tagId, position) => addEntry(tagId, POSITION_DECAY ** position));
+    } else {
+      addStrongestFirst(inferTags(getRowColumns(terms.vectors, titleIndex)), addEntry);
     }
-    const strengths = sumRows(tagsByTerm, getRowColumns(terms.vectors, titleIndex));
-    return sortEntries(strengths.filter(([, strength]) => strength >= MIN_INFERRED_STRENGTH)).map(
-      ([tagId, strength]) => [tagId, Math.min(1, strength)],
-    );
   });
   vectors.columnCount = tags.length;
   await normalizeRows(vectors, computeIdf(vectors).map(Math.sqrt));
 
   const labelPostings = await transposeMatrix(labelTags, titlesByAppeal);
-  const relatedTags = await buildMatrix(tags, MAX_ASSOCIATION_COUNT, (_tag, tagId) =>
-    findAssociations(getRowColumns(labelPostings, tagId)).filter(([otherId]) => otherId !== tagId),
-  );
+  const relatedTags = await buildMatrix(tags, MAX_ASSOCIATION_COUNT, (_tag, tagId, addEntry) => {
+    const associations = findAssociations(getRowColumns(labelPostings, tagId));
+    addStrongestFirst(
+      associations.filter(association => association.tagId !== tagId),
+      addEntry,
+    );
+  });
   return {idByTag, vectors, postings: await transposeMatrix(vectors, titlesByAppeal), relatedTags};
 }

@@ -5,17 +5,18 @@ import type {CatalogTitle} from '../../catalog/catalogTitle.js';
 import {normalizeName} from '../../catalog/names/normalize.js';
 import type {EditorialLabel} from './editorialLabels.js';
 import {
-  addToVector,
   buildMatrix,
   computeIdf,
   normalizeRows,
   transposeMatrix,
+  type EntryWriter,
   type SparseMatrix,
-  type SparseVector,
 } from './sparseMatrix.js';
+import {forEachWordHash, hashText} from './wordHashes.js';
 
 /** TF-IDF vectors over word stems, keyword phrases and people. */
 export interface TermIndex {
+  /** Words and phrases only: people have ids but cannot be looked up. */
   idByTerm: Map<string, number>;
   idf: Float32Array;
   /** One unit-length row for each title. */
@@ -34,13 +35,12 @@ const STOP_WORDS = new Set([
 const UNSTEMMED_WORDS = new Set(['anime', 'animated', 'animation', 'musical']);
 const WORD_PATTERN = /[\p{L}\p{N}]{2,}/gu;
 
-const MAX_TERMS_PER_TITLE = 96;
+const MAX_TERMS_PER_TITLE = 112;
 const LEAD_ACTOR_COUNT = 3;
-const FIELD_WEIGHTS = {director: 1.2, actor: 0.7, phrase: 1, phraseWord: 0.7, name: 1, prose: 0.8};
-
-function matchWords(text: string): string[] {
-  return text.toLowerCase().match(WORD_PATTERN) ?? [];
-}
+const MAX_KEYWORD_COUNT = 30;
+const MAX_SYNOPSIS_LENGTH = 500;
+/** How many occurrences a term in each field counts for. */
+const FIELD_COUNTS = {director: 2, actor: 0.7, keyword: 2, keywordPart: 0.7, prose: 1};
 
 function stemWord(word: string): string | null {
   if (STOP_WORDS.has(word)) {
@@ -51,7 +51,7 @@ function stemWord(word: string): string | null {
 
 /** The stems of `text`, in order and without stop words. */
 export function extractTerms(text: string): string[] {
-  return matchWords(text).flatMap(word => stemWord(word) ?? []);
+  return (text.toLowerCase().match(WORD_PATTERN) ?? []).flatMap(word => stemWord(word) ?? []);
 }
 
 /** The single term that stands for a whole keyword or tag, such as "serial killers". */
@@ -59,60 +59,58 @@ export function getPhraseTerm(phrase: string): string {
   return extractTerms(phrase).join(' ');
 }
 
-function memoize<Result>(compute: (key: string) => Result): (key: string) => Result {
-  const results = new Map<string, Result>();
-  return key => {
-    let result = results.get(key);
-    if (result === undefined) {
-      result = compute(key);
-      results.set(key, result);
-    }
-    return result;
-  };
+function getOrInsert<Key, Value>(map: Map<Key, Value>, key: Key, createValue: () => Value): Value {
+  let value = map.get(key);
+  if (value === undefined) {
+    value = createValue();
+    map.set(key, value);
+  }
+  return value;
 }
 
-/** Returns a function that counts a title's terms, and adds new ones to `idByTerm`. */
-function createTermCounter(
+/** Returns a function that writes a title's terms, and adds new words and phrases to `idByTerm`. */
+function createTermWriter(
   idByTerm: Map<string, number>,
-): (title: CatalogTitle, hook: string) => SparseVector {
-  const getTermId = (term: string): number => {
-    const termId = idByTerm.get(term) ?? idByTerm.size;
-    idByTerm.set(term, termId);
-    return termId;
-  };
-  const getWordId = memoize(word => {
-    const term = stemWord(word);
-    return term ? getTermId(term) : null;
-  });
-  const getPhraseId = memoize(phrase => {
-    const term = getPhraseTerm(phrase);
-    return term ? getTermId(term) : null;
-  });
+): (title: CatalogTitle, hook: string, addEntry: EntryWriter) => void {
+  // Two rare words or names in 100,000 share a hash and count as one term, which is harmless.
+  const idByWordHash = new Map<number, number | null>();
+  const idByPersonHash = new Map<number, number>();
+  const idsByKeyword = new Map<string, number[]>();
+  const createId = (): number => idByTerm.size + idByPersonHash.size;
+  const getTermId = (term: string): number => getOrInsert(idByTerm, term, createId);
+  const getPersonId = (name: string): number =>
+    getOrInsert(idByPersonHash, hashText(name), createId);
+  const getKeywordIds = (keyword: string): number[] =>
+    getOrInsert(idsByKeyword, keyword, () => {
+      const terms = extractTerms(keyword);
+      return (terms.length > 1 ? [terms.join(' '), ...terms] : terms).map(getTermId);
+    });
 
-  return (title, hook) => {
-    const counts: SparseVector = new Map();
-    const addTerm = (termId: number | null, weight: number): void => {
+  return (title, hook, addEntry) => {
+    for (const name of title.directors) {
+      addEntry(getPersonId(name), FIELD_COUNTS.director);
+    }
+    for (const name of title.cast.slice(0, LEAD_ACTOR_COUNT)) {
+      addEntry(getPersonId(name), FIELD_COUNTS.actor);
+    }
+    for (const keyword of title.keywords.slice(0, MAX_KEYWORD_COUNT)) {
+      getKeywordIds(keyword).forEach((termId, position) => {
+        addEntry(termId, position === 0 ? FIELD_COUNTS.keyword : FIELD_COUNTS.keywordPart);
+      });
+    }
+    const prose =
+      `${title.name} ${hook} ${title.synopsis.slice(0, MAX_SYNOPSIS_LENGTH)}`.toLowerCase();
+    forEachWordHash(prose, (hash, start, end) => {
+      let termId = idByWordHash.get(hash);
+      if (termId === undefined) {
+        const term = stemWord(prose.slice(start, end));
+        termId = term ? getTermId(term) : null;
+        idByWordHash.set(hash, termId);
+      }
       if (termId !== null) {
-        // Each repetition of a term adds half as much as its first occurrence.
-        addToVector(counts, termId, counts.has(termId) ? weight / 2 : weight);
+        addEntry(termId, FIELD_COUNTS.prose);
       }
-    };
-    const addWords = (text: string, weight: number): void => {
-      for (const word of matchWords(text)) {
-        addTerm(getWordId(word), weight);
-      }
-    };
-    // A person's name keeps its capitals and spaces, so it cannot equal a stem.
-    title.directors.forEach(name => addTerm(getTermId(name), FIELD_WEIGHTS.director));
-    title.cast
-      .slice(0, LEAD_ACTOR_COUNT)
-      .forEach(name => addTerm(getTermId(name), FIELD_WEIGHTS.actor));
-    addWords(title.name, FIELD_WEIGHTS.name);
-    addWords(hook, FIELD_WEIGHTS.prose);
-    title.keywords.forEach(keyword => addTerm(getPhraseId(keyword), FIELD_WEIGHTS.phrase));
-    addWords(title.synopsis, FIELD_WEIGHTS.prose);
-    addWords(title.keywords.join(' '), FIELD_WEIGHTS.phraseWord);
-    return counts;
+    });
   };
 }
 
@@ -122,11 +120,10 @@ export async function buildTermIndex(
   titlesByAppeal: Uint32Array,
 ): Promise<TermIndex> {
   const idByTerm = new Map<string, number>();
-  const countTerms = createTermCounter(idByTerm);
-  const vectors = await buildMatrix(titles, MAX_TERMS_PER_TITLE, (title, titleIndex) =>
-    countTerms(title, labels[titleIndex]?.hook ?? ''),
+  const writeTerms = createTermWriter(idByTerm);
+  const vectors = await buildMatrix(titles, MAX_TERMS_PER_TITLE, (title, titleIndex, addEntry) =>
+    writeTerms(title, labels[titleIndex]?.hook ?? '', addEntry),
   );
-  vectors.columnCount = idByTerm.size;
   const idf = computeIdf(vectors);
   await normalizeRows(vectors, idf);
   return {idByTerm, idf, vectors, postings: await transposeMatrix(vectors, titlesByAppeal)};
