@@ -19,8 +19,8 @@ export type StackParamList = {
   Results: {mood: Mood};
   Browse: {heading: string; source: ListSource};
   VibeCheck: undefined;
-  /** Without `sessionId`, the deck requests its own picks for `vibe`. */
-  Deck: {vibe: Vibe; sessionId?: string};
+  /** `deckId` names picks that are already loaded. Without it, the deck requests its own. */
+  Deck: {vibe: Vibe; deckId?: string};
   Together: undefined;
   /** `kind` is unvalidated, since it can come from a link. */
   TitleDetail: {kind: string; id: string; source?: Swipe['source']};

@@ -70,8 +70,11 @@ export class ApiClient {
     return this.http.send({url: '/catalog'}, catalogInfoSchema);
   }
 
-  getPicks(data: ApiSchemas['PicksRequest']): Promise<ApiSchemas['PicksResponse']> {
-    return this.http.send({method: 'post', url: '/ai/picks', data}, picksSchema);
+  getPicks(
+    data: ApiSchemas['PicksRequest'],
+    signal?: AbortSignal,
+  ): Promise<ApiSchemas['PicksResponse']> {
+    return this.http.send({method: 'post', url: '/ai/picks', data, signal}, picksSchema);
   }
 
   getChatReply(data: ApiSchemas['ChatRequest']): Promise<ApiSchemas['ChatResponse']> {

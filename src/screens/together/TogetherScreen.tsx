@@ -5,5 +5,9 @@ import {ScreenHeader} from '../../components/ScreenHeader';
 import {tints} from '../../styles/theme';
 
 export function TogetherScreen(): ReactElement {
-  return <Screen tint={tints.teal}><ScreenHeader title="Together" /></Screen>;
+  return (
+    <Screen tint={tints.teal}>
+      <ScreenHeader title="Together" />
+    </Screen>
+  );
 }

@@ -5,5 +5,9 @@ import {ScreenHeader} from '../../components/ScreenHeader';
 import {tints} from '../../styles/theme';
 
 export function TonightScreen(): ReactElement {
-  return <Screen tint={tints.teal}><ScreenHeader title="Tonight" /></Screen>;
+  return (
+    <Screen tint={tints.teal}>
+      <ScreenHeader title="Tonight" />
+    </Screen>
+  );
 }

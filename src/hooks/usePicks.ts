@@ -1,0 +1,30 @@
+import {
+  type InfiniteData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useMutation,
+  type UseMutationResult,
+} from '@tanstack/react-query';
+
+import type {RankedTitle} from '../domain/picks';
+import {createPicksQuery, type DeckRequest} from '../services/picksQuery';
+import {useServices} from './useAppContext';
+import {useSettings} from './useUserData';
+
+export type PicksQuery = UseInfiniteQueryResult<InfiniteData<RankedTitle[]>>;
+
+/** Loads a deck, and loads it again when a filter in the settings changes. */
+export function usePicks(request: DeckRequest): PicksQuery {
+  useSettings();
+  return useInfiniteQuery(createPicksQuery(useServices(), request));
+}
+
+/** Requests a deck from a form, which shows a failure beside its input. `usePicks` then finds it. */
+export function useSubmitVibe(): UseMutationResult<unknown, Error, DeckRequest> {
+  const services = useServices();
+  return useMutation({
+    mutationFn: request =>
+      services.queryClient.fetchInfiniteQuery(createPicksQuery(services, request)),
+    onSuccess: () => services.analytics.trackEvent('vibe_submitted'),
+  });
+}
