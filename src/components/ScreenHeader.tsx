@@ -11,14 +11,20 @@ interface ScreenHeaderProps {
   title?: string;
   /** One icon button. */
   action?: ReactNode;
+  /** Replaces leaving the screen. */
+  onBack?: () => void;
 }
 
 /** The header of a pushed screen. */
-export function ScreenHeader({title, action}: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({title, action, onBack}: ScreenHeaderProps): ReactElement {
   const navigation = useNavigation();
   return (
     <View style={styles.header}>
-      <IconButton icon={AltArrowLeftIcon} label="Back" onPress={() => navigation.goBack()} />
+      <IconButton
+        icon={AltArrowLeftIcon}
+        label="Back"
+        onPress={onBack ?? (() => navigation.goBack())}
+      />
       {title && (
         <Text role="heading" variant="section" centered numberOfLines={1} style={styles.title}>
           {title}

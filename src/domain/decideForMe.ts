@@ -1,0 +1,102 @@
+import {getTopGenres} from './genreWeights';
+import type {GenreWeights, UserData, VibeSession} from './records';
+import {toLocalDay} from './time';
+import type {Title} from './title';
+import {formatClockTime, getEndTime} from './watchTime';
+
+/** The fit assumed for a title that no vibe check ranked today. */
+const NEUTRAL_FIT = 75;
+const LATE_HOUR = 23;
+/** Before this hour, it is still the previous night. */
+const MORNING_HOUR = 5;
+const MINUTE_MS = 60_000;
+const POINTS_PER_LATE_MINUTE = 0.25;
+
+export interface Verdict {
+  title: Title;
+  reason: string;
+}
+
+interface Candidate {
+  title: Title;
+  fit: number | null;
+  taste: number;
+  /** Minutes of viewing after 23:00; null when the runtime is unknown. */
+  lateMinutes: number | null;
+}
+
+function findTodaysFit(sessions: VibeSession[], titleId: string, now: Date): number | null {
+  const fits = sessions
+    .filter(session => toLocalDay(new Date(session.createdAt)) === toLocalDay(now))
+    .flatMap(session => session.picks.filter(pick => pick.titleId === titleId));
+  return fits.at(-1)?.fit ?? null;
+}
+
+function computeMeanWeight({genres}: Title, weights: GenreWeights): number {
+  return genres.reduce((sum, genre) => sum + (weights[genre] ?? 0) / genres.length, 0);
+}
+
+function countLateMinutes(title: Title, now: Date): number | null {
+  if (!title.runtimeMinutes) {
+    return null;
+  }
+  const lateTime = new Date(now.getFullYear(), now.getMonth(), now.getDate(), LATE_HOUR);
+  const minutesLeft =
+    now.getHours() < MORNING_HOUR ? 0 : (lateTime.getTime() - now.getTime()) / MINUTE_MS;
+  return Math.max(0, title.runtimeMinutes - Math.max(0, minutesLeft));
+}
+
+function computeScore({fit, taste, lateMinutes}: Candidate): number {
+  return (fit ?? NEUTRAL_FIT) + taste - (lateMinutes ?? 0) * POINTS_PER_LATE_MINUTE;
+}
+
+/** Returns one clause for each measure on which `winner` is ahead of its `rivals`. */
+function listAdvantages(
+  winner: Candidate,
+  rivals: Candidate[],
+  weights: GenreWeights,
+  now: Date,
+): string[] {
+  const {title, fit, taste, lateMinutes} = winner;
+  const advantages: string[] = [];
+  if (fit !== null && fit >= NEUTRAL_FIT && rivals.every(rival => fit > (rival.fit ?? 0))) {
+    advantages.push(`is your best vibe match at ${fit}%`);
+  }
+  const likedGenre = getTopGenres(weights).find(genre => title.genres.includes(genre));
+  if (likedGenre && rivals.every(rival => taste > rival.taste)) {
+    advantages.push(`is closest to your taste for ${likedGenre.toLowerCase()}`);
+  }
+  const endTime = getEndTime(title, now);
+  const laterCount = rivals.filter(rival => (rival.lateMinutes ?? 0) > (lateMinutes ?? 0)).length;
+  if (endTime && laterCount > 0) {
+    const others = laterCount === rivals.length ? 'the rest' : 'some of the rest';
+    const verb = title.kind === 'series' ? 'fits an episode in' : 'wraps up';
+    advantages.push(`${verb} by ${formatClockTime(endTime)}, sooner than ${others}`);
+  }
+  return advantages;
+}
+
+/** Weighs today's fit, the genre weights and how late each title would end. `titles` is not empty. */
+export function decideForMe(titles: Title[], data: UserData, now: Date): Verdict {
+  const weights = data.tasteProfile.genreWeights;
+  const candidates = titles.map(title => ({
+    title,
+    fit: findTodaysFit(data.vibeSessions, title.id, now),
+    taste: computeMeanWeight(title, weights),
+    lateMinutes: countLateMinutes(title, now),
+  }));
+  // The sort is stable, so a tie goes to the title that was saved first.
+  const [winner, ...rivals] = candidates.sort(
+    (first, second) => computeScore(second) - computeScore(first),
+  );
+  const {title} = winner;
+  if (rivals.length === 0) {
+    return {title, reason: "It's the only one in your queue."};
+  }
+  if (computeScore(winner) === computeScore(rivals[0])) {
+    return {title, reason: 'It was a tie at the top, and you saved this one earlier.'};
+  }
+  const advantages = listAdvantages(winner, rivals, weights, now).slice(-2);
+  const summary = advantages.join(' and ') || 'has the best balance of fit, taste and length';
+  return {title, reason: `It ${summary}.`.replace('It is', "It's")};
+}
