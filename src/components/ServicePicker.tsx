@@ -1,6 +1,6 @@
 import {CheckCircleIcon} from '@solar-icons/react-native/bold/check-circle';
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {toggleItem} from '../domain/toggleItem';
 import {type Service, SERVICE_NAMES, SERVICES} from '../domain/vocabulary';
@@ -9,12 +9,16 @@ import {Glyph} from './Glyph';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
+/** Gives two equal columns on every phone, and one with large text. */
+const MIN_PILL_WIDTH = 134;
+
 interface ServicePickerProps {
   services: Service[];
   onChange: (services: Service[]) => void;
 }
 
 export function ServicePicker({services, onChange}: ServicePickerProps): ReactElement {
+  const flexBasis = MIN_PILL_WIDTH * useWindowDimensions().fontScale;
   return (
     <View role="group" aria-label="Streaming services" style={styles.grid}>
       {SERVICES.map(service => {
@@ -27,7 +31,7 @@ export function ServicePicker({services, onChange}: ServicePickerProps): ReactEl
             aria-label={SERVICE_NAMES[service]}
             aria-checked={isSelected}
             onPress={() => onChange(toggleItem(services, service))}
-            style={[styles.pill, isSelected && brandColor]}>
+            style={[styles.pill, {flexBasis}, isSelected && brandColor]}>
             {isSelected ? (
               <Glyph icon={CheckCircleIcon} size={20} />
             ) : (
@@ -48,7 +52,6 @@ const styles = StyleSheet.create({
   pill: {
     ...glassSurface,
     flexGrow: 1,
-    minWidth: '47%',
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,13 +3,15 @@ import {useRef} from 'react';
 const DOUBLE_TAP_INTERVAL_MS = 400;
 
 /** Wraps the handler of a control that reverses itself, so that a double tap acts once. */
-export function useDoubleTapGuard(onPress: () => void): () => void {
+export function useDoubleTapGuard<Args extends unknown[]>(
+  onPress: (...args: Args) => void,
+): (...args: Args) => void {
   const lastPressTimeRef = useRef(0);
-  return () => {
+  return (...args) => {
     const now = Date.now();
     if (Math.abs(now - lastPressTimeRef.current) >= DOUBLE_TAP_INTERVAL_MS) {
       lastPressTimeRef.current = now;
-      onPress();
+      onPress(...args);
     }
   };
 }
