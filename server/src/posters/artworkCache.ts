@@ -8,16 +8,16 @@ export interface ArtworkCacheLimits {
   maxQueuedRenders: number;
 }
 
-type RenderImage = () => Promise<Buffer>;
+type RenderImage = () => Promise<Buffer<ArrayBuffer>>;
 
 export interface ArtworkCache {
   /** Concurrent calls with one `key` share one `renderImage` call. A failure is not cached. */
-  getImage(key: string, renderImage: RenderImage): Promise<Buffer>;
+  getImage(key: string, renderImage: RenderImage): Promise<Buffer<ArrayBuffer>>;
 }
 
 export function createArtworkCache(limits: ArtworkCacheLimits): ArtworkCache {
   const limitConcurrency = pLimit(limits.maxConcurrentRenders);
-  const images = new LRUCache<string, Buffer, RenderImage>({
+  const images = new LRUCache<string, Buffer<ArrayBuffer>, RenderImage>({
     maxSize: limits.maxBytes,
     sizeCalculation: image => image.byteLength,
     // An entry that is evicted while it renders must still resolve for its callers.

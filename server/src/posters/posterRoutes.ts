@@ -44,7 +44,7 @@ export function createPosterRoutes(getCatalog: () => Catalog): Hono {
       );
       // Phones and shared links keep URLs of earlier versions, so those resolve too.
       const isCurrentVersion = context.req.query('v') === version;
-      return context.body(new Uint8Array(image), 200, {
+      return context.body(image, 200, {
         'Content-Type': 'image/jpeg',
         'Cache-Control': isCurrentVersion
           ? CURRENT_VERSION_CACHE_CONTROL

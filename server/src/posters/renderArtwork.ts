@@ -2,22 +2,18 @@ import sharp from 'sharp';
 import type {ArtworkDesign} from './artworkDesign.js';
 import {ARTWORK_FORMATS, type ArtworkFormat} from './artworkFormats.js';
 import {setAlpha} from './drawing/color.js';
-import {
-  drawFill,
-  drawGradient,
-  drawGroup,
-  serializeMarkup,
-  traceBand,
-  type Markup,
-} from './drawing/svg.js';
+import {drawFill, drawGradient, drawGroup, traceBand, type Markup} from './drawing/svg.js';
+import {drawGrain} from './grain.js';
 import {layoutName} from './lettering/layoutName.js';
 import {createRandom} from './random.js';
 
 const FADE_TOP = 410;
 const FADE_BOTTOM = 490;
+/** The flat ground under the name needs no grain, which costs time and bytes per pixel. */
+const GRAIN_BOTTOM = 450;
 const MAX_ZOOM = 1.1;
 const ZOOM_CENTER_Y = 280;
-const JPEG_QUALITY = 88;
+const JPEG_QUALITY = 86;
 
 // Every input is rendered once, so libvips's operation cache would only hold memory.
 sharp.cache(false);
@@ -55,12 +51,19 @@ export async function renderArtwork(
   design: ArtworkDesign,
   format: ArtworkFormat,
   pixelWidth: number,
-): Promise<Buffer> {
+): Promise<Buffer<ArrayBuffer>> {
   const {viewWidth, viewHeight} = ARTWORK_FORMATS[format];
   const pixelHeight = (pixelWidth * viewHeight) / viewWidth;
-  const content = [drawScene(design), format === 'poster' ? await drawName(design) : ''];
-  const viewBox = `${-viewWidth / 2} 0 ${viewWidth} ${viewHeight}`;
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${pixelWidth}" height="${pixelHeight}" viewBox="${viewBox}">${serializeMarkup(content)}</svg>`;
+  const artwork = drawGroup(
+    {x: pixelWidth / 2, scale: pixelWidth / viewWidth},
+    drawScene(design),
+    format === 'poster' ? await drawName(design) : '',
+  );
+  const grain = drawGrain(
+    pixelWidth,
+    Math.min(pixelHeight, Math.round((GRAIN_BOTTOM * pixelWidth) / viewWidth)),
+  );
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${pixelWidth}" height="${pixelHeight}">${artwork}${grain}</svg>`;
   return sharp(Buffer.from(svg))
     .removeAlpha()
     .jpeg({quality: JPEG_QUALITY, optimiseCoding: false})

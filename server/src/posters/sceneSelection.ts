@@ -17,10 +17,10 @@ const THEME_SCORE = 1.8;
 const MATCH_DECAY = 0.3;
 const AFFINITY_SCORE = 0.5;
 const MAX_AFFINITY_COUNT = 2;
-/** Seeded noise spreads the titles of one genre over all the scenes that suit it. */
-const MAX_NOISE = 2.2;
+/** A wider margin gives a rail more variety, and a title a less apt scene. */
+const SCORE_MARGIN = 1.2;
 
-export type TermWeights = ReadonlyMap<string, number>;
+type TermWeights = ReadonlyMap<string, number>;
 
 /** Lists the words and two-word phrases of `text`, each also without a plural "s". */
 function listTerms(text: string): string[] {
@@ -52,6 +52,7 @@ const SCENE_TERMS = Object.values(SCENES).map(scene => ({
   ],
 }));
 
+/** Returns a seeded choice among the scenes that match `termWeights` and `traits` about equally. */
 export function selectScene(
   termWeights: TermWeights,
   traits: (Genre | Mood)[],
@@ -64,10 +65,9 @@ export function selectScene(
       .sort((left, right) => right - left)
       .reduce((sum, score, index) => sum + score * MATCH_DECAY ** index, 0);
     const affinityCount = scene.affinities.filter(trait => traits.includes(trait)).length;
-    const relevance = termScore + AFFINITY_SCORE * Math.min(affinityCount, MAX_AFFINITY_COUNT);
-    const noise = random.nextFloat(0, MAX_NOISE);
-    return {scene, score: relevance > 0 ? relevance + noise : 0};
+    return {scene, score: termScore + AFFINITY_SCORE * Math.min(affinityCount, MAX_AFFINITY_COUNT)};
   });
-  return candidates.reduce((best, candidate) => (candidate.score > best.score ? candidate : best))
-    .scene;
+  const bestScore = Math.max(...candidates.map(({score}) => score));
+  const minScore = Math.min(bestScore, Math.max(AFFINITY_SCORE, bestScore - SCORE_MARGIN));
+  return random.pickItem(candidates.filter(({score}) => score >= minScore)).scene;
 }

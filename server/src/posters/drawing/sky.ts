@@ -80,10 +80,13 @@ export function drawSky(context: SceneContext, horizonY: number): Markup {
   ];
 }
 
+/** Rings instead of stacked discs: blending costs per pixel, and rings blend each pixel once. */
 export function drawHalo(x: number, y: number, radius: number, color: string): Markup {
-  return [2.1, 1.65, 1.28].map(ratio =>
-    drawFill(traceCircle(x, y, radius * ratio), setAlpha(color, 0.1)),
-  );
+  return [
+    drawStroke(traceCircle(x, y, radius * 1.9), setAlpha(color, 0.1), radius * 0.4),
+    drawStroke(traceCircle(x, y, radius * 1.5), setAlpha(color, 0.19), radius * 0.4),
+    drawFill(traceCircle(x, y, radius * 1.3), setAlpha(color, 0.27)),
+  ];
 }
 
 export function drawRays(x: number, y: number, rayCount: number, color: string): Markup {

@@ -2,12 +2,20 @@ import type {Path} from 'fontkit';
 import {hasGlyphs, listScriptFonts, loadFont, type FontName} from './fonts.js';
 import {balanceLines, splitGraphemes, splitWords} from './lineBreaks.js';
 import {getTextDirection, shapeLine, type ShapedLine, type TextStyle} from './shapeLine.js';
-import {createScriptTypeface, SUBTITLE_TYPEFACE, type Typeface} from './typefaces.js';
+import {
+  createScriptTypeface,
+  LONG_NAME_TYPEFACE,
+  SUBTITLE_TYPEFACE,
+  type Typeface,
+} from './typefaces.js';
 
 /** The part of a poster that holds the name, in scene units. */
-export const NAME_AREA = {width: 344, height: 128, centerY: 514};
+export const NAME_AREA = {width: 344, height: 128, centerY: 512};
 
 const MAX_NAME_LENGTH = 84;
+const MIN_LONG_NAME_LENGTH = 48;
+const MAX_SHORT_NAME_LENGTH = 3;
+const SHORT_NAME_FONT_SIZE = 110;
 const MAX_LINE_COUNT = 4;
 /** A further line is used only if it makes the text this much larger. */
 const MIN_GAIN_PER_LINE = 1.14;
@@ -45,17 +53,21 @@ async function fitText(text: string, preferred: Typeface, maxHeight: number): Pr
   const fonts = await Promise.all(fontNames.map(loadFont));
   const style: TextStyle = {fonts, tracking: typeface.tracking, direction: getTextDirection(text)};
 
-  // A grapheme that no font covers, such as an emoji, is omitted.
+  // A grapheme that no font covers, such as an emoji, becomes a space.
   const coveredText = splitGraphemes(casedText)
-    .filter(grapheme => fonts.some(font => hasGlyphs(font, grapheme)))
+    .map(grapheme => (fonts.some(font => hasGlyphs(font, grapheme)) ? grapheme : ' '))
     .join('')
+    .replace(/ +/g, ' ')
     .trim();
   const words = splitWords(coveredText).map(word => ({
     text: word,
     width: shapeLine(word, style).width,
   }));
 
-  const {lineHeight, maxFontSize} = typeface;
+  const {lineHeight} = typeface;
+  const isShortName =
+    preferred !== SUBTITLE_TYPEFACE && coveredText.length <= MAX_SHORT_NAME_LENGTH;
+  const maxFontSize = isShortName ? SHORT_NAME_FONT_SIZE : typeface.maxFontSize;
   let bestBlock: TextBlock = {lines: [], fontSize: 0, lineHeight};
   for (let lineCount = 1; lineCount <= Math.min(MAX_LINE_COUNT, words.length); lineCount++) {
     const sizeLimit = Math.min(maxFontSize, maxHeight / (lineCount * lineHeight));
@@ -91,7 +103,8 @@ function cleanName(name: string): string {
 async function fitBlocks(name: string, typeface: Typeface): Promise<TextBlock[]> {
   const parts = /^(.{2,36}?): (.{2,52})$/u.exec(name);
   if (parts === null || name.length < MIN_LENGTH_FOR_SUBTITLE) {
-    return [await fitText(name, typeface, NAME_AREA.height)];
+    const isLongName = name.length >= MIN_LONG_NAME_LENGTH;
+    return [await fitText(name, isLongName ? LONG_NAME_TYPEFACE : typeface, NAME_AREA.height)];
   }
   const subtitle = await fitText(parts[2], SUBTITLE_TYPEFACE, SUBTITLE_MAX_HEIGHT);
   const headingHeight = NAME_AREA.height - getBlockHeight(subtitle) - SUBTITLE_GAP;

@@ -35,14 +35,14 @@ const SPACED = defineTypeface('montserrat', {
   lineHeight: 1.16,
   maxFontSize: 54,
 });
-const WIDE = defineTypeface('unbounded', {
+const SQUARE = defineTypeface('russo', {
   isUppercase: true,
   tracking: 0.02,
-  lineHeight: 1.12,
-  maxFontSize: 54,
+  lineHeight: 1,
+  maxFontSize: 64,
 });
 const INSCRIBED = defineTypeface('cinzel', {isUppercase: true, tracking: 0.02, maxFontSize: 62});
-const ANTIQUE = defineTypeface('fell', {lineHeight: 0.92, maxFontSize: 78});
+const ANTIQUE = defineTypeface('grenze', {lineHeight: 0.86, maxFontSize: 88});
 const SERIF = defineTypeface('playfair');
 const ITALIC = defineTypeface('dmSerifItalic', {lineHeight: 0.98, maxFontSize: 74});
 const SOFT_SERIF = defineTypeface('youngSerif', {maxFontSize: 64});
@@ -57,6 +57,9 @@ export const SUBTITLE_TYPEFACE = defineTypeface('oswald', {
   maxFontSize: 26,
 });
 
+/** Stays legible at the smallest size. */
+export const LONG_NAME_TYPEFACE = CONDENSED;
+
 /** Joined scripts allow no tracking, and stacked vowel marks need a taller line. */
 export function createScriptTypeface(fontName: FontName): Typeface {
   return defineTypeface(fontName, {lineHeight: fontName === 'european' ? 1.08 : 1.24});
@@ -66,13 +69,13 @@ export const TYPEFACES_BY_MOOD: Record<Mood, Typeface[]> = {
   cozy: [SOFT_SERIF, SERIF, SCRIPT, ROUNDED],
   funny: [ROUNDED, SLAB, SCRIPT, CONDENSED],
   romantic: [ITALIC, SERIF, SCRIPT],
-  thrilling: [CONDENSED, GOTHIC, WIDE],
+  thrilling: [CONDENSED, GOTHIC, SQUARE],
   scary: [ANTIQUE, INSCRIBED, SERIF, GOTHIC],
   dark: [GOTHIC, CONDENSED, SERIF, SPACED],
-  'mind-bending': [SPACED, WIDE, CONDENSED],
+  'mind-bending': [SPACED, SQUARE, CONDENSED],
   emotional: [SERIF, ITALIC, SOFT_SERIF, SPACED],
   adventurous: [INSCRIBED, SLAB, CONDENSED, SOFT_SERIF],
   inspiring: [CONDENSED, SERIF, SPACED, GOTHIC],
-  quirky: [SOFT_SERIF, WIDE, ROUNDED, SLAB],
+  quirky: [SOFT_SERIF, SQUARE, ROUNDED, SLAB],
   thoughtful: [SPACED, SERIF, ITALIC],
 };

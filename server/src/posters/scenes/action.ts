@@ -90,14 +90,12 @@ function drawThunderstorm(context: SceneContext): Markup {
   const {palette, random} = context;
   const x = random.nextFloat(-30, 30);
   const traceBolt = (boltX: number): string => {
-    const joints = mapRange(0, 380, 42, (y, index): Point => [
-      boltX + (index % 2 === 0 ? 1 : -1) * random.nextFloat(6, 30),
-      y,
+    const joints = mapRange(0, 390, 30, (y, index): Point => [
+      boltX + (index % 2 === 0 ? 1 : -1) * random.nextFloat(0, 26),
+      y + random.nextFloat(-10, 10),
     ]);
-    return (
-      traceLine(...joints) +
-      traceLine(joints[3], [boltX * 1.4, 200], [boltX * 1.3, 232], [boltX * 1.7, 275])
-    );
+    const rightEdge = joints.map(([jointX, y]): Point => [jointX + 17 - y / 25, y]);
+    return tracePolygon(...joints, ...rightEdge.reverse());
   };
   const bolts = [-300, random.nextFloat(-130, -85), random.nextFloat(85, 140)].map(traceBolt);
   const clouds = [0.42, 0.62, 0.82].map((depth, index) =>
@@ -111,8 +109,8 @@ function drawThunderstorm(context: SceneContext): Markup {
   return [
     drawSkyGradient(context, 370),
     drawHalo(x, 290, 90, palette.light),
-    drawStroke(bolts, setAlpha(palette.accent, 0.35), 12),
-    drawStroke(bolts, palette.light, 3.5),
+    drawStroke(bolts, setAlpha(palette.light, 0.15), 14),
+    drawFill(bolts, palette.light),
     clouds,
     random.nextBoolean() ? drawRidges(context, 350, 425) : drawTowerRow(context, 335, 60, 0.42),
     drawKnoll(context, x, 388, 60),

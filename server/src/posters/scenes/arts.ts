@@ -206,8 +206,8 @@ export const ARTS_SCENES: Record<string, Scene> = {
   stage: {
     draw: drawStage,
     subjects:
-      'stand_up standup comedian theater theatre broadway ballet dance dancer musical cabaret comedy_special',
-    themes: 'stage sketch_comedy talent actor actress opera drag competition contestant',
+      'stand_up standup comedian theater theatre broadway ballet dance dancer cabaret comedy_special',
+    themes: 'stage sketch_comedy talent actor actress opera drag competition contestant musical',
     affinities: ['Music', 'Reality'],
   },
   cinema: {

@@ -202,13 +202,14 @@ export const CITY_SCENES: Record<string, Scene> = {
   skyline: {
     draw: drawSkyline,
     subjects: 'paris london new_york manhattan skyscraper wall_street',
-    themes: 'city chicago tokyo los_angeles business journalism police fashion seoul mumbai urban',
+    themes:
+      'city chicago tokyo los_angeles business journalism police fashion seoul mumbai urban money',
     affinities: ['Crime', 'Drama', 'Comedy', 'Action', 'Documentary', 'Reality'],
   },
   apartments: {
     draw: drawApartments,
-    subjects: 'apartment roommate hotel tenant',
-    themes: 'neighbor ensemble sitcom romcom slice_of dating anthology class dialogue_driven lgbtq',
+    subjects: 'apartment roommate tenant sitcom',
+    themes: 'neighbor ensemble romcom slice_of dating anthology class dialogue_driven lgbtq hotel',
     affinities: ['Comedy', 'Drama', 'Reality', 'quirky'],
   },
   ruins: {

@@ -202,7 +202,7 @@ export const COUNTRYSIDE_SCENES: Record<string, Scene> = {
   },
   flowerField: {
     draw: drawFlowerField,
-    subjects: 'flower anti_war holocaust',
+    subjects: 'flower anti_war',
     themes:
       'tragic_love grief tearjerker love_story motherhood forbidden_love folk_horror feminism',
     affinities: ['Drama', 'Romance', 'emotional', 'inspiring'],

@@ -184,7 +184,7 @@ export const FESTIVITIES_SCENES: Record<string, Scene> = {
   fairground: {
     draw: drawFairground,
     subjects: 'circus carnival amusement_park theme_park funfair',
-    themes: 'festival clown teen nostalgic coming_of first_love magician summer campy',
+    themes: 'festival clown teen nostalgic coming_of first_love magician summer campy high_school',
     affinities: ['Comedy', 'Family', 'Romance', 'funny', 'quirky'],
   },
 };

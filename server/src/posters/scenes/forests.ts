@@ -212,9 +212,9 @@ export const FORESTS_SCENES: Record<string, Scene> = {
   },
   deepWoods: {
     draw: drawDeepWoods,
-    subjects: 'woods folk_horror werewolf witch swamp',
+    subjects: 'woods folk_horror werewolf witch swamp slasher',
     themes:
-      'forest cult missing disappearance monster creature slasher supernatural creepy curse atmospheric',
+      'forest cult missing disappearance monster creature supernatural creepy curse atmospheric',
     affinities: ['Horror', 'Mystery', 'Thriller', 'scary'],
   },
   jungle: {

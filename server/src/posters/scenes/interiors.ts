@@ -90,6 +90,8 @@ function drawKitchen(context: SceneContext): Markup {
     'M-4 0h8v38h12q2 50-20 72Z',
   ];
   const firstIndex = random.nextInteger(0, 3);
+  const dishX = random.nextFloat(-25, 20);
+  const isBakery = hasTerm('baking bakery baker cake pastry dessert chocolate');
   const hangingUtensils = mapRange(-350, 360, 70, (x, index) =>
     drawGroup(
       {x, y: 58},
@@ -106,6 +108,16 @@ function drawKitchen(context: SceneContext): Markup {
     drawFill('M-74-88H74v66Q74 0 52 0H-52Q-74 0-74-22Z', palette.accent),
     drawFill(['M-80-86q0-20 80-22 80 2 80 22Z', traceCircle(0, -112, 9)], palette.shadow),
     drawStroke('M-56-70v40', setAlpha(palette.light, 0.6), 6),
+  ];
+  const noodleBowl = [
+    drawStroke('M-20-84L86-190M-4-84L102-176', palette.shadow, 5),
+    drawStroke(
+      [20, 32, 44].map(radius => `M${-22 - radius} -80a${radius} ${radius} 0 0 1 ${radius * 2} 0`),
+      palette.light,
+      7,
+    ),
+    drawFill('M-96-82H96Q92-22 36-10V0h-72v-10Q-92-22-96-82Z', palette.accent),
+    drawStroke('M-86-64H86', palette.light, 4),
   ];
   const cake = [
     [
@@ -134,10 +146,13 @@ function drawKitchen(context: SceneContext): Markup {
       setAlpha(palette.light, 0.18),
       1.5,
     ),
-    drawHalo(0, 310, 80, palette.light),
+    drawHalo(dishX, 310, 80, palette.light),
     drawStroke('M-400 58h800', palette.shadow, 5),
     hangingUtensils,
-    drawGroup({y: 390}, hasTerm('baking bakery baker cake pastry dessert chocolate') ? cake : pot),
+    drawGroup(
+      {x: dishX, y: 390, scale: random.nextFloat(0.92, 1.1)},
+      isBakery ? cake : random.pickItem([pot, noodleBowl]),
+    ),
     drawFill(
       [-250, -150].map(x => `M${x - 18} 390v-72q0-14 12-22v-34h12v34q12 8 12 22v72Z`),
       getDepthColor(palette, 0.7),
@@ -200,8 +215,9 @@ export const INTERIORS_SCENES: Record<string, Scene> = {
   },
   office: {
     draw: drawOffice,
-    subjects: 'workplace office business startup corporate ceo',
-    themes: 'boss company journalism money career employee entrepreneur executive newspaper',
+    subjects: 'workplace office startup corporate ceo',
+    themes:
+      'boss company journalism money career employee entrepreneur executive newspaper business',
     affinities: ['Comedy', 'Drama'],
   },
 };

@@ -221,15 +221,15 @@ export const LANDMARKS_SCENES: Record<string, Scene> = {
   columns: {
     draw: drawColumns,
     subjects:
-      'courtroom lawyer attorney trial politics president senator ancient_world ancient_rome gladiator supreme_court',
+      'courtroom lawyer attorney trial president senator ancient_world ancient_rome gladiator supreme_court',
     themes:
-      'judge justice election government political corruption law rome greek civil_right scandal',
+      'judge justice election government political corruption law rome greek civil_right scandal politics',
     affinities: ['History', 'Documentary'],
   },
   manor: {
     draw: drawManor,
-    subjects: 'period_drama aristocrat manor regency royalty',
-    themes: 'mansion estate whodunit wealthy inheritance victorian class duke butler',
+    subjects: 'aristocrat manor regency royalty',
+    themes: 'mansion estate whodunit wealthy inheritance victorian class duke butler period_drama',
     affinities: ['History'],
   },
 };

@@ -173,9 +173,9 @@ function drawAlley(context: SceneContext): Markup {
 export const NOIR_SCENES: Record<string, Scene> = {
   rainyStreet: {
     draw: drawRainyStreet,
-    subjects: 'noir rain',
+    subjects: 'noir rain detective',
     themes:
-      'gangster mafia detective murder loneliness melancholy serial_killer corruption gritty infidelity addiction underworld',
+      'gangster mafia murder loneliness melancholy serial_killer corruption gritty infidelity addiction underworld',
     affinities: ['Crime', 'Mystery', 'Drama', 'dark', 'emotional'],
   },
   waterfront: {

@@ -131,14 +131,14 @@ export const ROMANCE_SCENES: Record<string, Scene> = {
   },
   cafe: {
     draw: drawCafe,
-    subjects: 'cafe coffee dating blind_date',
-    themes: 'romcom love_story dialogue_driven paris italy love_triangle date witty',
+    subjects: 'cafe coffee dating blind_date romcom',
+    themes: 'love_story dialogue_driven paris italy love_triangle date witty',
     affinities: ['Romance', 'romantic'],
   },
   parkBench: {
     draw: drawParkBench,
-    subjects: 'valentine soulmate',
-    themes: 'romcom love_story first_love aging loneliness bittersweet lgbtq marriage love',
+    subjects: 'valentine soulmate romcom',
+    themes: 'love_story first_love aging loneliness bittersweet lgbtq marriage love',
     affinities: ['Romance', 'Drama', 'romantic', 'emotional'],
   },
 };

@@ -84,8 +84,9 @@ function drawBridge(context: SceneContext): Markup {
 export const SHORE_SCENES: Record<string, Scene> = {
   beach: {
     draw: drawBeach,
-    subjects: 'beach island surfing surfer hawaii tropical caribbean resort',
-    themes: 'vacation summer miami florida paradise los_angeles honeymoon brazil travel dating',
+    subjects: 'beach surfing surfer hawaii tropical caribbean resort',
+    themes:
+      'vacation summer miami florida paradise los_angeles honeymoon brazil travel dating island',
     affinities: ['Reality', 'Romance', 'Comedy'],
   },
   lake: {
@@ -97,9 +98,8 @@ export const SHORE_SCENES: Record<string, Scene> = {
   },
   bridge: {
     draw: drawBridge,
-    subjects: 'venice vienna amsterdam prague bridge',
-    themes:
-      'love_story romcom forbidden_love tragic_love love_triangle italy london romance lover affair',
+    subjects: 'venice vienna amsterdam prague bridge romcom',
+    themes: 'love_story forbidden_love tragic_love love_triangle italy london romance lover affair',
     affinities: ['Romance', 'romantic'],
   },
 };

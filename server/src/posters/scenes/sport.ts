@@ -162,8 +162,8 @@ export const SPORT_SCENES: Record<string, Scene> = {
   stadium: {
     draw: drawStadium,
     subjects:
-      'football soccer basketball baseball cricket rugby sport athlete olympic nba nfl tennis volleyball',
-    themes: 'coach league championship hockey player',
+      'football soccer basketball baseball cricket rugby athlete olympic nba nfl tennis volleyball',
+    themes: 'coach league championship hockey player sport',
     affinities: ['Sport'],
   },
   boxingRing: {
@@ -175,7 +175,7 @@ export const SPORT_SCENES: Record<string, Scene> = {
   trophy: {
     draw: drawTrophy,
     subjects: 'competition game_show pageant contestant',
-    themes: 'champion tournament contest compete prize underdog championship',
+    themes: 'champion tournament contest compete prize underdog championship sport',
     affinities: ['Reality', 'Sport'],
   },
 };

@@ -1,8 +1,8 @@
-import {drawTowerRow} from '../drawing/buildings.js';
+import {drawDistantCity, drawTowerRow} from '../drawing/buildings.js';
 import {getDepthColor, mixColors, setAlpha} from '../drawing/color.js';
 import {drawFigure, type Outfit, type Pose} from '../drawing/figures.js';
 import {drawPineRow} from '../drawing/plants.js';
-import {drawRays, drawSky, drawSun} from '../drawing/sky.js';
+import {drawHalo, drawRays, drawSky, drawSun} from '../drawing/sky.js';
 import {
   drawFill,
   drawGradient,
@@ -18,6 +18,7 @@ import {
   tracePolygon,
   traceRect,
   type Markup,
+  type Point,
 } from '../drawing/svg.js';
 import {drawGround} from '../drawing/terrain.js';
 import type {Scene, SceneContext} from './scene.js';
@@ -155,12 +156,53 @@ function drawKeyhole(context: SceneContext): Markup {
   ];
 }
 
+function drawFingerprint(context: SceneContext): Markup {
+  const {palette, random} = context;
+  const ridges = mapRange(7, 84, 11, radius => {
+    const startDegrees = random.nextFloat(0, 360);
+    return [0, 180]
+      .map(offset =>
+        traceLine(
+          ...mapRange(0, random.nextFloat(140, 170), 10, (degrees): Point => {
+            const [x, y] = getPolarPoint(0, 0, radius, startDegrees + offset + degrees);
+            return [x * 0.8, y];
+          }),
+        ),
+      )
+      .join('');
+  });
+  return [
+    drawSky(context, 400),
+    random.nextBoolean()
+      ? drawDistantCity(context, 290)
+      : drawPineRow(random, () => 410, 130, getDepthColor(palette, 0.5), 0.4),
+    drawGround(context, 425),
+    drawGroup(
+      {
+        x: random.nextFloat(-45, -10),
+        y: random.nextFloat(175, 205),
+        rotation: random.nextFloat(-40, -20),
+      },
+      drawHalo(0, 0, 105, palette.light),
+      drawGradient(traceCircle(0, 0, 108), palette.light, palette.horizon),
+      drawStroke(ridges, mixColors(palette.accent, palette.shadow, 0.3), 4.5),
+      drawStroke([traceCircle(0, 0, 108), 'M0 110v40'], palette.shadow, 15),
+      drawStroke('M0 155v150', palette.shadow, 30),
+    ),
+  ];
+}
+
 export const SUSPENSE_SCENES: Record<string, Scene> = {
+  fingerprint: {
+    draw: drawFingerprint,
+    subjects: 'detective whodunit procedural true_crime forensic sleuth',
+    themes: 'murder investigation clue mystery serial_killer',
+    affinities: ['Mystery', 'Crime'],
+  },
   doorway: {
     draw: drawDoorway,
-    subjects: 'home_invasion exorcism basement possession portal',
-    themes:
-      'kidnapping psychological demon slasher serial_killer disturbing abuse secret cult stranger religion',
+    subjects: 'home_invasion exorcism basement possession portal slasher demon',
+    themes: 'kidnapping psychological serial_killer disturbing abuse secret cult stranger religion',
     affinities: ['Horror', 'Thriller', 'Mystery', 'dark', 'scary'],
   },
   corridor: {
@@ -172,15 +214,15 @@ export const SUSPENSE_SCENES: Record<string, Scene> = {
   },
   eye: {
     draw: drawEye,
-    subjects: 'surveillance stalker voyeur psychic',
+    subjects: 'surveillance stalker voyeur psychic dystopia dystopian',
     themes:
       'obsession paranoia body_horror psychological witness identity disturbing unreliable_narrator',
     affinities: ['Thriller', 'Horror', 'Mystery', 'mind-bending'],
   },
   keyhole: {
     draw: drawKeyhole,
-    subjects: 'blackmail keyhole',
-    themes: 'secret mystery twist whodunit infidelity erotic affair double_life con_artist',
+    subjects: 'blackmail keyhole whodunit',
+    themes: 'secret mystery twist infidelity erotic affair double_life con_artist',
     affinities: ['Mystery', 'Thriller', 'Crime'],
   },
 };

@@ -186,9 +186,9 @@ function drawDiner(context: SceneContext): Markup {
 export const TOWN_SCENES: Record<string, Scene> = {
   suburb: {
     draw: drawSuburb,
-    subjects: 'suburbia suburb suburban housewife',
+    subjects: 'suburbia suburb suburban housewife sitcom',
     themes:
-      'family neighborhood neighbor marriage dysfunctional_family motherhood parenting midlife_crisis sitcom renovation',
+      'family neighborhood neighbor marriage dysfunctional_family motherhood parenting midlife_crisis renovation',
     affinities: ['Comedy', 'Family', 'Drama', 'cozy', 'funny'],
   },
   highStreet: {

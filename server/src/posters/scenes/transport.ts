@@ -178,7 +178,7 @@ export const TRANSPORT_SCENES: Record<string, Scene> = {
   highway: {
     draw: drawHighway,
     subjects: 'road_trip road_movie highway trucker hitchhiker',
-    themes: 'road driver fugitive drug car taxi stoner odd_couple smuggling runaway',
+    themes: 'road driver fugitive drug car taxi stoner odd_couple smuggling runaway apocalyptic',
     affinities: ['Action', 'Crime', 'Comedy', 'Thriller'],
   },
   carChase: {
