@@ -5,6 +5,7 @@ import {
   type Kind,
   type Service,
 } from '../../catalog/vocabulary.js';
+import type {EditorialLabel} from '../../ranking/indexing/editorialLabels.js';
 import {ENGLISH_SPEAKING_REGION, type Region} from './lexicon/regions.js';
 import type {Topic} from './lexicon/topic.js';
 
@@ -22,6 +23,12 @@ export type PersonConstraint = {type: 'person'; name: string; titleIndexes: numb
 export type RegionConstraint = {type: 'region'; region: Region} & Emphasis;
 /** An example to resemble or, with a negative `weight`, to differ from. */
 export type TitleConstraint = {type: 'title'; titleIndex: number; weight: number};
+/** The same for a title that the catalog lacks and the editorial labels describe. */
+export type UnlistedTitleConstraint = {
+  type: 'unlistedTitle';
+  label: EditorialLabel;
+  weight: number;
+};
 /** Words outside the lexicon, which are looked up in synopses and keywords. */
 export type WordsConstraint = {
   type: 'words';
@@ -36,6 +43,7 @@ export type Constraint =
   | PersonConstraint
   | RegionConstraint
   | TitleConstraint
+  | UnlistedTitleConstraint
   | WordsConstraint
   | RangeConstraint
   | {type: 'previousPicks'; titleIndexes: number[]}
@@ -78,11 +86,13 @@ export function filterConstraints<Type extends Constraint['type']>(
 export function getConstraintId(catalog: Catalog, constraint: Constraint): string {
   switch (constraint.type) {
     case 'topic':
-      return `topic:${constraint.topic.label}`;
+      return `topic:${constraint.topic.name}`;
     case 'person':
       return `person:${constraint.name}`;
     case 'title':
       return `title:${catalog.titles[constraint.titleIndex].id}`;
+    case 'unlistedTitle':
+      return `unlistedTitle:${constraint.label.name} ${constraint.label.year}`;
     case 'region':
       return constraint.isNegated ? `region:${constraint.region.label}` : 'region';
     default:
@@ -108,21 +118,28 @@ function formatRegion({region, isNegated}: RegionConstraint): string {
   return region === ENGLISH_SPEAKING_REGION ? 'International' : `Not ${region.label}`;
 }
 
-function formatTopic({topic, isNegated}: TopicConstraint): string {
-  if (!isNegated) return topic.label;
-  return topic.negatedLabel ?? `No ${topic.label.toLowerCase()}`;
+export function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+function formatExample(name: string, weight: number): string {
+  return `${weight < 0 ? 'Not like' : 'Like'} ${name}`;
 }
 
 export function getConstraintLabel(catalog: Catalog, constraint: Constraint): string {
   switch (constraint.type) {
     case 'topic':
-      return formatTopic(constraint);
+      return constraint.isNegated
+        ? constraint.topic.negatedLabel
+        : capitalize(constraint.topic.name);
     case 'person':
       return constraint.isNegated ? `No ${constraint.name}` : constraint.name;
     case 'region':
       return formatRegion(constraint);
     case 'title':
-      return `${constraint.weight < 0 ? 'Not like' : 'Like'} ${catalog.titles[constraint.titleIndex].name}`;
+      return formatExample(catalog.titles[constraint.titleIndex].name, constraint.weight);
+    case 'unlistedTitle':
+      return formatExample(constraint.label.name, constraint.weight);
     case 'words':
       return `“${[...constraint.weightByWord.keys()].slice(0, MAX_LABEL_WORD_COUNT).join(', ')}”`;
     case 'years':
@@ -144,9 +161,12 @@ export function getConstraintLabel(catalog: Catalog, constraint: Constraint): st
   }
 }
 
+/** Stray words of a post only break ties, so they get no chip. */
 export function createChips(catalog: Catalog, constraints: readonly Constraint[]): Chip[] {
-  return constraints.map(constraint => ({
-    id: getConstraintId(catalog, constraint),
-    label: getConstraintLabel(catalog, constraint),
-  }));
+  return constraints
+    .filter(constraint => constraint.type !== 'words' || constraint.isRequired)
+    .map(constraint => ({
+      id: getConstraintId(catalog, constraint),
+      label: getConstraintLabel(catalog, constraint),
+    }));
 }

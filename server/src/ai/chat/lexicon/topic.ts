@@ -1,18 +1,72 @@
-import type {Genre, Mood} from '../../../catalog/vocabulary.js';
+import {z} from 'zod';
 
-/** A mood, genre or theme that a request can ask for. Lists are comma-separated. */
+import {GENRES, MOODS, type Genre, type Mood} from '../../../catalog/vocabulary.js';
+
+/**
+ * Decides what makes a title match. A genre needs all of its `genres`. A mood needs its `mood`, one of
+ * its `genres` or its tags. A tone or a theme needs its tags or terms; `mood` and `genres` add to them.
+ */
+export type TopicCategory = 'genre' | 'mood' | 'tone' | 'theme';
+
+/** Something that a request can ask for or rule out. */
 export interface Topic {
-  /** The chip's text, which also identifies the topic. */
-  label: string;
-  /** The text of the chip that excludes the topic, where "No" and the label would read badly. */
-  negatedLabel?: string;
-  /** What people type, apart from the label. */
-  phrases: string;
-  /** Editorial tags. The first is the topic itself; the others are partial evidence. */
-  tags?: string;
+  category: TopicCategory;
+  /** Unique, and spelled as inside a sentence: an adjective for a mood or tone, otherwise a noun. */
+  name: string;
+  /** The text of the chip that rules the topic out. */
+  negatedLabel: string;
+  mood: Mood | undefined;
+  genres: Genre[];
+  /** Editorial tags that mean the topic. */
+  tags: string[];
+  /** Editorial tags that are partial evidence of it. */
+  relatedTags: string[];
   /** Keywords and synopsis words that show the topic in a title. */
-  terms?: string;
-  mood?: Mood;
-  /** A title needs all of these. */
-  genres?: Genre[];
+  terms: string[];
+  /** Everything that people type for it, its name and terms included. */
+  phrases: string[];
+  /** False where only related tags hint at the topic, so that it can order cards but not filter them. */
+  isVerifiable: boolean;
+}
+
+const traitsSchema = z.array(z.enum([...MOODS, ...GENRES]));
+
+function splitList(text = ''): string[] {
+  return text
+    .split(',')
+    .map(item => item.trim())
+    .filter(item => item !== '');
+}
+
+/**
+ * Parses one topic a line, from the columns
+ * `name / negated label | mood and genres | tags ; related tags | terms | other phrases`.
+ */
+export function parseTopicTable(category: TopicCategory, table: string): Topic[] {
+  const negation = category === 'mood' || category === 'tone' ? 'Not' : 'No';
+  return table
+    .trim()
+    .split('\n')
+    .map(row => {
+      const [names, traitList, tagLists, termList, phraseList] = row.split('|');
+      const [name, negatedLabel = `${negation} ${name}`] = names
+        .split('/')
+        .map(part => part.trim());
+      const traits = traitsSchema.parse(splitList(traitList));
+      const [tagList, relatedTagList] = tagLists.split(';');
+      const terms = splitList(termList);
+      const tags = splitList(tagList);
+      return {
+        category,
+        name,
+        negatedLabel,
+        mood: MOODS.find(mood => traits.includes(mood)),
+        genres: GENRES.filter(genre => traits.includes(genre)),
+        tags,
+        relatedTags: splitList(relatedTagList),
+        terms,
+        phrases: [name, ...terms, ...splitList(phraseList)],
+        isVerifiable: category === 'genre' || category === 'mood' || tags.length > 0,
+      };
+    });
 }

@@ -1,0 +1,77 @@
+import {parseTopicTable} from './topic.js';
+
+/** Themes of crime, action, war, history and adventure. */
+export const CONFLICT_TOPICS = parseTopicTable(
+  'theme',
+  `
+heists | Crime | heist; con artists | heist, robbery, bank robbery, bank robber, caper | thief, thieves, robber, robbing, rob a bank, stealing
+con artists | Crime | con artists; heist, twist | con man, con artist, scam, swindler, grifter, fraud | con men, conned, long con, con movie, hustler, deception, outsmart, outsmarts, mastermind, elaborate plan, one step ahead
+spies | | spy; cold war, conspiracy | spy, espionage, secret agent, cia, mi6, kgb | double agent, intelligence agency
+undercover work | Crime | undercover; police, gangsters, spy | undercover | infiltrate, informant
+assassins | | assassin; gunfights | assassin, hitman, contract killer | hitmen, hired killer, mercenary
+revenge | | revenge; vigilante, violent | revenge, vengeance, avenge | payback, retribution, vendetta, wronged, get even, gets even
+vigilantes | | vigilante; revenge | vigilante | own hands, one man army
+badass leads | Action | ; gunfights, vigilante, revenge, assassin, antihero, stylish | | badass, badassery, tough guy, manly, macho, wrong guy, wrong person
+gangsters | Crime | gangsters, mafia; drugs | gangster, mafia, mob, mobster, organized crime, yakuza | organised crime, crime family, crime boss, triad, rise and fall, rise to power
+street life | Crime | ; gangsters, gritty, drugs, racism, coming of age, class | street gang, ghetto, slum, inner city | gang, hood, the streets, rough neighborhood, the projects
+the drug trade / No drugs | Crime | drugs; gangsters, addiction | cartel, drug dealer, drug lord, cocaine, drug trafficking | drug, narco, drug dealing, dealer, smuggling, kingpin
+addiction | dark | addiction; drugs | addiction, addict, alcoholic, alcoholism, heroin, rehab, junkie | drug use, drug abuse, substance abuse, sobriety, self destruction, self destructive, downward spiral
+stoner comedy | funny | stoner; raunchy, silly | stoner, marijuana | weed, pothead
+cops | Crime | police; detective, procedural, corruption | police, cop, fbi | law enforcement, procedural, dirty cop, corrupt cop
+buddy cops | funny | buddy cop; police | buddy cop | buddy comedy, buddy movie, mismatched, duo
+detectives | Crime | detective; whodunit, noir, procedural, serial killer | detective, investigation, private detective | investigate, investigating, investigator, private eye, sleuth, solve a case, solving, cold case, unsolved
+whodunits | Mystery | whodunit; detective, murder, twist | whodunit, murder mystery | whodunnit, who done it, who did it, who the killer is, suspects, agatha christie
+murder | Crime | murder; whodunit, serial killer | murder, homicide | murderer, killer
+serial killers | dark | serial killer; detective, psychological | serial killer | serial murderer, profiler
+psychopaths | dark | ; antihero, psychological, serial killer, character study, obsession, disturbing | psychopath, sociopath | psycho, psychotic, psychopathic, sociopathic, manipulative, manipulation, manipulator, narcissist, deranged, unhinged
+great villains | dark | ; serial killer, psychological, tense, antihero | | villain, bad guy, antagonist, evil
+antiheroes | dark | antihero; character study | anti hero | morally grey, morally gray, morally ambiguous, unlikeable, unlikable, terrible person, bad person, asshole, flawed, villain protagonist, is the villain, is the bad guy
+kidnappings | thrilling | kidnapping; hostages | kidnapping, abduction, hostage, ransom, missing person, disappearance | kidnapped, abducted, goes missing, missing child, captive, captivity, disappears
+conspiracies | thrilling | conspiracy; corruption, politics, spy | conspiracy, cover up, paranoia | paranoid, whistleblower, trust no one, cant trust, scandal
+corruption | | corruption; politics, conspiracy | corruption | corrupt, injustice
+courtrooms | | courtroom | courtroom, lawyer, trial, attorney, jury | legal, court, courtroom drama, law school
+prison | | prison | prison, inmate, prison escape | jail, prisoner, prison break, incarcerated
+noir | Crime | noir; detective, stylish | film noir, neo-noir, femme fatale | hardboiled, noirish
+true crime | Crime | true crime; true story | true crime |
+terrorism | | terrorism | terrorist, terrorism | hijacking
+chases | thrilling | chase; fast-paced | fugitive, manhunt, car chase | on the run, being hunted, hunted, pursuit, chased
+cars | | cars, racing; chase | racing, car race | driving, racer, formula 1, f1, motorsport, getaway driver
+shootouts | Action | gunfights; action-packed | shootout, gunfight | gun, gunplay, gun fu, sniper
+martial arts | Action | martial arts; samurai | martial arts, kung fu, karate | fight scene, fight choreography, choreography, hand to hand, fighting, fight, wuxia, ninja
+samurai | | samurai; swords, japan | samurai, ronin | feudal japan
+swordplay | | swords; medieval, samurai | sword fight | sword, sword fighting
+the military / Nothing military | War | military; anti-war | soldier, army, marine, navy, special forces | military, navy seal, veteran, modern war, iraq, afghanistan
+the cost of war | War | anti-war; bleak | anti war | horrors of war, war is hell, reality of war
+World War II | War | world war ii; holocaust | world war ii, nazi, wwii | ww2, ww ii, world war 2, world war two, second world war, hitler
+World War I | War | world war i | trenches | ww1, wwi, world war 1, world war one, first world war, great war
+the Vietnam War / No Vietnam War | War | vietnam war | vietnam, vietnam war |
+the Cold War / No Cold War | | cold war; spy | cold war, soviet | ussr, communism
+the Holocaust / No Holocaust | | holocaust; world war ii | holocaust, concentration camp, auschwitz | genocide
+politics | | politics; corruption | politics, election, president, politician | political, government, white house
+revolution | | ; dystopia, politics, class, epic | revolution, rebellion, uprising | anarchy, against the system, rebel, resistance, anti establishment
+journalism | | journalism; true story | journalist, journalism, reporter, newspaper | investigative, the media
+money and business | | business, money; workplace | wall street, entrepreneur, finance, stock market, greed | business, money, corporate, capitalism, startup, financial, stocks, getting rich, rags to riches, wealth, salesman, ambition, ambitious, success
+gambling | | gambling; las vegas | gambling, poker, casino, gambler | vegas, blackjack
+royalty | | royalty; period drama | monarchy, royal family | royal, king, queen
+period drama | | period drama; royalty, based on a book | 19th century, 18th century | period piece, period film, period movie, costume drama, regency, austen, jane austen, 1800s, period romance
+the Middle Ages / Nothing medieval | | medieval; swords, vikings | medieval, knight, viking, middle ages | castle, crusades, dark ages
+the ancient world / No ancient world | | ancient world; epic, swords, mythology | ancient rome, roman empire, ancient greece, ancient egypt | ancient, roman, sword and sandal
+true stories | | true story; biopic | true story, based on true story | true event, real event, real story, real life, really happened, actually happened, based on real, based on true
+biopics | | biopic; true story | biography | biographical, real person, real people, life story
+survival | thrilling | survival; wilderness, disaster | survival, stranded, shipwreck, castaway | survive, surviving, against nature, man vs nature, against the elements, plane crash
+the wilderness / No wilderness | | wilderness; nature, survival | wilderness, jungle, hiking, mountain | woods, forest, outdoors, camping, mountaineering, climbing, off the grid, the wild
+the sea / Nothing at sea | | sea; island | ocean, underwater, sailing, submarine | sea, ship, boat, naval, deep sea, nautical
+sharks | | sharks; sea | shark |
+islands | | island; sea | island | desert island, deserted island, tropical, beach
+the desert / No desert | | desert | desert |
+snow | | snow | arctic, antarctica, blizzard | snowy, winter, wintry
+pirates | | pirates; sea | pirate |
+treasure hunts | adventurous | treasure hunt; quest | treasure, treasure hunt, archaeologist | treasure hunting, treasure hunter, archaeology, artifact, lost city, tomb
+quests | adventurous | quest; high fantasy, epic | quest | heros journey, long journey, odyssey
+flying | | aviation | pilot, airplane, aviation | plane, fighter jet
+one location | | claustrophobic; dialogue-driven, psychological | single location | one room, single room, one setting, single setting, one place, same room, confined space, small cast, few characters, bottle movie, bottle episode, chamber piece
+one night | | ; fast-paced, dialogue-driven, ensemble | one night, one day | single night, single day, crazy night, wild night, 24 hours, real time, course of a day, course of a night
+intertwined stories | | nonlinear, anthology; ensemble | multiple storylines, anthology, interlinked stories | storylines, intertwine, intertwined, intertwining, interconnected, interwoven, intersecting, multiple stories, different stories, separate stories, several stories, vignette, come together, comes together
+unreliable narrators | mind-bending | unreliable narrator; twist, psychological | unreliable narrator | split personality, multiple personality, all in his head, all in their head
+`,
+);

@@ -1,0 +1,120 @@
+import {normalizeName, splitWords} from '../../../catalog/names/normalize.js';
+import {getWordRarity} from '../../../catalog/names/wordRarity.js';
+import {findTopic} from '../lexicon/topicLookup.js';
+import type {References} from './references.js';
+
+/**
+ * An anecdote tells of the writer ("I saw it on Netflix in 2019") and a concession allows something
+ * without asking for it ("subtitles are fine"). Neither may become a filter.
+ */
+export type ClauseRole = 'request' | 'anecdote' | 'concession';
+
+export interface Clause {
+  /** Normalized words, with `TITLE_MARKER` for each title and `PERSON_MARKER` and an index for each person. */
+  text: string;
+  role: ClauseRole;
+  /** The clause is in the first line or sentence, which states the request. */
+  isHeadline: boolean;
+}
+
+// Markers are words that survive normalization and that nobody types.
+export const TITLE_MARKER = 'qqtitle';
+export const PERSON_MARKER = 'qqperson';
+
+const SENTENCE_END = /[!?\n]+|\.+(?!\d)/;
+const CLAUSE_END =
+  /[,;:()[\]–—]|\s-\s|\b(?=(?:but|though|although|however|because|so (?:i|we|now)|and (?:now|i|we|im|want|need)|(?<!not (?:really )?)looking for)\b)/;
+const GREETING =
+  /^(?:(?:hi|hey|hello|yo|request|suggestions?|help|ok|so|all|guys|everyone|there|reddit)(?: |$))*$/;
+/** The commas of "no gore, ghosts or zombies" must not end the negation. */
+const NEGATED_LIST =
+  /\b(?:no|not|without|nothing|hate|avoid) [\w -]{1,25}(?:, ?(?!no\b|not\b)[\w -]{1,20})+,? (?:or|nor|etc)\b/g;
+/** A run of capitalized words, which is a name that no index knows. */
+const UNKNOWN_NAME =
+  /(?!I['’]|(?:Any|Best|Good|No|Not|Some|Need|Want|Like|Loved?|Liked|Seen|Just|Think|Movies?|Films?|Preferably|Also|Something|More|Nothing)\b)\p{Lu}[\p{Ll}'’]+(?: (?:(?:of|the|in|on|for|a) )*(?!I['’])\p{Lu}[\p{Ll}'’]+)+|(?<= )\p{Lu}\p{Ll}+['’]s(?= (?:movies|films|\d))/gu;
+const MAX_PROSE_CAPITAL_SHARE = 0.6;
+const MAX_DESCRIPTOR_RARITY = 3;
+
+const RELATIVES =
+  '(?:wife|husband|girlfriend|boyfriend|gf|bf|partner|mom|mum|mother|dad|father|brother|sister|friend|roommate|son|daughter|family|parents|dog|cat)s?';
+const ANECDOTE = new RegExp(
+  [
+    `\\b(?:my|our) ${RELATIVES} (?:is|was|are|were|works?|has|had|just|moved|got)\\b(?! (?:looking|into|a fan|a big|a huge|obsessed|\\d))`,
+    '\\b(?:i am|im|i was|we are|i work as|as) an? (?!(?:\\w+ )?(?:fan|sucker|lover))',
+    '\\b(?:i am|im) \\d\\d\\b',
+    '^(?:(?:but|so|and) )?(?:(?:i|we|ive|weve) )?(?:(?:have|had|just|recently|first|already|finally) )*(?:saw|seen|watched|rewatched|caught|found|finished|binged)\\b',
+    '\\b(?:when i was|years ago|i was born|i grew up|i start|i live|i work|long time lurker|english is not|sorry for)\\b',
+  ].join('|'),
+);
+const CONCESSION =
+  /\b(?:(?:is|are) (?:also |totally |all )?(?:fine|ok|okay|welcome|optional|a plus|a bonus)|(?:dont|do not|wouldnt) (?:really )?(?:mind|care(?! for))|open to|(?:fine|ok|okay) with|(?:doesnt|dont|does not|do not) (?:really |necessarily )?(?:matter|have to|need)|not necessarily|not required|bonus|works? too|(?:can|could) be|or not$)\b/;
+
+function maskReferences(text: string, {examples, people}: References): string {
+  const markers = [
+    ...examples.map(({start, end}) => ({start, end, marker: TITLE_MARKER})),
+    ...people.map(({start, end}, index) => ({start, end, marker: PERSON_MARKER + index})),
+  ].sort((left, right) => right.start - left.start);
+  return markers.reduce(
+    (masked, {start, end, marker}) => `${masked.slice(0, start)} ${marker} ${masked.slice(end)}`,
+    text,
+  );
+}
+
+/** Spells out the symbols that normalization would drop. */
+function expandSymbols(text: string): string {
+  return text
+    .replace(/^\W*(?:request|suggest(?:ion)?|req)s?\b\W*(?=\p{L})/iu, '')
+    .replace(/&amp;/g, 'and')
+    .replace(/https?:\/\/\S+/g, ' ')
+    .replace(/\b(?:e\.g|i\.e)\.?/gi, 'like')
+    .replace(/<=? ?(?=\d)(?!3\b)/g, ' under ')
+    .replace(/>=? ?(?=\d)/g, ' over ')
+    .replace(/(?<=\ds?)\+/g, ' or more')
+    .replace(/(?<=\d)\.(?=\d)/g, ' point ')
+    .replace(/(?<=\d):(?=\d\d)/g, 'h')
+    .replace(/(?<=\d) ?[-–] ?(?=\d)/g, ' to ')
+    .replace(/(?<=\p{L}) ?\/ ?(?=\p{L})/gu, ' or ');
+}
+
+/** People also capitalize "New York", "Amazon Prime" and "Korean Thrillers". */
+function isKnownPhrase(name: string): boolean {
+  return (
+    findTopic(name) !== undefined ||
+    splitWords(name).every(
+      word => getWordRarity(word) <= MAX_DESCRIPTOR_RARITY || findTopic(word),
+    ) ||
+    /Hong Kong|New Zealand|South |Latin |Prime|World War/.test(name)
+  );
+}
+
+function maskUnknownNames(sentence: string, isHeadline: boolean): string {
+  const words = sentence.match(/\p{L}+/gu) ?? [];
+  const capitalCount = words.filter(word => /^\p{Lu}/u.test(word)).length;
+  return isHeadline && capitalCount > MAX_PROSE_CAPITAL_SHARE * words.length
+    ? sentence
+    : sentence.replace(UNKNOWN_NAME, name => (isKnownPhrase(name) ? name : TITLE_MARKER));
+}
+
+function getClauseRole(text: string): ClauseRole {
+  if (CONCESSION.test(text)) return 'concession';
+  return ANECDOTE.test(text) ? 'anecdote' : 'request';
+}
+
+export function splitClauses(text: string, references: References): Clause[] {
+  return expandSymbols(maskReferences(text, references))
+    .split(SENTENCE_END)
+    .filter(sentence => !GREETING.test(normalizeName(sentence)))
+    .flatMap((sentence, sentenceIndex) =>
+      maskUnknownNames(sentence, sentenceIndex === 0)
+        .toLowerCase()
+        .replace(NEGATED_LIST, list => list.replaceAll(',', ' or '))
+        .split(CLAUSE_END)
+        .map(normalizeName)
+        .filter(clause => clause !== '')
+        .map(clause => ({
+          text: clause,
+          role: getClauseRole(clause),
+          isHeadline: sentenceIndex === 0,
+        })),
+    );
+}

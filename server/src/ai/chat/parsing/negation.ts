@@ -1,0 +1,21 @@
+const NEGATOR =
+  '(?:no|not|non|nothing|none|never|without|less|minus|except|excluding|exclude|avoid|avoiding|skip|neither|nor|isnt|arent|dont|doesnt|didnt|cant stand|cant handle|cant do|cant watch|hates?|hated|dislikes?|(?:tired|sick|instead) of|(?:rather|other) than|(?:anything|everything) but|away from|low on|light on|little to no|too)';
+/** Words that may stand between a negator and its object. Any other word ends the negation. */
+const FILLER =
+  '(?:a|an|the|any|too|so|very|really|that|thats|overly|super|much|many|more|lots?|of|all|big|huge|fan|into|in|on|for|with|about|from|to|be|is|are|it|want|wanna|need|like|enjoy|care|looking|interested|mood|keen|watch|see|have|has|involve|involving|contain|rely|relying|something|anything|movies?|films?|shows?|stuff|excessive|extreme|cheap|gratuitous|especially|particularly|please|or|nor|and|ruledout)';
+const NEGATION = new RegExp(`\\b${NEGATOR}(?: ${FILLER}){0,7} ?$`);
+const TRAILING_NEGATION =
+  /^ ?(?:free\b|(?:\w+ )?(?:(?:is|are) not|isnt|arent) (?:really )?(?:my|for me|our))/;
+
+/** Stands in for a negated phrase, so that the negation reaches the next item of a list. */
+export const NEGATED_MARKER = 'ruledout';
+
+/** Whether the phrase between `textBefore` and `textAfter` is ruled out. Both are normalized text. */
+export function isNegatedPhrase(textBefore: string, textAfter = ''): boolean {
+  // "No horror and funny" asks for funny; "no horror or gore" rules out both.
+  const scope = textBefore.replace(
+    new RegExp(`.* ${NEGATED_MARKER} (?:and|with|for|on|in|from) `),
+    '',
+  );
+  return NEGATION.test(scope) || TRAILING_NEGATION.test(textAfter);
+}

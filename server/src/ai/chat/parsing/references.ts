@@ -1,0 +1,161 @@
+import type {Catalog} from '../../../catalog/catalog.js';
+import type {CatalogTitle} from '../../../catalog/catalogTitle.js';
+import {
+  findPersonMentions,
+  findTitleMentions,
+  type PersonMention,
+  type TitleMention,
+} from '../../../catalog/names/mentions.js';
+import {buildNameIndex, type NamedCatalog} from '../../../catalog/names/nameIndex.js';
+import {getNameKey} from '../../../catalog/names/normalize.js';
+import {
+  loadEditorialLabels,
+  type EditorialLabel,
+} from '../../../ranking/indexing/editorialLabels.js';
+import {getChatIndex} from '../chatIndex.js';
+import type {TitleConstraint, UnlistedTitleConstraint} from '../constraints.js';
+import {findTopic} from '../lexicon/topicLookup.js';
+
+interface TextSpan {
+  start: number;
+  end: number;
+}
+
+export interface ExampleMention extends TextSpan {
+  constraint: TitleConstraint | UnlistedTitleConstraint;
+}
+
+export interface References {
+  examples: ExampleMention[];
+  people: PersonMention[];
+}
+
+/** A title that is listed as merely seen still shows the kind of thing that is wanted. */
+const SENTIMENT_WEIGHTS = {liked: 1, neutral: 0.8, disliked: -1};
+const EXAMPLE_CUE = /\b(?:like|to|loved?|liked|enjoyed|seen|saw|watched|as|than)\W+$/i;
+
+function convertLabelToTitle({kind, name, year}: EditorialLabel): CatalogTitle {
+  return {
+    id: name,
+    kind,
+    name,
+    year,
+    releaseDate: null,
+    genres: [],
+    synopsis: '',
+    posterUrl: null,
+    trailerUrl: null,
+    advisory: null,
+    services: [],
+    watchLinks: [],
+    runtimeMinutes: null,
+    seasonCount: null,
+    averageRating: null,
+    voteCount: null,
+    popularity: null,
+    imdbId: null,
+    countries: [],
+    cast: [],
+    directors: [],
+    keywords: [],
+    moods: [],
+    energy: null,
+  };
+}
+
+/** Indexes the names of the labelled titles, since people cite favourites that a catalog lacks. */
+async function buildLabelCatalog(labels: EditorialLabel[]): Promise<NamedCatalog> {
+  const titles = labels.map(convertLabelToTitle);
+  const names = await buildNameIndex(titles);
+  // Labels have no vote counts and are all well known, so they share the first rank.
+  return {titles, names: {...names, ranks: new Uint32Array(titles.length)}};
+}
+
+const LABELS = loadEditorialLabels();
+const LABEL_CATALOG = await buildLabelCatalog(LABELS);
+
+function isOverlapping(left: TextSpan, right: TextSpan): boolean {
+  return left.start < right.end && right.start < left.end;
+}
+
+/** "Aliens" and "Road Trip" are titles, but are topics unless a capital, a list or a cue says otherwise. */
+function isTopicPhrase(text: string, mention: TextSpan, mentions: TextSpan[]): boolean {
+  const phrase = text.slice(mention.start, mention.end);
+  if (!findTopic(phrase)) return false;
+  const isListed = mentions.some(
+    other =>
+      !isOverlapping(other, mention) &&
+      !findTopic(text.slice(other.start, other.end)) &&
+      Math.min(Math.abs(other.start - mention.end), Math.abs(mention.start - other.end)) <=
+        ', and '.length,
+  );
+  return !isListed && !EXAMPLE_CUE.test(text.slice(0, mention.start));
+}
+
+/** "Batman movies" asks for them, not for others like them. */
+function isFranchiseRequest(text: string, {start, end}: TextSpan): boolean {
+  return (
+    /^(?:(?:an?|any|all|the|best|good|some) )*$/i.test(text.slice(0, start)) &&
+    /^ (?:movies?|films?)\W*$/i.test(text.slice(end))
+  );
+}
+
+/** A well-known title that the catalog lacks outweighs a shorter name, an obscure namesake or its own sequel. */
+function isSuperseded(
+  catalog: Catalog,
+  text: string,
+  listed: TitleMention,
+  unlisted: TitleMention,
+): boolean {
+  const isSpelledOut = (name: string): boolean =>
+    getNameKey(text.slice(listed.start, listed.end)).startsWith(getNameKey(name));
+  const isBetterMatch =
+    !catalog.ranking.labels[listed.titleIndex] ||
+    (isSpelledOut(LABELS[unlisted.titleIndex].name) &&
+      !isSpelledOut(catalog.titles[listed.titleIndex].name));
+  const lengthGap = unlisted.end - unlisted.start - (listed.end - listed.start);
+  return isOverlapping(listed, unlisted) && (lengthGap > 0 || (lengthGap === 0 && isBetterMatch));
+}
+
+function findExamples(catalog: Catalog, text: string, isTitleList: boolean): ExampleMention[] {
+  const {listedLabels} = getChatIndex(catalog);
+  const allUnlisted = findTitleMentions(LABEL_CATALOG, text, {isTitleList}).filter(
+    ({titleIndex}) => !listedLabels.has(LABELS[titleIndex]),
+  );
+  const listed = findTitleMentions(catalog, text, {isTitleList}).filter(
+    mention => !allUnlisted.some(other => isSuperseded(catalog, text, mention, other)),
+  );
+  const unlisted = allUnlisted.filter(
+    mention => !listed.some(other => isOverlapping(mention, other)),
+  );
+  return [
+    ...listed.map(({start, end, titleIndex, sentiment}): ExampleMention => ({
+      start,
+      end,
+      constraint: {type: 'title', titleIndex, weight: SENTIMENT_WEIGHTS[sentiment]},
+    })),
+    ...unlisted.map(({start, end, titleIndex, sentiment}): ExampleMention => ({
+      start,
+      end,
+      constraint: {
+        type: 'unlistedTitle',
+        label: LABELS[titleIndex],
+        weight: SENTIMENT_WEIGHTS[sentiment],
+      },
+    })),
+  ].sort((left, right) => left.start - right.start);
+}
+
+/** Finds the titles and people that `text` names. With `isTitleList`, a bare word may be a title. */
+export function findReferences(catalog: Catalog, text: string, isTitleList = false): References {
+  const mentions = findExamples(catalog, text, isTitleList);
+  const examples = mentions.filter(
+    mention => !isTopicPhrase(text, mention, mentions) && !isFranchiseRequest(text, mention),
+  );
+  const people = findPersonMentions(catalog, text).filter(
+    person =>
+      !findTopic(text.slice(person.start, person.end)) &&
+      !examples.some(example => isOverlapping(example, person)),
+  );
+  return {examples, people};
+}

@@ -1,0 +1,77 @@
+import type {Catalog} from '../../../catalog/catalog.js';
+import {GENRES, MOODS} from '../../../catalog/vocabulary.js';
+import {forEachRowEntry} from '../../../ranking/indexing/sparseMatrix.js';
+import {getPhraseTerm} from '../../../ranking/indexing/termIndex.js';
+import {createMask} from '../../../ranking/indexing/titleAttributes.js';
+import type {TitleScorer} from '../../../ranking/vibeScore.js';
+import type {Topic} from '../lexicon/topic.js';
+import {W} from '../tune.js';
+
+/** The strength from which a title counts as having a topic. */
+export const TOPIC_THRESHOLD = 0.4;
+
+const EVIDENCE_SCALE = 255;
+/** The weights in a unit-length row from which a tag or a term is central to a title. */
+const CENTRAL_TAG_WEIGHT = 0.36;
+const CENTRAL_TERM_WEIGHT = 0.25;
+/** An editorial label is complete, so a word that it does not confirm is probably incidental. */
+const LABELLED_EVIDENCE = {tag: 1, term: 0.4};
+const UNLABELLED_EVIDENCE = {tag: 0.55, term: 0.7};
+
+/** By `titleIndex`, from 0 to `EVIDENCE_SCALE`: how clearly tags and terms show the topic. */
+function collectEvidence({ranking}: Catalog, topic: Topic): Uint8Array {
+  const {tags, terms, labels} = ranking;
+  const evidence = new Uint8Array(labels.length);
+  const addEvidence = (titleIndex: number, strength: number): void => {
+    evidence[titleIndex] += (EVIDENCE_SCALE - evidence[titleIndex]) * strength;
+  };
+  const addTag = (tag: string, weight: number): void => {
+    const tagId = tags.idByTag.get(tag);
+    if (tagId === undefined) return;
+    forEachRowEntry(tags.postings, tagId, (titleIndex, value) => {
+      const reliability = (labels[titleIndex] ? LABELLED_EVIDENCE : UNLABELLED_EVIDENCE).tag;
+      addEvidence(
+        titleIndex,
+        weight * reliability * (0.5 + 0.5 * Math.min(1, value / CENTRAL_TAG_WEIGHT)),
+      );
+    });
+  };
+  topic.tags.forEach(tag => addTag(tag, 0.85));
+  topic.relatedTags.forEach(tag => addTag(tag, topic.tags.length > 0 ? W.relTag * 0.6 : W.relTag));
+  for (const termId of new Set(topic.terms.map(term => terms.idByTerm.get(getPhraseTerm(term))))) {
+    if (termId === undefined) continue;
+    forEachRowEntry(terms.postings, termId, (titleIndex, value) => {
+      const reliability = (labels[titleIndex] ? LABELLED_EVIDENCE : UNLABELLED_EVIDENCE).term;
+      addEvidence(
+        titleIndex,
+        reliability * (0.65 + 0.35 * Math.min(1, value / CENTRAL_TERM_WEIGHT)),
+      );
+    });
+  }
+  return evidence;
+}
+
+/** Returns how strongly each title has `topic`, from 0 to 1. */
+export function createTopicMatcher(catalog: Catalog, topic: Topic): TitleScorer {
+  const {genreMasks} = catalog.ranking.attributes;
+  const moodScores = catalog.ranking.moods.scores;
+  const evidence = collectEvidence(catalog, topic);
+  const genreMask = createMask(GENRES, topic.genres);
+  const moodIndex = topic.mood ? MOODS.indexOf(topic.mood) : -1;
+  const hasTrait = genreMask !== 0 || moodIndex >= 0;
+  const {category} = topic;
+
+  return titleIndex => {
+    const shown = evidence[titleIndex] / EVIDENCE_SCALE;
+    const mood = moodIndex < 0 ? 0 : moodScores[titleIndex * MOODS.length + moodIndex];
+    const sharedGenres = genreMasks[titleIndex] & genreMask;
+    if (category === 'genre') {
+      if (sharedGenres !== genreMask) return 0.3 * Math.max(shown, mood);
+      const typicality = moodIndex < 0 ? 0.4 + 0.6 * shown : 0.7 * mood + 0.3 * shown;
+      return TOPIC_THRESHOLD + (1 - TOPIC_THRESHOLD) * typicality;
+    }
+    const trait = Math.max(mood, sharedGenres === 0 ? 0 : 0.7);
+    if (category === 'mood') return Math.max(0.8 * trait + 0.2 * shown, 0.7 * shown);
+    return hasTrait ? shown * (0.8 + 0.05 * trait) + 0.15 * trait : shown;
+  };
+}
