@@ -2,12 +2,25 @@
 export interface StubInput {
   candidates?: {id: string; name: string}[];
   archetypes?: {name: string}[];
-  message?: string;
   title?: {name: string};
 }
 
 const PICK_COUNT = 5;
 const VALID_ID_COUNT_WHEN_INVENTING = 3;
+
+const EMPTY_INTERPRETATION = {
+  topics: [],
+  excludedTopics: [],
+  likedTitles: [],
+  dislikedTitles: [],
+  people: [],
+  nationality: '',
+  kind: 'any',
+  minYear: 0,
+  maxYear: 0,
+  maxRuntimeMinutes: 0,
+  maxContentRating: 'any',
+};
 
 /** Returns the last candidates in reverse, so that a result visibly differs from the ranker's. */
 function selectCandidates(input: StubInput, inventsIds: boolean): {id: string; name: string}[] {
@@ -28,6 +41,13 @@ export function createStubOutput(taskName: string, input: StubInput, inventsIds:
           fit: 99 - position,
           reason: `The stub model's choice number ${position + 1}.`,
         })),
+      };
+    case 'interpretation':
+      return EMPTY_INTERPRETATION;
+    case 'reply':
+      return {
+        ids: candidates.map(({id}) => id),
+        text: `The stub model suggests ${candidates[0].name}.`,
       };
     case 'answer':
       return {answer: `The stub model's answer about ${input.title?.name}.`};

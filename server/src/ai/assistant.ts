@@ -6,6 +6,7 @@ import {createSubject} from './ask/subject.js';
 import {createChatReply, type ChatReply} from './chat/reply.js';
 import type {LanguageModelClient} from './model/client.js';
 import {generateAnswer} from './model/modelAnswer.js';
+import {generateChatReply} from './model/modelChat.js';
 import {generatePersona} from './model/modelPersona.js';
 import {generatePicks} from './model/modelPicks.js';
 import {createPersona, type Persona} from './persona/persona.js';
@@ -27,7 +28,9 @@ export function createAssistant(languageModel: LanguageModelClient | null): Assi
         : selectPicks(catalog, request);
     },
     async getChatReply(catalog, request) {
-      return createChatReply(catalog, request);
+      return languageModel
+        ? generateChatReply(languageModel, catalog, request)
+        : createChatReply(catalog, request);
     },
     async getAnswer(catalog, titleIndex, request) {
       const subject = createSubject(catalog, titleIndex, request);
