@@ -1,5 +1,5 @@
 import type {IncomingMessage} from 'node:http';
-import {isIP, isIPv4} from 'node:net';
+import {isIP} from 'node:net';
 
 import type {MiddlewareHandler} from 'hono';
 import {rateLimiter} from 'hono-rate-limiter';
@@ -39,11 +39,9 @@ function getClientKey(
 ): string {
   const forwardedAddress = proxyAddress(request, isTrusted);
   const address = isIP(forwardedAddress) ? forwardedAddress : (request.socket.remoteAddress ?? '');
-  if (isIPv4(address) || !ipaddr.isValid(address)) {
-    return address;
-  }
-  const parsed = ipaddr.process(address);
-  return parsed instanceof ipaddr.IPv6 ? parsed.parts.slice(0, 4).join(':') : parsed.toString();
+  return address.includes('.') || !ipaddr.IPv6.isValid(address)
+    ? address.replace('::ffff:', '')
+    : ipaddr.IPv6.parse(address).parts.slice(0, 4).join(':');
 }
 
 /** Counts in this instance's memory, so that no address is ever stored. */
@@ -60,8 +58,13 @@ export function createRateLimit(config: ServerConfig): MiddlewareHandler<AppEnv>
 }
 
 export function createBodyLimit(): MiddlewareHandler<AppEnv> {
-  return bodyLimit({
+  const limitBody = bodyLimit({
     maxSize: MAX_BODY_BYTES,
     onError: context => respondWithError(context, 413, `The body exceeds ${MAX_BODY_BYTES} bytes.`),
   });
+  // Node enforces a declared length. bodyLimit would wrap each such body in a costly web stream.
+  return (context, next) =>
+    Number(context.req.header('Content-Length')) <= MAX_BODY_BYTES
+      ? next()
+      : limitBody(context, next);
 }
