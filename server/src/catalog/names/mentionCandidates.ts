@@ -1,5 +1,11 @@
 import type {AliasForm} from './aliases.js';
-import {getRenown, type Alias, type NamedCatalog, type NameIndex} from './nameIndex.js';
+import {
+  getRenown,
+  KEY_HEAD_LENGTH,
+  type Alias,
+  type NamedCatalog,
+  type NameIndex,
+} from './nameIndex.js';
 import {getCanonicalWord} from './normalize.js';
 import type {Span, Token} from './tokens.js';
 import {findTypoMatches} from './typos.js';
@@ -15,6 +21,11 @@ export interface Candidate extends Span {
   yearTokenIndex: number | null;
 }
 
+interface Spelling {
+  text: string;
+  penalty: number;
+}
+
 const FORM_PENALTIES: Record<AliasForm, number> = {
   full: 0,
   variant: 0.3,
@@ -25,7 +36,8 @@ const FORM_PENALTIES: Record<AliasForm, number> = {
 };
 const TYPO_PENALTY = 1;
 const MAX_NAME_WORD_COUNT = 15;
-const MAX_DELIMITER_COUNT = 2;
+/** Bounds the respelled words of one name, and with them the number of keys tried. */
+const MAX_RESPELLED_WORD_COUNT = 2;
 const MIN_TYPO_LENGTH = 5;
 const MAX_CORRECTED_WORD_COUNT = 8;
 const MAX_CORRECTED_RANK = 6000;
@@ -60,22 +72,33 @@ function getObscurity({titles, names}: NamedCatalog, titleIndex: number): number
   return OBSCURITY_WEIGHT * (Math.log10(rankRatio) - fame);
 }
 
-/** Returns, by token index, the words of names that a word outside the dictionary may stand for. */
-function findCorrections(index: NameIndex, tokens: Token[]): Map<number, string[]> {
-  const corrections = new Map<number, string[]>();
-  for (const [tokenIndex, {word}] of tokens.entries()) {
-    if (word.length < MIN_TYPO_LENGTH || isEnglishWord(word) || /\d/.test(word)) continue;
-    const terms = [...findTypoMatches(index.titleIndexesByWord, word)]
-      .filter(
-        ([term, [titleIndex]]) =>
-          term[0] === word[0] && index.ranks[titleIndex] < MAX_CORRECTED_RANK,
-      )
-      .sort(([, a], [, b]) => index.ranks[a[0]] - index.ranks[b[0]])
-      .slice(0, CORRECTIONS_PER_WORD)
-      .map(([term]) => term);
-    if (corrections.set(tokenIndex, terms).size === MAX_CORRECTED_WORD_COUNT) break;
-  }
-  return corrections;
+/** Returns the words of well-known names that `word`, if it is no known word, may be a typo of. */
+function findCorrections(index: NameIndex, word: string): string[] {
+  const isWellKnown = ([titleIndex]: number[]): boolean =>
+    index.ranks[titleIndex] < MAX_CORRECTED_RANK;
+  if (isWellKnown(index.titleIndexesByWord.get(word) ?? [])) return [];
+  return [...findTypoMatches(index.titleIndexesByWord, word)]
+    .filter(([term, titleIndexes]) => term[0] === word[0] && isWellKnown(titleIndexes))
+    .sort(([, a], [, b]) => index.ranks[a[0]] - index.ranks[b[0]])
+    .slice(0, CORRECTIONS_PER_WORD)
+    .map(([term]) => term);
+}
+
+/** Returns, by token, the spellings to try: as typed, canonical and corrected. */
+function listSpellings(index: NameIndex, tokens: Token[]): Spelling[][] {
+  let correctedWordCount = 0;
+  return tokens.map(({word}) => {
+    const spellings = [{text: word, penalty: 0}];
+    const canonicalWord = getCanonicalWord(word);
+    if (canonicalWord !== word)
+      spellings.push({text: canonicalWord, penalty: FORM_PENALTIES.variant});
+    const mayBeTypo = word.length >= MIN_TYPO_LENGTH && !isEnglishWord(word) && !/\d/.test(word);
+    if (mayBeTypo && correctedWordCount++ < MAX_CORRECTED_WORD_COUNT) {
+      for (const text of findCorrections(index, word))
+        spellings.push({text, penalty: TYPO_PENALTY});
+    }
+    return spellings;
+  });
 }
 
 function findYearTokenIndex(tokens: Token[], last: number): number | null {
@@ -85,6 +108,13 @@ function findYearTokenIndex(tokens: Token[], last: number): number | null {
   return token && /^(?:19|20)\d\d$/.test(token.word) && /^[ ([-]+$/.test(token.gap)
     ? tokenIndex
     : null;
+}
+
+/** Returns the aliases of titles from `year` or, failing that, from a year next to it. */
+function filterByYear({titles}: NamedCatalog, aliases: Alias[], year: number): Alias[] | undefined {
+  return [0, 1]
+    .map(gap => aliases.filter(({titleIndex}) => Math.abs(titles[titleIndex].year - year) === gap))
+    .find(matches => matches.length > 0);
 }
 
 function selectAlias({titles}: NamedCatalog, aliases: Alias[]): Alias {
@@ -105,25 +135,24 @@ function createCandidate(
   penalty: number,
 ): Candidate | null {
   const {titles} = catalog;
+  let aliases = spelledAliases;
   // A name spans a delimiter only if it contains one: "I, Robot", but not "up, in the air".
-  const delimiters = tokens
-    .slice(span.first + 1, span.last + 1)
-    .flatMap(token => DELIMITER.exec(token.gap) ?? []);
-  const aliases = spelledAliases.filter(alias =>
-    delimiters.every(delimiter => titles[alias.titleIndex].name.includes(delimiter)),
-  );
+  for (let tokenIndex = span.first + 1; tokenIndex <= span.last; tokenIndex++) {
+    const delimiter = DELIMITER.exec(tokens[tokenIndex].gap)?.[0];
+    if (delimiter)
+      aliases = aliases.filter(alias => titles[alias.titleIndex].name.includes(delimiter));
+  }
   if (aliases.length === 0) return null;
 
   const yearTokenIndex = findYearTokenIndex(tokens, span.last);
-  const year = yearTokenIndex === null ? NaN : Number(tokens[yearTokenIndex].word);
-  const datedAliases = [0, 1]
-    .map(offset =>
-      aliases.filter(({titleIndex}) => Math.abs(titles[titleIndex].year - year) === offset),
-    )
-    .find(matches => matches.length > 0);
+  const datedAliases =
+    yearTokenIndex === null
+      ? undefined
+      : filterByYear(catalog, aliases, Number(tokens[yearTokenIndex].word));
   const {titleIndex, form} = selectAlias(catalog, datedAliases ?? aliases);
   return {
-    ...span,
+    first: span.first,
+    last: span.last,
     titleIndex,
     form,
     penalty: penalty + FORM_PENALTIES[form] + getObscurity(catalog, titleIndex),
@@ -131,40 +160,31 @@ function createCandidate(
   };
 }
 
-/** Returns every span that equals an alias as typed, in canonical spelling or after one correction. */
+/** Returns every span that equals an alias in one of the spellings of its words. */
 export function findCandidates(catalog: NamedCatalog, tokens: Token[]): Candidate[] {
-  const corrections = findCorrections(catalog.names, tokens);
-  const canonicalWords = tokens.map(token => getCanonicalWord(token.word));
-  const isDelimited = tokens.map(token => DELIMITER.test(token.gap));
+  const {aliasesByKey, keyHeads} = catalog.names;
+  const spellings = listSpellings(catalog.names, tokens);
   const candidates: Candidate[] = [];
 
-  function addCandidate(key: string, first: number, last: number, penalty: number): void {
-    const aliases = catalog.names.aliasesByKey.get(key);
-    const candidate = aliases && createCandidate(catalog, tokens, {first, last}, aliases, penalty);
-    if (candidate) candidates.push(candidate);
-  }
+  function extendKey(prefix: Spelling, respelledCount: number, first: number, last: number): void {
+    if (last === tokens.length || last - first === MAX_NAME_WORD_COUNT) return;
+    for (const {text, penalty: wordPenalty} of spellings[last]) {
+      const key = prefix.text + text;
+      const penalty = prefix.penalty + wordPenalty;
+      const count = wordPenalty > 0 ? respelledCount + 1 : respelledCount;
+      if (key === '' || count > MAX_RESPELLED_WORD_COUNT) continue;
+      const hasNewHead = prefix.text.length < KEY_HEAD_LENGTH && key.length >= KEY_HEAD_LENGTH;
+      if (hasNewHead && !keyHeads.has(key.slice(0, KEY_HEAD_LENGTH))) continue;
 
-  for (let first = 0; first < tokens.length; first++) {
-    let delimiterCount = 0;
-    let key = '';
-    let canonicalKey = '';
-    let correctedKeys: string[] = [];
-    for (let last = first; last < Math.min(tokens.length, first + MAX_NAME_WORD_COUNT); last++) {
-      const {word} = tokens[last];
-      if (last > first && isDelimited[last] && ++delimiterCount > MAX_DELIMITER_COUNT) break;
-      correctedKeys = correctedKeys.map(correctedKey => correctedKey + word);
-      for (const term of corrections.get(last) ?? []) correctedKeys.push(key + term);
-      key += word;
-      canonicalKey += canonicalWords[last];
-
-      if (NON_FINAL_WORDS.has(word)) continue;
-      addCandidate(key, first, last, 0);
-      if (canonicalKey !== key && canonicalWords[first] !== '' && canonicalWords[last] !== '') {
-        addCandidate(canonicalKey, first, last, FORM_PENALTIES.variant);
-      }
-      for (const correctedKey of correctedKeys)
-        addCandidate(correctedKey, first, last, TYPO_PENALTY);
+      const aliases = text !== '' && !NON_FINAL_WORDS.has(text) && aliasesByKey.get(key);
+      const candidate =
+        aliases && createCandidate(catalog, tokens, {first, last}, aliases, penalty);
+      if (candidate) candidates.push(candidate);
+      extendKey({text: key, penalty}, count, first, last + 1);
     }
   }
+
+  for (let first = 0; first < tokens.length; first++)
+    extendKey({text: '', penalty: 0}, 0, first, first);
   return candidates;
 }

@@ -44,7 +44,6 @@ export interface MentionContext {
 export interface ScoredCandidate extends Candidate {
   /** The evidence for the title, apart from the list that it stands in. */
   evidence: number;
-  leadingCueEvidence: number;
   /** Whether the words form a phrase of their own rather than part of a longer one. */
   isDelimited: boolean;
 }
@@ -109,5 +108,5 @@ export function scoreCandidate(context: MentionContext, candidate: Candidate): S
     ? isItemStart(tokens, first) && (isItemEnd(tokens, last) || words[0] !== 'it') && isEnd
     : isStart && isEnd;
   if (isTitleList) evidence += isDelimited ? TITLE_LIST_ITEM_EVIDENCE : TITLE_LIST_WORD_EVIDENCE;
-  return {...candidate, evidence, leadingCueEvidence, isDelimited};
+  return {...candidate, evidence, isDelimited};
 }

@@ -23,6 +23,8 @@ export interface NameIndex {
   /** By title index: the normalized name with a space on each side. */
   paddedNames: string[];
   aliasesByKey: Map<string, Alias[]>;
+  /** The first `KEY_HEAD_LENGTH` characters of every key, to stop extending a phrase early. */
+  keyHeads: Set<string>;
   /** Keyed by the first `PREFIX_LENGTHS` characters of each alias of a whole name. */
   aliasesByPrefix: Map<string, Alias[]>;
   /** The aliases of well-known titles, for typos in joined names and across spaces. */
@@ -39,6 +41,7 @@ export interface NamedCatalog {
   names: NameIndex;
 }
 
+export const KEY_HEAD_LENGTH = 8;
 export const PREFIX_LENGTHS = [4, 2, 1];
 const WELL_KNOWN_TITLE_COUNT = 8000;
 const WELL_KNOWN_CREDITS_TITLE_COUNT = 3000;
@@ -67,6 +70,7 @@ async function indexNames(
 ): Promise<Omit<NameIndex, 'ranks' | 'peopleByKey' | 'wellKnownPeople'>> {
   const paddedNames = new Array<string>(titles.length).fill('');
   const aliasesByKey = new Map<string, Alias[]>();
+  const keyHeads = new Set<string>();
   const aliasesByPrefix = new Map<string, Alias[]>();
   const wellKnownAliases = new Map<string, Alias[]>();
   const titleIndexesByWord = new Map<string, number[]>();
@@ -81,6 +85,7 @@ async function indexNames(
     for (const [key, form] of listAliases(name, words)) {
       const alias = {key, titleIndex, form};
       appendItem(aliasesByKey, key, alias);
+      keyHeads.add(key.slice(0, KEY_HEAD_LENGTH));
       if (rank < WELL_KNOWN_TITLE_COUNT) appendItem(wellKnownAliases, key, alias);
       if (form !== 'full' && form !== 'variant' && form !== 'articleless') continue;
       for (const length of PREFIX_LENGTHS) {
@@ -91,6 +96,7 @@ async function indexNames(
   return {
     paddedNames,
     aliasesByKey,
+    keyHeads,
     aliasesByPrefix,
     wellKnownAliases: await buildTree(wellKnownAliases),
     titleIndexesByWord: await buildTree(titleIndexesByWord),

@@ -39,10 +39,13 @@ function findByFullName(index: NameIndex, words: string[]): Person | undefined {
   const mayHaveTypo =
     words.length === 2 &&
     key.length >= MIN_TYPO_KEY_LENGTH &&
-    words.every(word => getWordRarity(word) > MIN_TYPO_WORD_RARITY) &&
-    !words.every(isEnglishWord);
+    !words.every(isEnglishWord) &&
+    words.every(word => getWordRarity(word) > MIN_TYPO_WORD_RARITY);
   if (!mayHaveTypo) return undefined;
-  return [...findTypoMatches(index.wellKnownPeople, key).values()].at(0)?.[0];
+  // One typo leaves either the first name or the surname intact.
+  const tree = index.wellKnownPeople;
+  if (!tree.has(words[1]) && tree.atPrefix(words[0]).keys().next().done) return undefined;
+  return [...findTypoMatches(tree, key).values()].at(0)?.[0];
 }
 
 /** Sums a person's credits, each weighted by how well known the title is: 1 for the best known. */
