@@ -2,6 +2,7 @@ import type {Settings} from '../../src/domain/records';
 import {createSwipe, createUserData} from '../../test/support/factories';
 import type {Device} from '../support/device';
 import type {ScreenState} from '../support/screenState';
+import {getTitleButtons} from '../support/titleLists';
 
 const LIST_PATH = /^\/titles/;
 const POSTER_PATH = /^\/posters/;
@@ -14,11 +15,7 @@ async function launchWithSettings(device: Device, settings: Partial<Settings> = 
 }
 
 async function waitForTitle(device: Device, groupName: string) {
-  await device.page
-    .getByRole('group', {name: groupName})
-    .getByRole('button', {name: /, \d{4}/})
-    .first()
-    .waitFor();
+  await getTitleButtons(device.page, groupName).first().waitFor();
 }
 
 async function openHome(device: Device, settings: Partial<Settings> = {}) {

@@ -4,12 +4,12 @@ import Svg, {Defs, LinearGradient, Stop, Text as SvgText} from 'react-native-svg
 
 import {colors, fonts} from '../styles/theme';
 
-const FONT_SIZE = 112;
-const HEIGHT = 88;
+const FONT_SIZE = 96;
+const HEIGHT = 76;
 /** Advance widths in Inter ExtraBold at `FONT_SIZE`, where only the digit 1 is narrow. */
-const NARROW_DIGIT_WIDTH = 46;
-const DIGIT_WIDTH = 70;
-const POSTER_OVERLAP = 14;
+const NARROW_DIGIT_WIDTH = 45;
+const DIGIT_WIDTH = 59;
+const POSTER_OVERLAP = 9;
 
 /** A large number that the poster after it partly covers. It is artwork: never scaled or announced. */
 export function RankNumeral({rank}: {rank: number}): ReactElement {
@@ -31,7 +31,7 @@ export function RankNumeral({rank}: {rank: number}): ReactElement {
           y={HEIGHT - 3}
           fontFamily={fonts.extraBold}
           fontSize={FONT_SIZE}
-          letterSpacing={-6}
+          letterSpacing={-4}
           fill="url(#rankFill)">
           {rank}
         </SvgText>

@@ -26,6 +26,7 @@ export const TitleTile = memo(function TitleTile({
   hasCaption = false,
   onPress,
 }: TitleTileProps): ReactElement {
+  const isNarrow = width < sizes.railPoster;
   return (
     <Touchable
       aria-label={`${title.name}, ${title.year}`}
@@ -34,13 +35,11 @@ export const TitleTile = memo(function TitleTile({
       <Poster title={title} width={width} />
       {hasCaption && (
         <>
-          <Text variant="label" numberOfLines={1} style={styles.name}>
+          <Text variant="label" numberOfLines={isNarrow ? 2 : 1} style={styles.name}>
             {title.name}
           </Text>
           <Text variant="caption" color={colors.textSupporting} numberOfLines={1}>
-            {width < sizes.railPoster
-              ? formatYear(title)
-              : joinFacts(title.year, formatLength(title))}
+            {isNarrow ? formatYear(title) : joinFacts(title.year, formatLength(title))}
           </Text>
         </>
       )}

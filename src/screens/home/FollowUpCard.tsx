@@ -15,6 +15,7 @@ import {includesTitle, markWatched, rateTitle} from '../../domain/library';
 import type {Title} from '../../domain/title';
 import {useServices} from '../../hooks/useAppContext';
 import {useCachedTitles} from '../../hooks/useCachedTitles';
+import {useDoubleTapGuard} from '../../hooks/useDoubleTapGuard';
 import {useUserData} from '../../hooks/useUserData';
 import {colors, glassSurface, radii, spacing} from '../../styles/theme';
 
@@ -28,6 +29,8 @@ export function FollowUpCard({now}: {now: Date}): ReactElement | null {
   const titleId = dueTitleId ?? confirmedTitleId;
   const title: Title | undefined = useCachedTitles(titleId ? [titleId] : []).titles[0];
   const isWatched = useUserData(data => titleId !== null && includesTitle(data.watched, titleId));
+  // The stars appear where "Yes, I did" was, so both answers share one guard.
+  const runAnswer = useDoubleTapGuard((answer: () => void) => answer());
 
   if (!title) {
     return null;
@@ -73,10 +76,15 @@ export function FollowUpCard({now}: {now: Date}): ReactElement | null {
         </View>
         <View style={styles.answers}>
           {isWatched ? (
-            <StarRating stars={0} onRate={saveRating} />
+            <StarRating stars={0} onRate={stars => runAnswer(() => saveRating(stars))} />
           ) : (
             <>
-              <Button label="Yes, I did" variant="light" compact onPress={confirmWatched} />
+              <Button
+                label="Yes, I did"
+                variant="light"
+                compact
+                onPress={() => runAnswer(confirmWatched)}
+              />
               <Button label="Not yet" variant="glass" compact onPress={dismissCard} />
             </>
           )}

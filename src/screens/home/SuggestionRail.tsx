@@ -1,4 +1,5 @@
 import {type ReactElement, useEffect} from 'react';
+import {useShallow} from 'zustand/react/shallow';
 
 import {demoteShownTitles, getLeadingIds, type HomeRail} from '../../domain/homeRails';
 import type {Title} from '../../domain/title';
@@ -22,9 +23,10 @@ function LoadedRail({
 }: SuggestionRailProps & {heading: string; source: ListSource}): ReactElement {
   const list = useTitleList(source);
   const titles = demoteShownTitles(list.titles, shownIds);
+  const leadingIds = useShallow(getLeadingIds)(titles);
   useEffect(
-    () => onLeadingIdsChange(rail.key, getLeadingIds(titles)),
-    [onLeadingIdsChange, rail.key, titles],
+    () => onLeadingIdsChange(rail.key, leadingIds),
+    [onLeadingIdsChange, rail.key, leadingIds],
   );
   return <RailSection heading={heading} source={source} list={{...list, titles}} />;
 }

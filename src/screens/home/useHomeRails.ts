@@ -1,5 +1,4 @@
 import {useCallback, useMemo, useState} from 'react';
-import {shallow} from 'zustand/shallow';
 
 import {type HomeRail, listHomeRails} from '../../domain/homeRails';
 import {getLikedTitleIds} from '../../domain/preferences';
@@ -29,9 +28,7 @@ export function useHomeRails(isOrderLocked: boolean): HomeRails {
   const [leadingIdsByRail, setLeadingIdsByRail] = useState<Partial<Record<string, string[]>>>({});
   const setLeadingIds = useCallback(
     (railKey: string, ids: string[]) =>
-      setLeadingIdsByRail(current =>
-        shallow(current[railKey] ?? [], ids) ? current : {...current, [railKey]: ids},
-      ),
+      setLeadingIdsByRail(current => ({...current, [railKey]: ids})),
     [],
   );
   return {

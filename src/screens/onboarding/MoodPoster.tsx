@@ -6,12 +6,12 @@ import {type Mood, MOODS} from '../../domain/vocabulary';
 import {useAdapters} from '../../hooks/useAppContext';
 import {moodColors, radii, sizes} from '../../styles/theme';
 
-const SKY_COLORS = ['#1B1050', '#5B2483'];
+const NIGHT_COLOR = '#170B38';
 const SUN_COLOR = '#FFF1D6';
 const HALO_RADII = [44, 34, 25];
-const LAYER_COLORS = ['#5A2470', '#33154F', '#150A28'];
+const LAYER_OPACITY = 0.52;
 
-/** Each scene is in a 120 × 180 box, with one outline per entry of `LAYER_COLORS`, farthest first. */
+/** Each scene is in a 120 × 180 box, with one outline per depth layer, farthest first. */
 const SCENES = [
   {
     sun: {cx: 60, cy: 84},
@@ -46,14 +46,21 @@ export function MoodPoster({mood, width}: {mood: Mood; width: number}): ReactEle
   const height = width / sizes.posterAspectRatio;
   return (
     <View aria-hidden style={styles.frame}>
-      <Gradient colors={[...SKY_COLORS, moodColors[mood]]} locations={[0, 0.28, 0.66]}>
+      <Gradient
+        colors={[NIGHT_COLOR, moodColors[mood], moodColors[mood], NIGHT_COLOR]}
+        locations={[0, 0.55, 0.75, 1]}>
         <Svg width={width} height={height} viewBox="0 0 120 180">
           {HALO_RADII.map(radius => (
             <Circle key={radius} {...sun} r={radius} fill={SUN_COLOR} opacity={0.1} />
           ))}
           <Circle {...sun} r={16} fill={SUN_COLOR} />
-          {outlines.map((outline, index) => (
-            <Path key={outline} d={`${outline}V180H0Z`} fill={LAYER_COLORS[index]} />
+          {outlines.map(outline => (
+            <Path
+              key={outline}
+              d={`${outline}V180H0Z`}
+              fill={NIGHT_COLOR}
+              opacity={LAYER_OPACITY}
+            />
           ))}
         </Svg>
       </Gradient>

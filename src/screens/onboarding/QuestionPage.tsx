@@ -18,7 +18,7 @@ export function QuestionPage({question, explanation, children}: QuestionPageProp
         <Text role="heading" variant="screenTitle" centered maxFontSizeMultiplier={1.5}>
           {question}
         </Text>
-        <Text color={colors.textSupporting} centered>
+        <Text color={colors.textSupporting} centered style={styles.explanation}>
           {explanation}
         </Text>
         <View style={styles.answer}>{children}</View>
@@ -30,5 +30,6 @@ export function QuestionPage({question, explanation, children}: QuestionPageProp
 const styles = StyleSheet.create({
   content: {flexGrow: 1},
   page: {flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: spacing.md},
+  explanation: {paddingHorizontal: spacing.sm},
   answer: {flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.sm},
 });

@@ -7,7 +7,7 @@ import {Text} from '../../components/Text';
 import {Watermark} from '../../components/Watermark';
 import {useAdapters} from '../../hooks/useAppContext';
 import {colors, glassSurface, gradients, radii, spacing} from '../../styles/theme';
-import {MoodPoster} from './MoodPoster';
+import {MoodPosterFan} from './MoodPosterFan';
 import {QuestionPage} from './QuestionPage';
 
 const POSTER_WIDTH_RATIO = 0.18;
@@ -21,23 +21,15 @@ export function ReminderPage(): ReactElement {
       explanation="One reminder, only on evenings when you’ve saved titles and haven’t picked one yet.">
       <View aria-hidden style={styles.illustration}>
         <Watermark text="8 pm" style={styles.watermark} />
-        <View>
-          <View style={[styles.backPoster, styles.leftPoster]}>
-            <MoodPoster mood="emotional" width={posterWidth} />
-          </View>
-          <View style={[styles.backPoster, styles.rightPoster]}>
-            <MoodPoster mood="adventurous" width={posterWidth} />
-          </View>
-          <MoodPoster mood="romantic" width={posterWidth} />
-        </View>
+        <MoodPosterFan posterWidth={posterWidth} />
         <View style={styles.notification}>
           <Gradient colors={gradients.mainButton} direction="diagonal" style={styles.appIcon}>
             <Glyph icon={MoonStarsIcon} />
           </Gradient>
           <View style={styles.message}>
-            <Text variant="bodyStrong">Ready to pick?</Text>
+            <Text variant="bodyStrong">What’s on tonight?</Text>
             <Text variant="caption" color={colors.textSupporting}>
-              Your Tonight queue is waiting.
+              Your shortlist is waiting.
             </Text>
           </View>
           <Text variant="caption" color={colors.textSupporting} style={styles.time}>
@@ -52,13 +44,6 @@ export function ReminderPage(): ReactElement {
 const styles = StyleSheet.create({
   illustration: {alignItems: 'center'},
   watermark: {marginBottom: -spacing.lg},
-  backPoster: {position: 'absolute'},
-  leftPoster: {
-    transform: [{translateX: '-58%'}, {translateY: 8}, {rotate: '-13deg'}, {scale: 0.84}],
-  },
-  rightPoster: {
-    transform: [{translateX: '58%'}, {translateY: 8}, {rotate: '13deg'}, {scale: 0.84}],
-  },
   notification: {
     ...glassSurface,
     alignSelf: 'stretch',

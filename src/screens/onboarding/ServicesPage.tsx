@@ -1,22 +1,45 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
+import {PosterFan} from '../../components/PosterFan';
 import {ServicePicker} from '../../components/ServicePicker';
 import {Text} from '../../components/Text';
 import {formatCount} from '../../domain/format';
 import {updateSettings} from '../../domain/records';
 import {useServices} from '../../hooks/useAppContext';
+import {useTitleList} from '../../hooks/useTitleList';
 import {useSettings} from '../../hooks/useUserData';
 import {colors, spacing} from '../../styles/theme';
+import {MoodPosterFan} from './MoodPosterFan';
 import {QuestionPage} from './QuestionPage';
+
+/** A shorter window needs all its height for the services. */
+const MIN_HEIGHT_FOR_PREVIEW = 800;
+const POSTER_WIDTH = 96;
+
+/** What is trending on the services chosen so far. */
+function ServicesPreview(): ReactElement {
+  const {titles} = useTitleList({type: 'trending'});
+  return (
+    <View style={styles.preview}>
+      {titles.length > 0 ? (
+        <PosterFan titles={titles} posterWidth={POSTER_WIDTH} />
+      ) : (
+        <MoodPosterFan posterWidth={POSTER_WIDTH} />
+      )}
+    </View>
+  );
+}
 
 export function ServicesPage(): ReactElement {
   const {store} = useServices();
   const {services} = useSettings();
+  const hasPreview = useWindowDimensions().height >= MIN_HEIGHT_FOR_PREVIEW;
   return (
     <QuestionPage
       question="Where do you watch?"
       explanation="Choose your services, and we’ll only suggest what you can play tonight.">
+      {hasPreview && <ServicesPreview />}
       <ServicePicker
         services={services}
         onChange={selection => store.update(data => updateSettings(data, {services: selection}))}
@@ -30,4 +53,7 @@ export function ServicesPage(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({summary: {marginTop: spacing.md}});
+const styles = StyleSheet.create({
+  preview: {marginBottom: spacing.lg},
+  summary: {marginTop: spacing.md},
+});

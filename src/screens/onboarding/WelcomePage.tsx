@@ -20,7 +20,7 @@ export function WelcomePage(): ReactElement {
           {'Less scrolling.\nMore watching.'}
         </Text>
         <Text color={colors.textSupporting} centered>
-          Say how you feel and get five picks for tonight.
+          Say how you feel, get five picks.
         </Text>
         <View style={styles.disclosure}>
           <Glyph icon={ShieldCheckIcon} color={colors.success} />

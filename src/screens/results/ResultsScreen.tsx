@@ -67,10 +67,5 @@ export function ResultsScreen({route}: ScreenProps<'Results'>): ReactElement {
 const styles = StyleSheet.create({
   content: {flexGrow: 1},
   // The poster covers the bottom of the word.
-  watermark: {
-    height: 60,
-    justifyContent: 'flex-end',
-    marginTop: spacing.xl,
-    marginBottom: -spacing.lg,
-  },
+  watermark: {marginBottom: -spacing.md},
 });
