@@ -9,6 +9,7 @@ import type {FigureGroup, Scene, SceneContext} from './scenes/scene.js';
 import {getTermWeights, selectScene} from './sceneSelection.js';
 
 const MAX_HUE_ROTATION = 12;
+const GRIM_MOODS: Mood[] = ['dark', 'scary', 'thrilling'];
 const DEFAULT_MOOD: Mood = 'thoughtful';
 
 /** Every decision that a title's poster and backdrop share. */
@@ -36,7 +37,10 @@ function selectFigureGroup(
   if (hasTerm('friendship ensemble friends siblings team buddy')) {
     return 'friends';
   }
-  return hasTerm('family fatherhood motherhood childhood daughter son') ? 'family' : 'single';
+  const isGrim = GRIM_MOODS.some(mood => traits.includes(mood));
+  return !isGrim && hasTerm('family fatherhood motherhood childhood daughter son')
+    ? 'family'
+    : 'single';
 }
 
 export function createArtworkDesign(catalog: Catalog, titleIndex: number): ArtworkDesign {

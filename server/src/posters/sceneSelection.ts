@@ -6,6 +6,9 @@ import type {Scene} from './scenes/scene.js';
 
 const NAME_WEIGHT = 0.9;
 const SYNOPSIS_WEIGHT = 0.55;
+/** Genres that name a setting count as terms too. */
+const SETTING_GENRES: Genre[] = ['Sport', 'War', 'Western'];
+const GENRE_WEIGHT = 0.8;
 /** Tags are listed most characteristic first, so the weight falls with the index. */
 const FIRST_TAG_WEIGHT = 1.35;
 const TAG_WEIGHT_STEP = 0.14;
@@ -18,7 +21,7 @@ const MATCH_DECAY = 0.3;
 const AFFINITY_SCORE = 0.5;
 const MAX_AFFINITY_COUNT = 2;
 /** A wider margin gives a rail more variety, and a title a less apt scene. */
-const SCORE_MARGIN = 1.2;
+const SCORE_MARGIN = 1.4;
 
 type TermWeights = ReadonlyMap<string, number>;
 
@@ -38,6 +41,7 @@ export function getTermWeights(title: CatalogTitle, tags: string[]): TermWeights
   };
   addTerms(title.name, NAME_WEIGHT);
   addTerms(title.synopsis, SYNOPSIS_WEIGHT);
+  addTerms(title.genres.filter(genre => SETTING_GENRES.includes(genre)).join(' '), GENRE_WEIGHT);
   tags.forEach((tag, index) =>
     addTerms(tag, Math.max(MIN_TAG_WEIGHT, FIRST_TAG_WEIGHT - index * TAG_WEIGHT_STEP)),
   );

@@ -107,14 +107,20 @@ export function drawFigure(
   );
 }
 
+function hasFemaleLead({hasTerm}: SceneContext): boolean {
+  return hasTerm('female_lead she her') && !hasTerm('he his');
+}
+
+/** The outfit of a scene's main figure. */
+export function selectOutfit(context: SceneContext): Outfit {
+  return hasFemaleLead(context) ? 'dress' : context.random.pickItem<Outfit>(['plain', 'coat']);
+}
+
 /** The title's figure group in silhouette, centred on `x`. */
-export function drawFigureGroup(
-  {palette, random, figureGroup}: SceneContext,
-  [x, y]: Point,
-  height: number,
-): Markup {
+export function drawFigureGroup(context: SceneContext, [x, y]: Point, height: number): Markup {
+  const {palette, random, figureGroup} = context;
   const color = palette.shadow;
-  const outfit = random.pickItem<Outfit>(['plain', 'coat', 'dress']);
+  const outfit = selectOutfit(context);
   switch (figureGroup) {
     case 'single':
       return drawFigure([x, y], height, color, {
@@ -160,13 +166,16 @@ export function drawCrowd({random}: SceneContext, y: number, color: string): Mar
 }
 
 /** A head and shoulders, 270 units tall at `scale` 1, cut off at `y`. */
-export function drawBust([x, y]: Point, scale: number, color: string, hasHat: boolean): Markup {
+export function drawBust(context: SceneContext, [x, y]: Point, scale: number): Markup {
+  const {palette, random} = context;
   const body = 'M-112 60V0q2-76 30-92l42-18 4-26 14 6v-16h44v16l14-6 4 26 42 18q28 16 30 92v60Z';
   const hat =
     'M-68-196q14-10 32-12l8-40q14-10 28-2 14-8 28 2l8 36q20-2 32 4-14 16-68 18-50 2-68-6Z';
-  const hair = 'M-46-134q-8-96 46-96t46 96q-46 12-92 0Z';
+  const shortHair = 'M-35-178q-10-44 14-48 20-14 44-2 22 6 12 50Z';
+  const longHair = 'M-50-126q12-30 10-62 2-42 40-42t40 42q-2 32 10 62Z';
+  const headwear = hasFemaleLead(context) ? longHair : random.pickItem([hat, shortHair]);
   return drawGroup(
-    {x, y, scale},
-    [body, traceEllipse(0, -178, 33, 44), hasHat ? hat : hair].map(part => drawFill(part, color)),
+    {x, y, scale, isMirrored: random.nextBoolean()},
+    [body, traceEllipse(0, -178, 33, 44), headwear].map(part => drawFill(part, palette.shadow)),
   );
 }

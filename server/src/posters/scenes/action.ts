@@ -1,6 +1,12 @@
 import {drawDistantCity, drawTowerRow} from '../drawing/buildings.js';
 import {FLAME_COLOR, getDepthColor, isNightPalette, mixColors, setAlpha} from '../drawing/color.js';
-import {drawFigure, drawFigureGroup, type Outfit, type Pose} from '../drawing/figures.js';
+import {
+  drawFigure,
+  drawFigureGroup,
+  selectOutfit,
+  type Outfit,
+  type Pose,
+} from '../drawing/figures.js';
 import {
   drawBeam,
   drawCloudBank,
@@ -150,7 +156,7 @@ function drawExplosion(context: SceneContext): Markup {
     drawGround(context, 402),
     drawFigure([x, 403], 152, palette.shadow, {
       pose: random.pickItem<Pose>(['walking', 'running']),
-      outfit: random.pickItem<Outfit>(['plain', 'coat']),
+      outfit: selectOutfit(context),
     }),
   ];
 }
@@ -175,7 +181,7 @@ function drawCrosshair(context: SceneContext): Markup {
     drawGround(context, y + 76),
     drawFigure([x, y + 76], 138, palette.shadow, {
       pose: random.pickItem<Pose>(['running', 'walking']),
-      outfit: random.pickItem<Outfit>(['plain', 'coat']),
+      outfit: selectOutfit(context),
     }),
     drawFill(surround, getDepthColor(palette, random.nextFloat(0.55, 0.9))),
     drawStroke(
@@ -210,12 +216,11 @@ export const ACTION_SCENES: Record<string, Scene> = {
     subjects: 'superhero lightning tornado hurricane disaster',
     themes: 'storm mythology supernatural revenge mutant power anime monster demon',
     affinities: ['Action', 'Fantasy', 'Horror', 'Thriller', 'dark'],
-    acceptsPalette: isNightPalette,
   },
   explosion: {
     draw: drawExplosion,
-    subjects: 'explosion bomb mercenary commando firefighter',
-    themes: 'action_packed gunfight terrorism assassin superhero revenge vigilante spy military',
+    subjects: 'explosion bomb mercenary commando firefighter assassin',
+    themes: 'action_packed gunfight terrorism superhero revenge vigilante spy military',
     affinities: ['Action', 'thrilling'],
     acceptsPalette: isNightPalette,
   },

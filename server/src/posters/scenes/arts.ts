@@ -1,6 +1,6 @@
 import {drawDistantCity, drawGarland} from '../drawing/buildings.js';
 import {getDepthColor, mixColors, setAlpha} from '../drawing/color.js';
-import {drawCrowd, drawFigure, drawFigureGroup, type Outfit} from '../drawing/figures.js';
+import {drawCrowd, drawFigure, drawFigureGroup, selectOutfit} from '../drawing/figures.js';
 import {drawPalm, tracePine} from '../drawing/plants.js';
 import {drawBeam, drawHalo, drawSky, drawStars, drawSun} from '../drawing/sky.js';
 import {
@@ -50,7 +50,7 @@ function drawStage(context: SceneContext): Markup {
   const {palette, random, hasTerm} = context;
   const x = random.nextFloat(-20, 20);
   const isDance = hasTerm('dance dancer ballet musical');
-  const outfit = random.pickItem<Outfit>(['plain', 'coat', 'dress']);
+  const outfit = selectOutfit(context);
   const microphone = [
     drawStroke('M30 0v-74l-10-10M20 0h20', palette.shadow, 1.8),
     drawFill(traceCircle(18, -86, 3), palette.shadow),
@@ -68,18 +68,18 @@ function drawStage(context: SceneContext): Markup {
       : drawStars(context, 340),
     drawPlain(context, 368, getDepthColor(palette, 0.6)),
     drawFill(traceEllipse(x, 386, 118, 15), palette.horizon),
-    isDance
-      ? drawFigure([x, 386], 165, palette.shadow, {pose: 'dancing', outfit: 'dress'})
-      : [
-          stool,
-          drawFigure([x, 386], 168, palette.shadow, {pose: 'reaching', outfit, prop: microphone}),
-        ],
     random.nextBoolean(0.65)
       ? drawCurtains(context)
       : [
           drawBeam([-260, -20], [x, 386], 230, palette.light),
           drawBeam([260, -20], [x, 386], 230, palette.light),
           drawGarland(context, 30),
+        ],
+    isDance
+      ? drawFigure([x, 386], 165, palette.shadow, {pose: 'dancing', outfit: 'dress'})
+      : [
+          stool,
+          drawFigure([x, 386], 168, palette.shadow, {pose: 'reaching', outfit, prop: microphone}),
         ],
     drawCrowd(context, 432, palette.shadow),
   ];

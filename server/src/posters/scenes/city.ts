@@ -201,9 +201,9 @@ function drawGiantMonster(context: SceneContext): Markup {
 export const CITY_SCENES: Record<string, Scene> = {
   skyline: {
     draw: drawSkyline,
-    subjects: 'paris london new_york manhattan skyscraper wall_street',
+    subjects: 'paris manhattan skyscraper wall_street new_york',
     themes:
-      'city chicago tokyo los_angeles business journalism police fashion seoul mumbai urban money',
+      'city chicago tokyo los_angeles business journalism police fashion seoul mumbai urban money london',
     affinities: ['Crime', 'Drama', 'Comedy', 'Action', 'Documentary', 'Reality'],
   },
   apartments: {

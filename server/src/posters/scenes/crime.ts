@@ -125,7 +125,7 @@ function drawEvidenceBoard(context: SceneContext): Markup {
       pins.flat().map(pin => traceCircle(...pin, 5)),
       palette.accent,
     ),
-    drawBust([random.pickItem([-70, 60]), 470], 0.75, palette.shadow, random.nextBoolean(0.4)),
+    drawBust(context, [random.pickItem([-70, 60]), 470], 0.75),
   ];
 }
 

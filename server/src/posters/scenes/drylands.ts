@@ -110,7 +110,7 @@ export const DRYLANDS_SCENES: Record<string, Scene> = {
   desert: {
     draw: drawDesert,
     subjects: 'desert dune sahara egypt pharaoh pyramid mummy arabia',
-    themes: 'sand iraq afghanistan middle_east morocco refugee biblical treasure_hunt',
+    themes: 'sand iraq afghanistan middle_east morocco refugee biblical treasure_hunt cartel',
     affinities: ['Adventure', 'History'],
     acceptsPalette: isWarmPalette,
   },

@@ -222,8 +222,8 @@ export const FANTASY_SCENES: Record<string, Scene> = {
   },
   portal: {
     draw: drawPortal,
-    subjects: 'portal magic wizard alternate_reality multiverse sorcerer time_travel',
-    themes: 'mythology high_fantasy dimension spell supernatural anime quest witch',
+    subjects: 'portal magic wizard alternate_reality multiverse sorcerer',
+    themes: 'mythology high_fantasy dimension spell supernatural anime quest witch time_travel',
     affinities: ['Fantasy', 'Science Fiction', 'Animation'],
   },
 };

@@ -1,6 +1,6 @@
 import {drawTowerRow} from '../drawing/buildings.js';
 import {getDepthColor, mixColors, setAlpha} from '../drawing/color.js';
-import {drawFigure, type Outfit} from '../drawing/figures.js';
+import {drawFigure, selectOutfit} from '../drawing/figures.js';
 import {
   drawCloudBank,
   drawConfetti,
@@ -102,7 +102,7 @@ function drawPartyBalloons(context: SceneContext): Markup {
     drawKnoll(context, -20, 414, 30),
     drawFigure([-19, 414], 82, palette.shadow, {
       pose: 'cheering',
-      outfit: random.pickItem<Outfit>(['plain', 'dress']),
+      outfit: selectOutfit(context),
     }),
   ];
 }

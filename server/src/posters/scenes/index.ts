@@ -25,6 +25,7 @@ import {SURREAL_SCENES} from './surreal.js';
 import {SUSPENSE_SCENES} from './suspense.js';
 import {TOWN_SCENES} from './town.js';
 import {TRANSPORT_SCENES} from './transport.js';
+import {UNDERWORLD_SCENES} from './underworld.js';
 import {WAR_SCENES} from './war.js';
 
 export const SCENES: Record<string, Scene> = {
@@ -54,5 +55,6 @@ export const SCENES: Record<string, Scene> = {
   ...SUSPENSE_SCENES,
   ...TOWN_SCENES,
   ...TRANSPORT_SCENES,
+  ...UNDERWORLD_SCENES,
   ...WAR_SCENES,
 };

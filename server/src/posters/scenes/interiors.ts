@@ -1,6 +1,6 @@
 import {drawDistantCity, drawGarland} from '../drawing/buildings.js';
 import {getDepthColor, mixColors, setAlpha} from '../drawing/color.js';
-import {drawFigure, type Outfit, type Pose} from '../drawing/figures.js';
+import {drawFigure, selectOutfit, type Pose} from '../drawing/figures.js';
 import {drawPottedPlant} from '../drawing/plants.js';
 import {drawHalo, drawSky, drawSkyGradient, drawSun} from '../drawing/sky.js';
 import {
@@ -193,7 +193,7 @@ function drawOffice(context: SceneContext): Markup {
     drawGround(context, 404),
     drawFigure([x, 405], 185, palette.shadow, {
       pose: random.pickItem<Pose>(['heroic', 'standing', 'walking']),
-      outfit: random.pickItem<Outfit>(['plain', 'dress']),
+      outfit: selectOutfit(context),
     }),
     drawPottedPlant(context, [172, 405], 0.9),
   ];
@@ -217,7 +217,7 @@ export const INTERIORS_SCENES: Record<string, Scene> = {
     draw: drawOffice,
     subjects: 'workplace office startup corporate ceo',
     themes:
-      'boss company journalism money career employee entrepreneur executive newspaper business',
+      'boss company journalism money career employee entrepreneur executive newspaper business sitcom',
     affinities: ['Comedy', 'Drama'],
   },
 };

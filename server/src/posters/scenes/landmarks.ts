@@ -223,7 +223,7 @@ export const LANDMARKS_SCENES: Record<string, Scene> = {
     subjects:
       'courtroom lawyer attorney trial president senator ancient_world ancient_rome gladiator supreme_court',
     themes:
-      'judge justice election government political corruption law rome greek civil_right scandal politics',
+      'judge justice election government political corruption rome greek civil_right scandal politics',
     affinities: ['History', 'Documentary'],
   },
   manor: {

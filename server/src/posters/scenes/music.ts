@@ -1,5 +1,5 @@
 import {getDepthColor, setAlpha} from '../drawing/color.js';
-import {drawCrowd, drawFigure, type Outfit} from '../drawing/figures.js';
+import {drawCrowd, drawFigure, selectOutfit} from '../drawing/figures.js';
 import {
   drawBeam,
   drawConfetti,
@@ -78,7 +78,7 @@ function drawConcert(context: SceneContext): Markup {
     ),
     drawFigure([0, 356], 160, palette.shadow, {
       pose: 'lunging',
-      outfit: random.pickItem<Outfit>(['plain', 'coat', 'dress']),
+      outfit: selectOutfit(context),
       prop: guitar,
     }),
     drawStroke(raisedArms, palette.shadow, 7),

@@ -1,6 +1,6 @@
 import {drawDistantCity, drawStreetLamp, drawTowerRow, traceArchRow} from '../drawing/buildings.js';
-import {getDepthColor, setAlpha} from '../drawing/color.js';
-import {drawBust, drawFigure, type Outfit, type Pose} from '../drawing/figures.js';
+import {getDepthColor, isNightPalette, setAlpha} from '../drawing/color.js';
+import {drawBust, drawFigure, selectOutfit, type Pose} from '../drawing/figures.js';
 import {drawBeam, drawHalo, drawRain, drawSky, drawSkyGradient, drawSun} from '../drawing/sky.js';
 import {
   drawFill,
@@ -40,7 +40,7 @@ function drawRainyStreet(context: SceneContext): Markup {
       palette.shadow,
       isNoir
         ? {outfit: 'hatAndCoat', pose: 'walking'}
-        : {outfit: random.pickItem<Outfit>(['coat', 'dress']), pose: 'walking', prop: umbrella},
+        : {outfit: selectOutfit(context), pose: 'walking', prop: umbrella},
     ),
     drawRain(context),
   ];
@@ -115,11 +115,19 @@ function drawBlinds(context: SceneContext): Markup {
     ),
   );
   const x = random.nextFloat(-45, 45);
+  const desk = [
+    drawFigure([x + 55, 440], 245, palette.shadow, {outfit: 'hatAndCoat', isMirrored: true}),
+    drawGroup(
+      {x: x - 40, y: 440},
+      drawFill('M-170-96H40v12h-10V0h-190v-84h-10ZM-88-160q2-22 32-22t32 22Z', palette.shadow),
+      drawStroke('M-56-160v62m-16 0h32', palette.shadow, 5),
+    ),
+  ];
   return [
     drawGradient(traceBand(0), getDepthColor(palette, 0.85), getDepthColor(palette, 0.55)),
     drawHalo(0, 210, 150, palette.sky),
     drawGradient(slats, palette.light, palette.horizon, palette.accent),
-    drawBust([x, 440], 1.15, palette.shadow, random.nextBoolean(0.7)),
+    random.nextBoolean() ? drawBust(context, [x, 440], random.nextFloat(0.95, 1.2)) : desk,
     drawGround(context, 438),
   ];
 }
@@ -165,7 +173,7 @@ function drawAlley(context: SceneContext): Markup {
     ),
     drawFigure([x, 393], 118, palette.shadow, {
       pose: random.pickItem<Pose>(['walking', 'running', 'standing']),
-      outfit: random.pickItem<Outfit>(['plain', 'coat']),
+      outfit: selectOutfit(context),
     }),
   ];
 }
@@ -177,6 +185,7 @@ export const NOIR_SCENES: Record<string, Scene> = {
     themes:
       'gangster mafia murder loneliness melancholy serial_killer corruption gritty infidelity addiction underworld',
     affinities: ['Crime', 'Mystery', 'Drama', 'dark', 'emotional'],
+    acceptsPalette: isNightPalette,
   },
   waterfront: {
     draw: drawWaterfront,
@@ -186,14 +195,15 @@ export const NOIR_SCENES: Record<string, Scene> = {
   },
   blinds: {
     draw: drawBlinds,
-    subjects: 'noir mafia gangster detective',
-    themes: 'corruption conspiracy serial_killer spy antihero interrogation murder',
+    subjects: 'noir mafia',
+    themes: 'corruption conspiracy serial_killer spy interrogation murder detective gangster',
     affinities: ['Crime', 'Mystery', 'Thriller', 'dark'],
   },
   alley: {
     draw: drawAlley,
-    subjects: 'gangster gang vigilante assassin yakuza hitman',
-    themes: 'drug gritty police revenge street serial_killer undercover kidnapping',
+    subjects: 'gangster gang yakuza',
+    themes:
+      'drug gritty police revenge street serial_killer undercover kidnapping vigilante assassin hitman',
     affinities: ['Crime', 'Thriller', 'Action', 'dark'],
   },
 };

@@ -1,7 +1,7 @@
 import {drawAnimal} from '../drawing/animals.js';
 import {drawHouse} from '../drawing/buildings.js';
 import {FLAME_COLOR, getDepthColor, isCoolPalette, mixColors, setAlpha} from '../drawing/color.js';
-import {drawFigure, type Outfit} from '../drawing/figures.js';
+import {drawFigure, selectOutfit} from '../drawing/figures.js';
 import {drawPineRow, tracePine, traceRoundTree} from '../drawing/plants.js';
 import {
   drawHalo,
@@ -131,7 +131,7 @@ function drawPark(context: SceneContext): Markup {
     drawKnoll(context, x + 20, 392),
     drawFigure([x, 393], 88, palette.shadow, {
       pose: 'running',
-      outfit: random.pickItem<Outfit>(['plain', 'dress']),
+      outfit: selectOutfit(context),
     }),
     hasDog || random.nextBoolean(0.4)
       ? drawAnimal('dog', [x + 78, 395], hasDog ? 62 : 42, palette.shadow)

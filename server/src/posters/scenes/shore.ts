@@ -92,8 +92,7 @@ export const SHORE_SCENES: Record<string, Scene> = {
   lake: {
     draw: drawLake,
     subjects: 'lake fishing',
-    themes:
-      'grief melancholy fatherhood sibling divorce illness aging slow_burn character_study loss widow',
+    themes: 'grief melancholy fatherhood sibling divorce illness aging slow_burn loss widow',
     affinities: ['Drama', 'emotional', 'thoughtful'],
   },
   bridge: {

@@ -106,7 +106,7 @@ function drawStarfleet(context: SceneContext): Markup {
   const halfOutline = random.pickItem([
     'M0-84q14 30 15 76l43 44v26L16 44 10 54H0Z',
     'M0-70l12 30 2 44h22l6-44 10 92-16-14H14l-4 16H0Z',
-    'M0-64Q56-20 66 60 40 22 14 34l-4 20H0Z',
+    'M0-72l16 24 4 42 18 10 4-26 10 30v48l-18-16H16l-6 14H0Z',
   ]);
   const rotation = random.nextFloat(15, 55);
   const streaks = scatterPoints(random, 40, 0, 450).map(point =>

@@ -1,5 +1,5 @@
 import {getDepthColor, setAlpha} from '../drawing/color.js';
-import {drawFigure, type Outfit, type Pose} from '../drawing/figures.js';
+import {drawFigure, selectOutfit, type Pose} from '../drawing/figures.js';
 import {drawBirds, drawHalo, drawRays, drawSky, drawSkyGradient} from '../drawing/sky.js';
 import {
   drawFill,
@@ -112,7 +112,7 @@ function drawClock(context: SceneContext): Markup {
     drawKnoll(context, 0, 415, 25),
     drawFigure([random.nextFloat(-70, 70), 416], 96, palette.shadow, {
       pose: 'running',
-      outfit: random.pickItem<Outfit>(['plain', 'coat', 'dress']),
+      outfit: selectOutfit(context),
     }),
   ];
 }
@@ -139,7 +139,7 @@ function drawStaircase(context: SceneContext): Markup {
     steps,
     drawFigure([topX - 32 - climberStep * run, topY + climberStep * rise], 82, palette.shadow, {
       pose: 'walking',
-      outfit: random.pickItem<Outfit>(['plain', 'coat', 'dress']),
+      outfit: selectOutfit(context),
     }),
     drawBirds(context, -150, 110),
   ];

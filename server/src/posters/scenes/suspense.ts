@@ -1,6 +1,6 @@
 import {drawDistantCity, drawTowerRow} from '../drawing/buildings.js';
 import {getDepthColor, mixColors, setAlpha} from '../drawing/color.js';
-import {drawFigure, type Outfit, type Pose} from '../drawing/figures.js';
+import {drawFigure, selectOutfit, type Outfit, type Pose} from '../drawing/figures.js';
 import {drawPineRow} from '../drawing/plants.js';
 import {drawHalo, drawRays, drawSky, drawSun} from '../drawing/sky.js';
 import {
@@ -65,7 +65,7 @@ function drawDoorway(context: SceneContext): Markup {
       palette.shadow,
     ),
     drawFigure([x, 330], random.nextFloat(105, 145), palette.shadow, {
-      outfit: random.pickItem<Outfit>(['plain', 'coat', 'dress']),
+      outfit: selectOutfit(context),
     }),
   ];
 }
@@ -92,7 +92,7 @@ function drawCorridor(context: SceneContext): Markup {
     drawFill('M-9 80H9l24 190h-66Z', setAlpha(palette.shadow, 0.7)),
     drawFigure([0, 82], 112, palette.shadow, {
       pose: random.pickItem<Pose>(['standing', 'walking']),
-      outfit: random.pickItem<Outfit>(['plain', 'coat', 'dress']),
+      outfit: selectOutfit(context),
     }),
   );
 }

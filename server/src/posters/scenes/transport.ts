@@ -178,13 +178,14 @@ export const TRANSPORT_SCENES: Record<string, Scene> = {
   highway: {
     draw: drawHighway,
     subjects: 'road_trip road_movie highway trucker hitchhiker',
-    themes: 'road driver fugitive drug car taxi stoner odd_couple smuggling runaway apocalyptic',
+    themes:
+      'road driver fugitive drug car taxi stoner odd_couple smuggling runaway apocalyptic assassin chase',
     affinities: ['Action', 'Crime', 'Comedy', 'Thriller'],
   },
   carChase: {
     draw: drawCarChase,
     subjects: 'racing buddy_cop getaway car formula_one nascar',
-    themes: 'chase police cop gunfight fast_paced action_packed driver robbery',
+    themes: 'chase police cop gunfight fast_paced action_packed driver robbery heist gangster',
     affinities: ['Action', 'Crime', 'thrilling'],
   },
   train: {
