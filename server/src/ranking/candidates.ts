@@ -2,7 +2,7 @@ import type {Catalog} from '../catalog/catalog.js';
 import type {TitlePredicate} from './filters.js';
 import {getRowColumns} from './indexing/sparseMatrix.js';
 import {getVibeKey} from './indexing/vibeLists.js';
-import type {Vibe} from './vibeScore.js';
+import type {TitleScorer, Vibe} from './vibeScore.js';
 
 export interface ScoredTitle {
   titleIndex: number;
@@ -46,4 +46,20 @@ export function getTitlesByTagId(catalog: Catalog, tagId: number): Uint32Array {
 /** Sorts in place by descending score. Ties keep their order. */
 export function sortByDescendingScore(scoredTitles: ScoredTitle[]): ScoredTitle[] {
   return scoredTitles.sort((left, right) => right.score - left.score);
+}
+
+/** The `limit` titles with the highest scores, best first. */
+export function takeHighest(
+  titleIndexes: number[],
+  getScore: TitleScorer,
+  limit: number,
+): number[] {
+  const scores = titleIndexes.map(getScore);
+  // A typed array sorts natively, so finding the cut-off first beats sorting every title.
+  const minScore = new Float64Array(scores).sort().at(-limit) ?? -Infinity;
+  return [...scores.keys()]
+    .filter(position => scores[position] >= minScore)
+    .sort((left, right) => scores[right] - scores[left])
+    .slice(0, limit)
+    .map(position => titleIndexes[position]);
 }

@@ -28,10 +28,10 @@ interface DeckEntry {
   isExploration: boolean;
 }
 
-const MAIN_POOL_SIZE = 120;
-const SIDE_POOL_SIZE = 20;
+const MAIN_POOL_SIZE = 70;
+const SIDE_POOL_SIZE = 15;
 /** Side pools search this much of a vibe's list. Past it, titles no longer have the mood. */
-const MAX_SIDE_SCAN_SHARE = 0.1;
+const MAX_SIDE_SCAN_SHARE = 0.05;
 const MIN_SIDE_SCAN_LENGTH = 1000;
 /** Taste decides much of which titles are picked, but little of their fit, which compares across decks. */
 const TASTE_EXPONENTS = {selection: 2.2, fit: 0.35};

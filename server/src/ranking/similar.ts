@@ -1,12 +1,12 @@
 import type {Catalog} from '../catalog/catalog.js';
 import {GENRES} from '../catalog/vocabulary.js';
-import {sortByDescendingScore, takeAllowed} from './candidates.js';
+import {takeAllowed, takeHighest} from './candidates.js';
 import type {TitlePredicate} from './filters.js';
 import {createMask, PG_LEVEL, R_LEVEL, UNRATED_LEVEL} from './indexing/titleAttributes.js';
 import {createSimilarity} from './similarity.js';
 import {isForChildren} from './titleTraits.js';
 
-const CANDIDATES_BY_GENRE = 100;
+const CANDIDATES_BY_GENRE = 60;
 const FRIGHTENING_GENRE_MASK = createMask(GENRES, ['Horror', 'Thriller']);
 
 /** False for a title that is rated for adults, or is horror or a thriller not known to be mild. */
@@ -41,11 +41,9 @@ export function findSimilarTitles(
     CANDIDATES_BY_GENRE,
   );
   const {candidates, getScore} = createSimilarity(catalog, [titleIndex], isEligible);
-  const scoredTitles = [...new Set([...candidates, ...genreCandidates])].map(index => ({
-    titleIndex: index,
-    score: getScore(index) * quality.availability[index],
-  }));
-  return sortByDescendingScore(scoredTitles)
-    .slice(0, limit)
-    .map(scoredTitle => scoredTitle.titleIndex);
+  return takeHighest(
+    [...new Set(candidates.concat(genreCandidates))],
+    index => getScore(index) * quality.availability[index],
+    limit,
+  );
 }

@@ -22,12 +22,19 @@ interface AppealInput {
 
 /** The appeal of the worst title, relative to that of the best. */
 const MIN_QUALITY_FACTOR = 0.55;
+/** A badly rated title loses more: no renown makes it a good suggestion. */
+const POOR_RATING_FACTOR = 0.7;
+const MIN_DECENT_ACCLAIM = 0.3;
 const SEQUEL_FACTOR = 0.9;
 const CHILD_FACTOR = 0.96;
 const PRESCHOOL_FACTOR = 0.85;
 /** A short film does not fill an evening. */
 const SHORT_FILM_FACTOR = 0.8;
 const MAX_SHORT_FILM_MINUTES = 45;
+
+function interpolateToOne(start: number, progress: number): number {
+  return start + (1 - start) * Math.min(1, progress);
+}
 
 function isMadeForChildren(
   {genres, advisory}: CatalogTitle,
@@ -59,7 +66,8 @@ export async function computeAppeal(input: AppealInput): Promise<Appeal> {
       title.kind === 'movie' && attributes.runtimes[titleIndex] <= MAX_SHORT_FILM_MINUTES;
     childFlags[titleIndex] = Number(isForChildren);
     scores[titleIndex] =
-      (MIN_QUALITY_FACTOR + (1 - MIN_QUALITY_FACTOR) * quality.overall[titleIndex]) *
+      interpolateToOne(MIN_QUALITY_FACTOR, quality.overall[titleIndex]) *
+      interpolateToOne(POOR_RATING_FACTOR, quality.acclaim[titleIndex] / MIN_DECENT_ACCLAIM) *
       quality.availability[titleIndex] *
       (franchises.sequelFlags[titleIndex] ? SEQUEL_FACTOR : 1) *
       (isForChildren ? CHILD_FACTOR : 1) *

@@ -1,6 +1,8 @@
 import type {Genre, Mood} from '../../catalog/vocabulary.js';
 
-export interface MoodLexiconEntry {
+interface MoodLexiconEntry {
+  /** The best substitute when no title has the mood. */
+  nearestMood: Mood;
   /** Log-odds that a genre adds to the mood, before the classifier is fitted. */
   genreWeights: Partial<Record<Genre, number>>;
   /** Comma-separated editorial tags that describe the mood itself, not merely its usual subjects. */
@@ -11,6 +13,7 @@ export interface MoodLexiconEntry {
 
 export const MOOD_LEXICON: Record<Mood, MoodLexiconEntry> = {
   cozy: {
+    nearestMood: 'funny',
     genreWeights: {
       Family: 1.5,
       Comedy: 0.8,
@@ -26,18 +29,21 @@ export const MOOD_LEXICON: Record<Mood, MoodLexiconEntry> = {
       'heartwarming cozy cosy charming sweet cute adorable gentle wholesome lovable kindness delightful christmas holiday santa bakery baking baker cafe bookshop cottage village garden picnic puppy kitten pet grandmother grandpa neighbor friendship befriend cheerful quaint countryside homemade',
   },
   funny: {
+    nearestMood: 'quirky',
     genreWeights: {Comedy: 3, Drama: -0.7, Horror: -0.5, Thriller: -0.7},
     tags: 'witty,slapstick,silly,parody,satire,sitcom,raunchy,absurd,stand-up,sketch comedy,mockumentary,stoner',
     words:
       'hilarious funny comedy comedian comedic laugh humor humour joke spoof parody satire sitcom slapstick sketch standup prank antics hijinks misadventures bumbling hapless inept dimwitted slacker goofy wacky zany irreverent outrageous raunchy witty farce mishap',
   },
   romantic: {
+    nearestMood: 'cozy',
     genreWeights: {Romance: 3, Horror: -1, Action: -0.6, Documentary: -1},
     tags: 'love story,romcom,first love,forbidden love,tragic love,love triangle,wedding',
     words:
       'love romance romantic lover dating courtship suitor wedding bride fiance fiancee soulmate crush kiss passion affair heartbreak sweetheart smitten attraction flirt matchmaker bachelor boyfriend girlfriend valentine rekindle sparks',
   },
   thrilling: {
+    nearestMood: 'dark',
     genreWeights: {
       Thriller: 2,
       Action: 1.5,
@@ -54,12 +60,14 @@ export const MOOD_LEXICON: Record<Mood, MoodLexiconEntry> = {
       'suspense thriller tense gripping hostage kidnap abduct ransom heist robbery assassin hitman spy espionage cia fbi undercover conspiracy terrorist bomb hijack manhunt fugitive chase pursuit escape trapped deadly lethal cartel sniper stalk siege survive ruthless',
   },
   scary: {
+    nearestMood: 'thrilling',
     genreWeights: {Horror: 4, Thriller: 0.4, Comedy: -1.2, Family: -1, Romance: -0.7},
     tags: 'creepy,haunted house,ghosts,demons,slasher,supernatural,folk horror,found footage,body horror',
     words:
       'horror terrifying terrorize scary frightening creepy chilling haunted ghost demon demonic possessed exorcism paranormal supernatural occult satanic curse sinister malevolent entity slasher zombie undead cannibal nightmare gruesome gore bloodthirsty lurk macabre eerie',
   },
   dark: {
+    nearestMood: 'thrilling',
     genreWeights: {
       Crime: 1.2,
       Thriller: 1,
@@ -75,6 +83,7 @@ export const MOOD_LEXICON: Record<Mood, MoodLexiconEntry> = {
       'bleak grim disturbing brutal violence murder killer psychopath sadistic torture abuse rape suicide addiction heroin despair depraved noir corrupt revenge vengeance massacre genocide holocaust dystopia underworld gritty harrowing trauma obsession descent trafficking',
   },
   'mind-bending': {
+    nearestMood: 'thoughtful',
     genreWeights: {
       'Science Fiction': 1,
       Mystery: 1,
@@ -88,6 +97,7 @@ export const MOOD_LEXICON: Record<Mood, MoodLexiconEntry> = {
       'surreal paradox loop timeline parallel multiverse dimension simulation virtual hallucination delusion illusion amnesia memory subconscious consciousness doppelganger clone nonlinear twist puzzle enigmatic labyrinth paranoia sanity schizophrenia psychedelic quantum perception inexplicable',
   },
   emotional: {
+    nearestMood: 'inspiring',
     genreWeights: {
       Drama: 1.7,
       Romance: 0.5,
@@ -102,6 +112,7 @@ export const MOOD_LEXICON: Record<Mood, MoodLexiconEntry> = {
       'moving poignant touching heartbreaking heartfelt tearjerker emotional grief grieving mourning loss bereaved widow orphan terminal cancer illness diagnosed dementia alzheimer tragedy estranged reconcile reunite forgiveness farewell sacrifice cope heal adoption',
   },
   adventurous: {
+    nearestMood: 'thrilling',
     genreWeights: {
       Adventure: 2.5,
       Action: 1.2,
@@ -118,6 +129,7 @@ export const MOOD_LEXICON: Record<Mood, MoodLexiconEntry> = {
       'adventure quest journey voyage expedition odyssey explore embark treasure pirate jungle kingdom realm dragon wizard sword knight warrior legendary mythical epic galaxy planet spaceship uncharted perilous wilderness artifact archaeologist swashbuckling shipwreck',
   },
   inspiring: {
+    nearestMood: 'emotional',
     genreWeights: {
       Sport: 2.3,
       History: 0.8,
@@ -133,12 +145,14 @@ export const MOOD_LEXICON: Record<Mood, MoodLexiconEntry> = {
       'inspiring inspirational uplifting courage triumph overcome odds underdog perseverance determination resilience champion championship olympic coach mentor athlete pioneer trailblazing activist equality empower disability defy adversity biography barrier comeback extraordinary',
   },
   quirky: {
+    nearestMood: 'funny',
     genreWeights: {Comedy: 1.3, Fantasy: 0.4, Animation: 0.4, Action: -0.5, War: -1, History: -1},
     tags: 'deadpan,absurd,whimsical,surreal,dark comedy,indie,cult classic,mockumentary,stop motion',
     words:
       'quirky eccentric offbeat oddball whimsical absurd bizarre peculiar weird surreal deadpan misfit awkward neurotic kooky unconventional idiosyncratic mockumentary imaginary odd outlandish precocious dysfunctional',
   },
   thoughtful: {
+    nearestMood: 'emotional',
     genreWeights: {
       Drama: 1.2,
       Documentary: 1.5,

@@ -36,7 +36,8 @@ function computeAcclaim(title: CatalogTitle, rating: number, voteCount: number):
   const bayesianRating =
     ((rating - offset) * voteCount + PRIOR_RATING * PRIOR_VOTE_COUNT) /
     (voteCount + PRIOR_VOTE_COUNT);
-  return scaleToUnit(bayesianRating, 4.8, 8.6);
+  // Few votes cast doubt on a high rating, but do not excuse a low one.
+  return scaleToUnit(Math.min(bayesianRating, rating - offset), 4.8, 8.6);
 }
 
 export async function computeQualityScores(

@@ -23,7 +23,11 @@ export const MOOD_PHRASES: Record<Mood, MoodPhrases> = {
     noun: 'comfort',
     accent: 'a warm heart',
     payoffs: [
-      ['low effort, high comfort', 'unhurried and all warmth', 'soft, slow and soothing'],
+      [
+        'low effort, high comfort',
+        'unhurried and all warmth',
+        'the kind that unknots your shoulders',
+      ],
       ['easy company with a spring in its step', 'warm without being sleepy'],
       ['comfort with plenty of bounce', 'big-hearted and wide awake'],
     ],
@@ -79,7 +83,7 @@ export const MOOD_PHRASES: Record<Mood, MoodPhrases> = {
     payoffs: [
       ['quiet tension that keeps tightening', 'suspense on a slow fuse'],
       ['a steady grip that doesn’t let go', 'tension that builds and builds'],
-      ['all pulse, no pause', 'adrenaline from the off'],
+      ['all pulse, no pause', 'adrenaline from the start'],
     ],
     questions: ['Want your pulse up?', 'Nails to spare?', 'Up for some suspense?'],
     verdicts: [
@@ -136,7 +140,7 @@ export const MOOD_PHRASES: Record<Mood, MoodPhrases> = {
   },
   'mind-bending': {
     adjective: 'mind-bending',
-    noun: 'head-spinning',
+    noun: 'brain-teasing',
     accent: 'a puzzle inside',
     payoffs: [
       ['a puzzle to sink into slowly', 'it bends your mind without hurrying'],
@@ -153,7 +157,7 @@ export const MOOD_PHRASES: Record<Mood, MoodPhrases> = {
     tones: ['surreal', 'philosophical', 'psychological', 'nonlinear', 'stylish', 'creepy'],
   },
   emotional: {
-    adjective: 'moving',
+    adjective: 'emotional',
     noun: 'big feelings',
     accent: 'a lump in the throat',
     payoffs: [
@@ -179,7 +183,7 @@ export const MOOD_PHRASES: Record<Mood, MoodPhrases> = {
       ['a journey that sweeps you along', 'adventure with room to breathe'],
       ['adventure at full gallop', 'a big ride that barely stops'],
     ],
-    questions: ['Need to get away?', 'Up for an adventure?', 'Itchy feet?'],
+    questions: ['Need to get away?', 'Up for an adventure?', 'Feeling restless?'],
     verdicts: [
       'It takes you a long way from the sofa',
       'An adventure with no packing required',
@@ -215,7 +219,7 @@ export const MOOD_PHRASES: Record<Mood, MoodPhrases> = {
       ['it skips along to its own beat', 'just the right amount of odd'],
       ['weirdness at full speed', 'gleefully off the rails'],
     ],
-    questions: ['Bored of normal?', 'Fancy something odd?', 'Want it offbeat?'],
+    questions: ['Bored of normal?', 'Feel like something odd?', 'Want it offbeat?'],
     verdicts: [
       'Have fun explaining this one to friends',
       'There’s nothing else quite like it',
@@ -239,7 +243,7 @@ export const MOOD_PHRASES: Record<Mood, MoodPhrases> = {
       'Leave time to talk about it after',
       'It asks questions worth sitting with',
     ],
-    occasions: ['a night of big questions', 'when you want some depth', 'a long think'],
+    occasions: ['a night of big questions', 'when you want some depth', 'mulling over afterwards'],
     tones: ['philosophical', 'melancholy', 'bittersweet', 'surreal', 'witty', 'atmospheric'],
   },
 };

@@ -2,9 +2,11 @@ import type {Catalog} from '../../catalog/catalog.js';
 import type {CatalogTitle} from '../../catalog/catalogTitle.js';
 import type {Genre} from '../../catalog/vocabulary.js';
 import {getHook} from '../titleTraits.js';
+import {extractOpeningClause} from './synopsisClause.js';
+import {findTopic} from './topics.js';
 
-const MAX_PREMISE_LENGTH = 60;
-const MIN_SYNOPSIS_SENTENCE_LENGTH = 35;
+/** A premise of this length leaves room for any general reason pattern. */
+export const MAX_SHORT_LENGTH = 62;
 
 /** The first entry whose genres the title has, all of them, names its type. */
 const TYPE_NAMES: [genres: Genre[], name: string][] = [
@@ -12,7 +14,7 @@ const TYPE_NAMES: [genres: Genre[], name: string][] = [
   [['Documentary', 'Crime'], 'true-crime documentary'],
   [['Documentary', 'Music'], 'music documentary'],
   [['Documentary', 'Sport'], 'sports documentary'],
-  [['Documentary', 'Comedy'], 'real-life comedy'],
+  [['Documentary', 'Comedy'], 'non-fiction comedy'],
   [['Documentary'], 'documentary'],
   [['Horror', 'Comedy'], 'horror comedy'],
   [['Horror', 'Science Fiction'], 'sci-fi horror'],
@@ -30,6 +32,8 @@ const TYPE_NAMES: [genres: Genre[], name: string][] = [
   [['Crime', 'Drama'], 'crime drama'],
   [['Mystery'], 'mystery'],
   [['History', 'Drama'], 'historical drama'],
+  [['Fantasy', 'Comedy'], 'fantasy comedy'],
+  [['Science Fiction', 'Comedy'], 'sci-fi comedy'],
   [['Fantasy'], 'fantasy'],
   [['Science Fiction'], 'sci-fi story'],
   [['Romance'], 'romance'],
@@ -70,75 +74,54 @@ const NATIONALITIES: Partial<Record<string, string>> = {
   TW: 'Taiwanese',
 };
 
-/** Words that state a title's subject wherever a synopsis or keyword uses them. */
-const TOPICS: [pattern: RegExp, phrase: string][] = [
-  [/serial killer/, 'about a serial killer'],
-  [/time[- ]travel|back in time/, 'with time travel'],
-  [/\bzombies?\b/, 'with zombies'],
-  [/\bvampires?\b/, 'with vampires'],
-  [/\bwerewol/, 'with werewolves'],
-  [/haunted house/, 'about a haunted house'],
-  [/\bexorcis/, 'about an exorcism'],
-  [/\bheist\b/, 'built around a heist'],
-  [/\bkidnapp/, 'about a kidnapping'],
-  [/world war ii\b|\bwwii\b/, 'about World War II'],
-  [/\bsamurai\b/, 'about samurai'],
-  [/\bdinosaurs\b/, 'with dinosaurs'],
-  [/\bastronauts?\b/, 'about space flight'],
-  [/\bespionage\b|\bspies\b|secret agent/, 'about spies'],
-  [/martial arts?\b|kung fu/, 'with martial arts'],
-  [/\bsuperhero/, 'about superheroes'],
-  [/\bboxing\b/, 'about boxing'],
-  [/\bbaseball\b/, 'about baseball'],
-  [/\bbasketball\b/, 'about basketball'],
-  [/\bmafia\b|\bgangsters?\b/, 'about gangsters'],
-  [/road trip/, 'about a road trip'],
-  [/\brevenge\b|\bvengeance\b/, 'about revenge'],
-  [/coming[- ]of[- ]age/, 'about growing up'],
-  [/\bchristmas\b/, 'set around Christmas'],
-  [/true story/, 'from a true story'],
-];
-
 function describeType({kind, genres, countries, keywords, synopsis}: CatalogTitle): string {
   if (keywords.includes('stand-up comedy') || /stand-up (special|set|show)/i.test(synopsis)) {
     return 'stand-up special';
   }
   const typeName =
-    TYPE_NAMES.find(([required]) => required.every(genre => genres.includes(genre)))?.[1] ?? kind;
-  const nationality = countries.length === 1 ? NATIONALITIES[countries[0]] : undefined;
-  const words = [nationality, genres.includes('Animation') && 'animated', typeName];
-  return words
+    TYPE_NAMES.find(([required]) => required.every(genre => genres.includes(genre)))?.[1] ??
+    'story';
+  const isAnimated = genres.includes('Animation');
+  const country = countries.length === 1 ? countries[0] : '';
+  if (isAnimated && country === 'JP') {
+    return `${typeName} anime`.replace('story ', '');
+  }
+  return [isAnimated && 'animated', NATIONALITIES[country], typeName]
     .filter(Boolean)
     .join(' ')
     .replace(/story$/, kind === 'series' ? 'series' : 'film');
 }
 
-/** Builds a premise from catalog facts: "A Korean crime thriller about revenge, with Lee Byung-hun". */
-function describeFacts(title: CatalogTitle): string {
-  const type = describeType(title);
-  const text = `${title.synopsis} ${title.keywords.join(', ')}`.toLowerCase();
-  const topic = TOPICS.find(([pattern]) => pattern.test(text))?.[1];
-  const [lead] = title.genres.includes('Animation') ? [] : title.cast;
-  const [director] = title.directors;
-  const credit = lead
-    ? `${title.genres.includes('Documentary') ? 'featuring' : 'starring'} ${lead}`
-    : director && `by ${director}`;
-  const article = /^[aeiou]/i.test(type) ? 'An' : 'A';
-  const detail = [topic && credit && `${topic}, ${credit}`, topic, credit].find(
-    option => option && `${article} ${type} ${option}`.length <= MAX_PREMISE_LENGTH,
-  );
-  return `${article} ${type} ${detail ?? `from ${title.year}`}`;
+function describeCredit({cast, directors, genres}: CatalogTitle): string | undefined {
+  if (cast.length > 0 && !genres.includes('Animation')) {
+    const isFactual = genres.includes('Documentary') || genres.includes('Reality');
+    return `${isFactual ? 'featuring' : 'starring'} ${cast[0]}`;
+  }
+  return directors.length > 0 ? `by ${directors[0]}` : undefined;
 }
 
-/** What the title is, in at most `MAX_PREMISE_LENGTH` characters and with no final full stop. */
-export function describePremise(catalog: Catalog, titleIndex: number): string {
+/** Builds a premise from catalog facts: "A Korean thriller about revenge, starring Lee Byung-hun". */
+function describeFacts(title: CatalogTitle): string {
+  const type = describeType(title);
+  const subject = `${/^[aeiou]/i.test(type) ? 'An' : 'A'} ${type}`;
+  const topic = findTopic(title);
+  const credit = describeCredit(title)?.replace(/\.$/, '');
+  const detail = [topic && credit && `${topic}, ${credit}`, topic, credit].find(
+    option => option && `${subject} ${option}`.length <= MAX_SHORT_LENGTH,
+  );
+  return `${subject} ${detail ?? `from ${title.year}`}`;
+}
+
+/** What the title is, with no final full stop: its hook, its synopsis's first clause, or its facts. */
+export function describePremise(
+  catalog: Catalog,
+  titleIndex: number,
+  maxClauseLength = MAX_SHORT_LENGTH,
+): string {
   const title = catalog.titles[titleIndex];
-  const {synopsis} = title;
-  const isShortSynopsis =
-    synopsis.length >= MIN_SYNOPSIS_SENTENCE_LENGTH &&
-    synopsis.length <= MAX_PREMISE_LENGTH + 1 &&
-    /^[^.:!?]+\.$/.test(synopsis);
   return (
-    getHook(catalog, titleIndex) ?? (isShortSynopsis ? synopsis.slice(0, -1) : describeFacts(title))
+    getHook(catalog, titleIndex) ??
+    extractOpeningClause(title.synopsis, maxClauseLength) ??
+    describeFacts(title)
   );
 }

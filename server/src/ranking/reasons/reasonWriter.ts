@@ -18,12 +18,13 @@ import {
   GENERAL_PATTERNS,
   GUEST_PATTERNS,
   PARTIAL_MATCH_PATTERNS,
+  PLAIN_PATTERN,
   TASTE_PATTERNS,
   WEAK_MATCH_PATTERNS,
   type ReasonFacts,
   type ReasonPattern,
 } from './patterns.js';
-import {describePremise} from './premise.js';
+import {describePremise, MAX_SHORT_LENGTH} from './premise.js';
 
 interface ReasonContext {
   vibe: Vibe;
@@ -35,7 +36,10 @@ export const MAX_REASON_LENGTH = 110;
 /** A pattern is not used again until this many other reasons have been written. */
 const PATTERN_REPEAT_DISTANCE = 4;
 const MIN_RELATED_TAG_COSINE = 0.4;
-const MIN_OTHER_MOOD_SCORE = 0.55;
+/** Below this score, a reason hedges about the mood. */
+const MIN_MAIN_MOOD_SCORE = 0.5;
+/** A long premise says more, but fits only the shortest patterns. */
+const PREMISE_LENGTHS = [84, MAX_SHORT_LENGTH];
 const MOOD_PATTERNS = [...DETAIL_PATTERNS, ...GENERAL_PATTERNS];
 
 /** The name of the liked title whose tags are closest to those of `titleIndex`, if any is close. */
@@ -63,9 +67,8 @@ function collectFacts(
   const title = catalog.titles[titleIndex];
   return {
     title,
-    premise: describePremise(catalog, titleIndex),
     energy: getEnergy(catalog, titleIndex),
-    editorialTags: catalog.ranking.labels[titleIndex]?.tags ?? [],
+    editorialTags: catalog.ranking.labels[titleIndex]?.tags,
     mood: MOOD_PHRASES[mood],
     otherMood: otherMood && MOOD_PHRASES[otherMood],
     usualGenre: taste?.usualGenres.find(genre => title.genres.includes(genre)),
@@ -92,7 +95,7 @@ function choosePatterns(
 
   const {mood, energy} = hostScore >= guestScore ? vibe : guestVibe;
   const moodScore = Math.max(hostScore, guestScore);
-  if (moodScore < MOOD_THRESHOLD) {
+  if (moodScore < MIN_MAIN_MOOD_SCORE) {
     const patterns =
       moodScore >= MOOD_TRACE_THRESHOLD ? PARTIAL_MATCH_PATTERNS : WEAK_MATCH_PATTERNS;
     return {patterns, moods: [mood, undefined]};
@@ -100,7 +103,7 @@ function choosePatterns(
 
   const otherMood = getTitleMoods(catalog, titleIndex).find(
     titleMood =>
-      titleMood !== mood && getMoodScore(catalog, titleIndex, titleMood) >= MIN_OTHER_MOOD_SCORE,
+      titleMood !== mood && getMoodScore(catalog, titleIndex, titleMood) >= MIN_MAIN_MOOD_SCORE,
   );
   const isRequestedPace =
     energy !== undefined && Math.sign(energy - 3) === Math.sign(getEnergy(catalog, titleIndex) - 3);
@@ -112,6 +115,7 @@ function choosePatterns(
     ...MOOD_PATTERNS.slice(rotation),
     ...MOOD_PATTERNS.slice(0, rotation),
     ENERGY_PATTERN,
+    PLAIN_PATTERN,
   ];
   return {patterns, moods: [mood, otherMood]};
 }
@@ -126,13 +130,17 @@ export function createReasonWriter(
     const {patterns, moods} = choosePatterns(catalog, titleIndex, context, isExploration);
     const facts = collectFacts(catalog, titleIndex, moods, context.taste);
     const recentPatterns = usedPatterns.slice(-PATTERN_REPEAT_DISTANCE);
-    for (const pattern of patterns) {
-      const reason = recentPatterns.includes(pattern) ? undefined : pattern(facts);
-      if (reason && reason.length <= MAX_REASON_LENGTH) {
-        usedPatterns.push(pattern);
-        return reason;
+    const availablePatterns = patterns.filter(pattern => !recentPatterns.includes(pattern));
+    for (const maxPremiseLength of PREMISE_LENGTHS) {
+      const premise = describePremise(catalog, titleIndex, maxPremiseLength);
+      for (const pattern of availablePatterns) {
+        const reason = pattern(premise, facts);
+        if (reason && reason.length <= MAX_REASON_LENGTH) {
+          usedPatterns.push(pattern);
+          return reason;
+        }
       }
     }
-    return `${facts.premise}.`;
+    return `${describePremise(catalog, titleIndex)}.`;
   };
 }
