@@ -25,7 +25,9 @@ const EMPTY_INTERPRETATION = {
 /** Returns the last candidates in reverse, so that a result visibly differs from the ranker's. */
 function selectCandidates(input: StubInput, inventsIds: boolean): {id: string; name: string}[] {
   const candidates = (input.candidates ?? []).toReversed().slice(0, PICK_COUNT);
-  if (!inventsIds) return candidates;
+  if (!inventsIds) {
+    return candidates;
+  }
   const valid = candidates.slice(0, VALID_ID_COUNT_WHEN_INVENTING);
   return [...valid, {id: 'invented-id', name: 'An invented title'}, ...valid.slice(0, 1)];
 }

@@ -62,7 +62,9 @@ export async function startStubLanguageModel(port = 0): Promise<StubLanguageMode
     stub.requests.push({...request, authorization: context.req.header('authorization')});
     const {behavior} = stub;
     const prompt = request.messages[request.messages.length - 1].content;
-    if (behavior === 'stall') await once(context.req.raw.signal, 'abort');
+    if (behavior === 'stall') {
+      await once(context.req.raw.signal, 'abort');
+    }
     if (behavior === '429' || behavior === '500') {
       // Real servers echo the prompt in errors, which must not reach the log.
       return context.json(

@@ -62,14 +62,18 @@ describe('the circuit breaker', () => {
   ])('skips a model with behavior %s after %i calls', async (behavior, expectedCount) => {
     const reserveCall = vi.fn(async () => true);
     const {assistant} = await startAssistant(behavior, {reserveCall});
-    for (let count = 0; count < 5; count++) await getPersonaText(assistant);
+    for (let count = 0; count < 5; count++) {
+      await getPersonaText(assistant);
+    }
     expect(reserveCall).toHaveBeenCalledTimes(expectedCount);
   });
 
   async function startAfterOutage() {
     vi.useFakeTimers({toFake: ['Date']});
     const started = await startAssistant('500');
-    for (let count = 0; count < 3; count++) await getPersonaText(started.assistant);
+    for (let count = 0; count < 3; count++) {
+      await getPersonaText(started.assistant);
+    }
     vi.advanceTimersByTime(30_000);
     return started;
   }

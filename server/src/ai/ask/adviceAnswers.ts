@@ -24,7 +24,9 @@ const RATING_VERDICTS: [minRating: number, verdict: string][] = [
 
 function describeReception({averageRating, voteCount}: CatalogTitle): string {
   const verdict = RATING_VERDICTS.find(([minRating]) => (averageRating ?? -1) >= minRating)?.[1];
-  if (!verdict) return "I don't have ratings for it.";
+  if (!verdict) {
+    return "I don't have ratings for it.";
+  }
   const caveat =
     voteCount !== null && voteCount < FEW_VOTES ? ', though from only a few votes' : '';
   return `${verdict}: viewers give it ${averageRating?.toFixed(1)} out of 10${caveat}.`;
@@ -67,9 +69,15 @@ export function answerTasteFit(subject: Subject): string {
   const cons = dislikedNeighbor
     ? `it resembles ${dislikedNeighbor.name}, which was not for you`
     : dislikedGenres.length > 0 && `you usually pass on ${formatList(dislikedGenres)}`;
-  if (pros && cons) return `It could go either way: ${pros}, but ${cons}.`;
-  if (pros) return `Good chance: ${pros}. ${describeReception(title)}`;
-  if (cons) return `Maybe not: ${cons}. ${describeReception(title)}`;
+  if (pros && cons) {
+    return `It could go either way: ${pros}, but ${cons}.`;
+  }
+  if (pros) {
+    return `Good chance: ${pros}. ${describeReception(title)}`;
+  }
+  if (cons) {
+    return `Maybe not: ${cons}. ${describeReception(title)}`;
+  }
   return joinSentences(
     "I don't know your taste in this kind of thing yet.",
     describeReception(title),
@@ -107,7 +115,9 @@ export function answerViewingOrder(subject: Subject): string {
   if (hasTag(subject, /^sequel$/) || SEQUEL_NAME.test(title.name)) {
     return "It continues an earlier story, so you'll get more out of it if you see that first.";
   }
-  if (!isLabelled) return "I don't know of anything you need to see first.";
+  if (!isLabelled) {
+    return "I don't know of anything you need to see first.";
+  }
   return title.kind === 'series'
     ? 'You can start right here, with season one.'
     : 'You can go straight in, with nothing to see first.';

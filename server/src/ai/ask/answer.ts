@@ -164,7 +164,9 @@ const GENERAL_TOPICS: Topic[] = [
 /** Answers "are there sharks?" from the premise and the tags. Returns null for any other question. */
 function answerPresence(subject: Subject): string | null {
   const match = PRESENCE.exec(subject.question);
-  if (!match) return null;
+  if (!match) {
+    return null;
+  }
   const pattern = new RegExp(`\\b${match[1].replace(/s$/, '')}s?\\b`);
   const isPresent = [...subject.tags, getPremise(subject)].some(text =>
     pattern.test(normalizeName(text)),
@@ -182,15 +184,21 @@ export function isSpoilerQuestion({question}: Subject): boolean {
 /** Answers from catalog facts and the ranker's traits, and says so where they hold no answer. */
 export function createAnswer(subject: Subject): string {
   const {question} = subject;
-  if (isSpoilerQuestion(subject)) return SPOILER_REFUSAL;
-  if (ANIMAL_HARM.test(question)) return answerAnimalHarm(subject);
+  if (isSpoilerQuestion(subject)) {
+    return SPOILER_REFUSAL;
+  }
+  if (ANIMAL_HARM.test(question)) {
+    return answerAnimalHarm(subject);
+  }
 
   const answers = SPECIFIC_TOPICS.filter(([pattern]) => pattern.test(question))
     .sort(([a], [b]) => question.search(a) - question.search(b))
     .slice(0, MAX_TOPIC_COUNT)
     .map(([, answer]) => answer(subject))
     .map(answer => (question.startsWith('how ') ? removeYesOrNo(answer) : answer));
-  if (answers.length > 0) return mergeAnswers(answers);
+  if (answers.length > 0) {
+    return mergeAnswers(answers);
+  }
 
   return (
     answerNamedPerson(subject) ??

@@ -81,8 +81,9 @@ export function answerAudience(subject: Subject): string {
     return joinSentences(rating, concerns);
   }
 
-  if (level > PG_LEVEL && age < minAge - BORDERLINE_YEARS)
+  if (level > PG_LEVEL && age < minAge - BORDERLINE_YEARS) {
     return joinSentences(`I'd skip it ${audience}.`, rating, concerns);
+  }
   if (age < minAge || (concerns !== null && age < FIRST_TEEN_AGE)) {
     return joinSentences(`It's a judgment call ${audience}.`, rating, concerns);
   }
@@ -100,9 +101,15 @@ export function answerViolence(subject: Subject): string {
   const {title, isLabelled} = subject;
   const level = getContentLevel(subject);
   const rating = describeRating(subject);
-  if (hasTag(subject, GORE_TAG)) return `Yes, and it gets graphic. ${rating}`;
-  if (hasTag(subject, VIOLENCE_TAG)) return `Yes, expect violence. ${rating}`;
-  if (level <= PG_LEVEL) return `${rating} Any violence should be on the mild side.`;
+  if (hasTag(subject, GORE_TAG)) {
+    return `Yes, and it gets graphic. ${rating}`;
+  }
+  if (hasTag(subject, VIOLENCE_TAG)) {
+    return `Yes, expect violence. ${rating}`;
+  }
+  if (level <= PG_LEVEL) {
+    return `${rating} Any violence should be on the mild side.`;
+  }
   const violentGenres = ['Action', 'War', 'Horror', 'Crime', 'Thriller', 'Western'];
   if (title.genres.some(genre => violentGenres.includes(genre))) {
     return `Expect some, given the genre, though I don't know how graphic it gets. ${rating}`;
@@ -114,7 +121,9 @@ export function answerViolence(subject: Subject): string {
 
 export function answerSexualContent(subject: Subject): string {
   const rating = describeRating(subject);
-  if (hasTag(subject, SEX_TAG)) return `Expect some sexual content. ${rating}`;
+  if (hasTag(subject, SEX_TAG)) {
+    return `Expect some sexual content. ${rating}`;
+  }
   return getContentLevel(subject) <= PG_LEVEL
     ? `${rating} There should be nothing to blush at.`
     : `I don't know scene by scene. ${rating} ${CONTENT_GUIDE_ADVICE}`;
@@ -123,7 +132,9 @@ export function answerSexualContent(subject: Subject): string {
 export function answerProfanity(subject: Subject): string {
   const level = getContentLevel(subject);
   const rating = describeRating(subject);
-  if (level <= PG_LEVEL) return `${rating} Any bad language should be mild.`;
+  if (level <= PG_LEVEL) {
+    return `${rating} Any bad language should be mild.`;
+  }
   const isLikely = level >= R_LEVEL && level !== UNRATED_LEVEL;
   return joinSentences(
     "I don't know how much swearing there is.",

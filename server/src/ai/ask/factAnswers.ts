@@ -15,16 +15,22 @@ const SENTENCE_SEGMENTER = new Intl.Segmenter('en', {granularity: 'sentence'});
 
 function formatDuration(totalMinutes: number): string {
   const [hours, minutes] = [Math.floor(totalMinutes / 60), totalMinutes % 60];
-  if (hours === 0) return `${minutes} minutes`;
+  if (hours === 0) {
+    return `${minutes} minutes`;
+  }
   return minutes === 0 ? `${hours}h` : `${hours}h ${minutes}m`;
 }
 
 export function answerLength({title}: Subject): string {
   const {kind, runtimeMinutes, seasonCount} = title;
   if (kind === 'movie') {
-    if (!runtimeMinutes) return "It's a movie, so one sitting, but I don't know how long it runs.";
+    if (!runtimeMinutes) {
+      return "It's a movie, so one sitting, but I don't know how long it runs.";
+    }
     const duration = `It runs ${formatDuration(runtimeMinutes)}`;
-    if (runtimeMinutes <= SHORT_MOVIE_MINUTES) return `${duration}, so it's an easy fit tonight.`;
+    if (runtimeMinutes <= SHORT_MOVIE_MINUTES) {
+      return `${duration}, so it's an easy fit tonight.`;
+    }
     return runtimeMinutes >= LONG_MOVIE_MINUTES
       ? `${duration}, so start early and get comfortable.`
       : `${duration}, a regular movie night.`;
@@ -44,26 +50,36 @@ export function answerEpisodeCount(subject: Subject): string {
 }
 
 export function answerServices({title, question}: Subject): string {
-  if (title.services.length === 0) return "It isn't on any of the services I track right now.";
+  if (title.services.length === 0) {
+    return "It isn't on any of the services I track right now.";
+  }
   const names = formatList(title.services.map(service => SERVICE_NAMES[service]));
   const askedService = SERVICES.find(service =>
     question.replace('amazon', 'prime').includes(service),
   );
-  if (!askedService) return `You can stream it on ${names}.`;
+  if (!askedService) {
+    return `You can stream it on ${names}.`;
+  }
   return title.services.includes(askedService)
     ? `Yes, it's on ${names}.`
     : `Not on ${SERVICE_NAMES[askedService]}, but you can stream it on ${names}.`;
 }
 
 export function answerCast({title}: Subject): string {
-  if (title.cast.length === 0) return "I don't know who is in it.";
+  if (title.cast.length === 0) {
+    return "I don't know who is in it.";
+  }
   const names = formatList(title.cast.slice(0, MAX_CAST_COUNT));
-  if (title.genres.includes('Documentary')) return `It features ${names}.`;
+  if (title.genres.includes('Documentary')) {
+    return `It features ${names}.`;
+  }
   return title.genres.includes('Animation') ? `The voices include ${names}.` : `It stars ${names}.`;
 }
 
 export function answerDirectors({title}: Subject): string {
-  if (title.directors.length === 0) return "I don't know who made it.";
+  if (title.directors.length === 0) {
+    return "I don't know who made it.";
+  }
   const names = formatList(title.directors.slice(0, MAX_CAST_COUNT));
   return title.kind === 'movie' ? `${names} directed it.` : `It comes from ${names}.`;
 }
@@ -72,15 +88,21 @@ export function answerDirectors({title}: Subject): string {
 export function answerNamedPerson(subject: Subject): string | null {
   const {catalog, title, titleIndex, question} = subject;
   const person = findPersonMentions(catalog, question).at(0);
-  if (!person) return null;
-  if (title.directors.includes(person.name)) return `Yes, ${person.name} made it.`;
+  if (!person) {
+    return null;
+  }
+  if (title.directors.includes(person.name)) {
+    return `Yes, ${person.name} made it.`;
+  }
   return person.titleIndexes.includes(titleIndex)
     ? `Yes, ${person.name} is in it.`
     : `I don't see ${person.name} in the main credits. ${answerCast(subject)}`;
 }
 
 export function answerYear({title}: Subject): string {
-  if (title.year > new Date().getFullYear()) return `It's due in ${title.year}.`;
+  if (title.year > new Date().getFullYear()) {
+    return `It's due in ${title.year}.`;
+  }
   return title.kind === 'series' ? `It began in ${title.year}.` : `It came out in ${title.year}.`;
 }
 
@@ -98,7 +120,9 @@ export function answerOrigin({title, question}: Subject): string {
 
 export function answerGenres(subject: Subject): string {
   const {genres, kind} = subject.title;
-  if (genres.length === 0) return `It's a ${kind}, but I don't know its genre.`;
+  if (genres.length === 0) {
+    return `It's a ${kind}, but I don't know its genre.`;
+  }
   const nouns = formatList(genres.slice(0, 4).map(genre => GENRE_NOUNS[genre]));
   return joinSentences(`It's a ${kind}, filed under ${nouns}.`, describeMoods(subject));
 }
@@ -108,7 +132,9 @@ export function getPremise({title}: Subject): string {
   let premise = '';
   for (const {segment} of SENTENCE_SEGMENTER.segment(title.synopsis)) {
     const isTooLong = premise.length > 40 && premise.length + segment.length > MAX_PREMISE_LENGTH;
-    if (isTooLong || SPOILER_WORDS.test(segment)) break;
+    if (isTooLong || SPOILER_WORDS.test(segment)) {
+      break;
+    }
     premise += segment;
   }
   return premise.trim();
@@ -124,7 +150,9 @@ export function answerPremise(subject: Subject): string {
 
 export function answerTrueStory(subject: Subject): string {
   const {title, isLabelled} = subject;
-  if (title.genres.includes('Documentary')) return "Yes, it's a documentary.";
+  if (title.genres.includes('Documentary')) {
+    return "Yes, it's a documentary.";
+  }
   if (
     hasTag(
       subject,
@@ -147,8 +175,11 @@ export function answerSource(subject: Subject): string {
   if (hasTag(subject, /^based on (?:a )?(?:book|novel|young adult novel)/)) {
     return "Yes, it's based on a book.";
   }
-  if (hasTag(subject, /^(?:comic book|based on (?:comic|manga))/))
+  if (hasTag(subject, /^(?:comic book|based on (?:comic|manga))/)) {
     return 'It comes from the comics.';
-  if (hasTag(subject, /^remake$/)) return "It's a remake.";
+  }
+  if (hasTag(subject, /^remake$/)) {
+    return "It's a remake.";
+  }
   return "I don't know of a book or an earlier version behind it.";
 }

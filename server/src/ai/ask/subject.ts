@@ -42,7 +42,9 @@ export function hasTag({tags}: Subject, pattern: RegExp): boolean {
 
 export function getMoodLevel(subject: Subject, mood: Mood): 'high' | 'medium' | 'low' {
   const score = getMoodScore(subject.catalog, subject.titleIndex, mood);
-  if (score >= 0.7) return 'high';
+  if (score >= 0.7) {
+    return 'high';
+  }
   return score >= 0.4 ? 'medium' : 'low';
 }
 

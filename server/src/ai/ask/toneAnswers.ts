@@ -116,8 +116,12 @@ export function answerTone(subject: Subject): string {
 
 export function answerPace(subject: Subject): string {
   const energy = getEnergy(subject.catalog, subject.titleIndex);
-  if (hasTag(subject, /^slow burn$/)) return "It's a slow burn, so give it time to build.";
-  if (energy >= 4) return 'It moves fast, with plenty going on.';
+  if (hasTag(subject, /^slow burn$/)) {
+    return "It's a slow burn, so give it time to build.";
+  }
+  if (energy >= 4) {
+    return 'It moves fast, with plenty going on.';
+  }
   return energy <= 2
     ? 'The pace is gentle and unhurried.'
     : 'The pace is steady: neither slow nor frantic.';

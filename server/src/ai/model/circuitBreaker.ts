@@ -15,8 +15,12 @@ export function createCircuitBreaker(): CircuitBreaker {
 
   return {
     tryAcquire() {
-      if (openUntil === null) return true;
-      if (Date.now() < openUntil) return false;
+      if (openUntil === null) {
+        return true;
+      }
+      if (Date.now() < openUntil) {
+        return false;
+      }
       openUntil = Date.now() + OPEN_DURATION_MS;
       return true;
     },

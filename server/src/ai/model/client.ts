@@ -99,8 +99,12 @@ export function createLanguageModelClient(options: LanguageModelOptions): Langua
     startDeadline: () => AbortSignal.timeout(deadlineMs),
 
     async generate(task, input, deadline) {
-      if (deadline.aborted || !circuitBreaker.tryAcquire()) return null;
-      if (!(await reserveCallBefore(deadline))) return null;
+      if (deadline.aborted || !circuitBreaker.tryAcquire()) {
+        return null;
+      }
+      if (!(await reserveCallBefore(deadline))) {
+        return null;
+      }
       try {
         const {output} = await generateText({
           model,

@@ -95,10 +95,18 @@ function convertFilters(catalog: Catalog, interpretation: Interpretation): Const
     parseMessage(catalog, nationality.slice(0, MAX_ITEM_LENGTH)).constraints,
     'region',
   );
-  if (kind !== 'any') filters.push({type: 'kind', kind});
-  if (minYear || maxYear) filters.push({type: 'years', min: minYear, max: maxYear});
-  if (maxRuntime) filters.push({type: 'runtime', min: null, max: maxRuntime});
-  if (maxContentRating !== 'any') filters.push({type: 'audience', maxContentRating});
+  if (kind !== 'any') {
+    filters.push({type: 'kind', kind});
+  }
+  if (minYear || maxYear) {
+    filters.push({type: 'years', min: minYear, max: maxYear});
+  }
+  if (maxRuntime) {
+    filters.push({type: 'runtime', min: null, max: maxRuntime});
+  }
+  if (maxContentRating !== 'any') {
+    filters.push({type: 'audience', maxContentRating});
+  }
   return filters;
 }
 
@@ -127,7 +135,9 @@ export function applyInterpretation(
     const id = getConstraintId(catalog, constraint);
     return !takenIds.has(id) && takenIds.add(id);
   });
-  if (added.length === 0) return query;
+  if (added.length === 0) {
+    return query;
+  }
 
   // Words that the parser could not place give way to the model's reading of them.
   const parsed = query.constraints.map(constraint =>

@@ -29,7 +29,9 @@ export async function generateAnswer(
 ): Promise<string> {
   const deadline = client.startDeadline();
   const catalogAnswer = createAnswer(subject);
-  if (isSpoilerQuestion(subject)) return catalogAnswer;
+  if (isSpoilerQuestion(subject)) {
+    return catalogAnswer;
+  }
 
   const {catalog, title, request} = subject;
   const {name, year, kind, genres, advisory, runtimeMinutes, seasonCount, averageRating} = title;

@@ -44,7 +44,9 @@ async function generateCards(
   deadline: AbortSignal,
 ): Promise<ChatReply | null> {
   const selection = selectTitles(catalog, query, request);
-  if (selection.titleIndexes.length === 0) return null;
+  if (selection.titleIndexes.length === 0) {
+    return null;
+  }
 
   const constraints = createChips(catalog, selection.constraints);
   const candidates = selectTitles(catalog, query, request, CANDIDATE_COUNT).titleIndexes;
@@ -93,7 +95,9 @@ export async function generateChatReply(
   const interpretation = isSmallTalk
     ? null
     : await client.generate(INTERPRETATION_TASK, {messages: listMessages(request)}, deadline);
-  if (!interpretation) return createChatReply(catalog, request);
+  if (!interpretation) {
+    return createChatReply(catalog, request);
+  }
 
   const query = applyInterpretation(catalog, request, parsedQuery, interpretation);
   return (

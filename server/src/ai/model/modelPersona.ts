@@ -38,6 +38,8 @@ export async function generatePersona(
     client.startDeadline(),
   );
   const persona = output && acceptText(output.persona, MAX_PERSONA_LENGTH);
-  if (!output || !persona) return createPersona(request);
+  if (!output || !persona) {
+    return createPersona(request);
+  }
   return {persona, archetype: output.archetype, similarity: clampPercentage(output.similarity)};
 }

@@ -30,7 +30,9 @@ export async function generatePicks(
 ): Promise<RankedPick[]> {
   const deadline = client.startDeadline();
   const rankerPicks = selectPicks(catalog, request);
-  if (rankerPicks.length === 0) return rankerPicks;
+  if (rankerPicks.length === 0) {
+    return rankerPicks;
+  }
 
   const {mood, energy, guest, recentText = '', tasteProfile} = request;
   const candidates = selectPicks(catalog, request, CANDIDATE_COUNT);
@@ -46,7 +48,9 @@ export async function generatePicks(
     },
     deadline,
   );
-  if (!output) return rankerPicks;
+  if (!output) {
+    return rankerPicks;
+  }
 
   const familiarTitles = [
     ...listMentionedTitles(catalog, recentText, true),
@@ -54,7 +58,9 @@ export async function generatePicks(
   ];
   const modelPicks = output.picks.flatMap(({id, fit, reason}): RankedPick[] => {
     const candidate = candidates.find(({titleIndex}) => catalog.titles[titleIndex].id === id);
-    if (!candidate) return [];
+    if (!candidate) {
+      return [];
+    }
     const text = acceptText(reason, MAX_REASON_LENGTH);
     const isUsable =
       text && namesOnlyTitles(catalog, text, [candidate.titleIndex, ...familiarTitles]);

@@ -44,7 +44,9 @@ function getCosineSimilarity(a: number[], b: number[]): number {
 
 function describeGenres(weights: [Genre, number][]): string | null {
   const [topWeight, bottomWeight] = [weights.at(0)?.[1] ?? 0, weights.at(-1)?.[1] ?? 0];
-  if (topWeight <= 0) return null;
+  if (topWeight <= 0) {
+    return null;
+  }
   const favorites = weights
     .filter(([, weight]) => weight >= topWeight / 3)
     .slice(0, 2)
@@ -75,8 +77,9 @@ function describeHabits(stats: SwipeStats): string[] {
 }
 
 function writePersona(archetype: Archetype, weights: [Genre, number][], stats: SwipeStats): string {
-  if (weights.length === 0)
+  if (weights.length === 0) {
     return 'Your taste is still a blank reel. A few swipes will fill it in.';
+  }
   // The app asks again after every ten swipes, so the opening changes each time.
   const revision = Math.floor((stats.swipeCount ?? 0) / 10);
   const description = archetype.descriptions[revision % archetype.descriptions.length];

@@ -19,7 +19,9 @@ const NUMBERING = /^(?:part|chapter|vol|volume|episode|season|the movie)\b/i;
 
 function addKeys(aliases: Aliases, words: string[], form: AliasForm): void {
   for (const key of listKeys(words)) {
-    if (key !== '' && !aliases.has(key)) aliases.set(key, form);
+    if (key !== '' && !aliases.has(key)) {
+      aliases.set(key, form);
+    }
   }
 }
 
@@ -29,8 +31,9 @@ function addName(aliases: Aliases, words: string[], form: AliasForm): void {
     addKeys(aliases, words.slice(1), form === 'variant' ? 'articleless' : form);
   }
   for (const abbreviation of getAbbreviations(words.join(''))) {
-    if (!aliases.has(getNameKey(abbreviation)))
+    if (!aliases.has(getNameKey(abbreviation))) {
       aliases.set(getNameKey(abbreviation), 'abbreviation');
+    }
   }
 }
 
@@ -39,13 +42,18 @@ export function listAliases(name: string, words: string[]): Aliases {
   const aliases: Aliases = new Map();
   aliases.set(words.join(''), 'full');
   addName(aliases, words, 'variant');
-  if (BRAND_PREFIX.test(name))
+  if (BRAND_PREFIX.test(name)) {
     addName(aliases, splitWords(name.replace(BRAND_PREFIX, '')), 'variant');
+  }
 
   const [mainTitle, ...subtitles] = name.split(SUBTITLE_SEPARATOR);
-  if (subtitles.length > 0) addName(aliases, splitWords(mainTitle), 'mainTitle');
+  if (subtitles.length > 0) {
+    addName(aliases, splitWords(mainTitle), 'mainTitle');
+  }
   for (const subtitle of subtitles) {
-    if (!NUMBERING.test(subtitle)) addName(aliases, splitWords(subtitle), 'subtitle');
+    if (!NUMBERING.test(subtitle)) {
+      addName(aliases, splitWords(subtitle), 'subtitle');
+    }
   }
   return aliases;
 }

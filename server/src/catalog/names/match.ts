@@ -15,10 +15,14 @@ interface Criteria extends MatchEntry {
 
 function parseQualifier(entry: MatchEntry): Criteria | null {
   const match = QUALIFIER.exec(entry.name);
-  if (!match?.groups) return null;
+  if (!match?.groups) {
+    return null;
+  }
   const name = entry.name.slice(0, match.index);
   const {year, country} = match.groups;
-  if (year) return {...entry, name, year: entry.year ?? Number(year)};
+  if (year) {
+    return {...entry, name, year: entry.year ?? Number(year)};
+  }
   return {...entry, name, country: country.includes('K') ? 'GB' : 'US'};
 }
 
@@ -46,10 +50,14 @@ function selectNamesake(
   );
   const sameYearIndexes = indexes.filter(titleIndex => titles[titleIndex].year === year);
   const candidates = sameYearIndexes.length > 0 ? sameYearIndexes : indexes;
-  if (candidates.length <= 1) return candidates.at(0) ?? null;
+  if (candidates.length <= 1) {
+    return candidates.at(0) ?? null;
+  }
 
   const sameIdIndex = candidates.find(titleIndex => titles[titleIndex].imdbId === imdbId);
-  if (sameIdIndex !== undefined) return sameIdIndex;
+  if (sameIdIndex !== undefined) {
+    return sameIdIndex;
+  }
   const [first, second] = candidates.map(titleIndex => titles[titleIndex]);
   const isSameRelease = first.year === second.year && first.kind === second.kind;
   const isDominant = getRenown(first) - getRenown(second) >= DOMINANT_RENOWN_GAP;
@@ -58,12 +66,18 @@ function selectNamesake(
 
 function matchCriteria(catalog: NamedCatalog, criteria: Criteria): number | null {
   const words = splitWords(criteria.name);
-  if (words.length === 0) return null;
+  if (words.length === 0) {
+    return null;
+  }
 
   const aliases = findAliases(catalog, listKeys(words), criteria);
   const wholeNames = aliases.filter(({form}) => form === 'full' || form === 'variant');
-  if (wholeNames.length > 0) return selectNamesake(catalog, wholeNames, criteria);
-  if (criteria.year === undefined) return null;
+  if (wholeNames.length > 0) {
+    return selectNamesake(catalog, wholeNames, criteria);
+  }
+  if (criteria.year === undefined) {
+    return null;
+  }
 
   // A name that differs by an article or a subtitle needs the IMDb id or the exact year to agree.
   const entryAliases = listAliases(criteria.name, words);
@@ -83,7 +97,9 @@ function matchCriteria(catalog: NamedCatalog, criteria: Criteria): number | null
  */
 export function matchEntry(catalog: NamedCatalog, entry: MatchEntry): number | null {
   const titleIndex = matchCriteria(catalog, entry);
-  if (titleIndex !== null) return titleIndex;
+  if (titleIndex !== null) {
+    return titleIndex;
+  }
   const criteria = parseQualifier(entry);
   return criteria && matchCriteria(catalog, criteria);
 }

@@ -76,7 +76,9 @@ function getObscurity({titles, names}: NamedCatalog, titleIndex: number): number
 function findCorrections(index: NameIndex, word: string): string[] {
   const isWellKnown = ([titleIndex]: number[]): boolean =>
     index.ranks[titleIndex] < MAX_CORRECTED_RANK;
-  if (isWellKnown(index.titleIndexesByWord.get(word) ?? [])) return [];
+  if (isWellKnown(index.titleIndexesByWord.get(word) ?? [])) {
+    return [];
+  }
   return [...findTypoMatches(index.titleIndexesByWord, word)]
     .filter(([term, titleIndexes]) => term[0] === word[0] && isWellKnown(titleIndexes))
     .sort(([, a], [, b]) => index.ranks[a[0]] - index.ranks[b[0]])
@@ -90,19 +92,23 @@ function listSpellings(index: NameIndex, tokens: Token[]): Spelling[][] {
   return tokens.map(({word}) => {
     const spellings = [{text: word, penalty: 0}];
     const canonicalWord = getCanonicalWord(word);
-    if (canonicalWord !== word)
+    if (canonicalWord !== word) {
       spellings.push({text: canonicalWord, penalty: FORM_PENALTIES.variant});
+    }
     const mayBeTypo = word.length >= MIN_TYPO_LENGTH && !isEnglishWord(word) && !/\d/.test(word);
     if (mayBeTypo && correctedWordCount++ < MAX_CORRECTED_WORD_COUNT) {
-      for (const text of findCorrections(index, word))
+      for (const text of findCorrections(index, word)) {
         spellings.push({text, penalty: TYPO_PENALTY});
+      }
     }
     return spellings;
   });
 }
 
 function findYearTokenIndex(tokens: Token[], last: number): number | null {
-  if (YEAR_PREPOSITIONS.has(tokens[last].word) && tokens[last + 1]?.gap === ' ') return null;
+  if (YEAR_PREPOSITIONS.has(tokens[last].word) && tokens[last + 1]?.gap === ' ') {
+    return null;
+  }
   const tokenIndex = tokens[last + 1]?.word === 'from' ? last + 2 : last + 1;
   const token = tokens.at(tokenIndex);
   return token && /^(?:19|20)\d\d$/.test(token.word) && /^[ ([-]+$/.test(token.gap)
@@ -121,7 +127,9 @@ function selectAlias({titles}: NamedCatalog, aliases: Alias[]): Alias {
   const getScore = (alias: Alias): number =>
     getRenown(titles[alias.titleIndex]) - FORM_PENALTIES[alias.form];
   const best = aliases.reduce((a, b) => (getScore(b) > getScore(a) ? b : a));
-  if (best.form !== 'mainTitle') return best;
+  if (best.form !== 'mainTitle') {
+    return best;
+  }
   return aliases
     .filter(alias => getScore(best) - getScore(alias) < FRANCHISE_RENOWN_GAP)
     .reduce((a, b) => (titles[b.titleIndex].year < titles[a.titleIndex].year ? b : a));
@@ -139,10 +147,13 @@ function createCandidate(
   // A name spans a delimiter only if it contains one: "I, Robot", but not "up, in the air".
   for (let tokenIndex = span.first + 1; tokenIndex <= span.last; tokenIndex++) {
     const delimiter = DELIMITER.exec(tokens[tokenIndex].gap)?.[0];
-    if (delimiter)
+    if (delimiter) {
       aliases = aliases.filter(alias => titles[alias.titleIndex].name.includes(delimiter));
+    }
   }
-  if (aliases.length === 0) return null;
+  if (aliases.length === 0) {
+    return null;
+  }
 
   const yearTokenIndex = findYearTokenIndex(tokens, span.last);
   const datedAliases =
@@ -167,24 +178,33 @@ export function findCandidates(catalog: NamedCatalog, tokens: Token[]): Candidat
   const candidates: Candidate[] = [];
 
   function extendKey(prefix: Spelling, respelledCount: number, first: number, last: number): void {
-    if (last === tokens.length || last - first === MAX_NAME_WORD_COUNT) return;
+    if (last === tokens.length || last - first === MAX_NAME_WORD_COUNT) {
+      return;
+    }
     for (const {text, penalty: wordPenalty} of spellings[last]) {
       const key = prefix.text + text;
       const penalty = prefix.penalty + wordPenalty;
       const count = wordPenalty > 0 ? respelledCount + 1 : respelledCount;
-      if (key === '' || count > MAX_RESPELLED_WORD_COUNT) continue;
+      if (key === '' || count > MAX_RESPELLED_WORD_COUNT) {
+        continue;
+      }
       const hasNewHead = prefix.text.length < KEY_HEAD_LENGTH && key.length >= KEY_HEAD_LENGTH;
-      if (hasNewHead && !keyHeads.has(key.slice(0, KEY_HEAD_LENGTH))) continue;
+      if (hasNewHead && !keyHeads.has(key.slice(0, KEY_HEAD_LENGTH))) {
+        continue;
+      }
 
       const aliases = text !== '' && !NON_FINAL_WORDS.has(text) && aliasesByKey.get(key);
       const candidate =
         aliases && createCandidate(catalog, tokens, {first, last}, aliases, penalty);
-      if (candidate) candidates.push(candidate);
+      if (candidate) {
+        candidates.push(candidate);
+      }
       extendKey({text: key, penalty}, count, first, last + 1);
     }
   }
 
-  for (let first = 0; first < tokens.length; first++)
+  for (let first = 0; first < tokens.length; first++) {
     extendKey({text: '', penalty: 0}, 0, first, first);
+  }
   return candidates;
 }

@@ -51,7 +51,9 @@ export interface ScoredCandidate extends Candidate {
 function getCapitalEvidence(tokens: Token[], {first, last}: Span): number {
   const isJoinedCapital = (tokenIndex: number, gapIndex: number): boolean =>
     tokens[tokenIndex]?.isCapitalized && tokens[gapIndex].gap === ' ';
-  if (!tokens[last].isCapitalized && !tokens[first].isCapitalized) return 0;
+  if (!tokens[last].isCapitalized && !tokens[first].isCapitalized) {
+    return 0;
+  }
   // "Dark" inside "Dark City" is part of a name that the catalog lacks.
   if (
     isJoinedCapital(last + 1, last + 1) ||
@@ -64,8 +66,9 @@ function getCapitalEvidence(tokens: Token[], {first, last}: Span): number {
 
 /** Detects "silence" in "silence of the lambs", for a catalog that lacks the longer name. */
 function startsLongerName(tokens: Token[], {first, last}: Span): boolean {
-  if (first !== last || tokens[last + 1]?.gap !== ' ' || !isEnglishWord(tokens[last].word))
+  if (first !== last || tokens[last + 1]?.gap !== ' ' || !isEnglishWord(tokens[last].word)) {
     return false;
+  }
   return /^(?:of \w+|for a)$/.test(getWords(tokens, {first: last + 1, last: last + 2}).join(' '));
 }
 
@@ -76,7 +79,9 @@ function getPunctuationEvidence({text, tokens}: MentionContext, candidate: Candi
   }
   const isQuoted =
     /["“'‘*_]$/.test(tokens[first].gap) && /^[,.!?]?["”'’*_]/.test(text.slice(tokens[last].end));
-  if (isQuoted) return QUOTE_EVIDENCE;
+  if (isQuoted) {
+    return QUOTE_EVIDENCE;
+  }
   return first === 0 && last === tokens.length - 1 ? WHOLE_TEXT_EVIDENCE : 0;
 }
 
@@ -96,17 +101,29 @@ export function scoreCandidate(context: MentionContext, candidate: Candidate): S
   evidence += isDistinctive ? Math.max(0, capitalEvidence) : capitalEvidence;
   evidence += leadingCueEvidence * (isEnd ? 1 : RUN_ON_CUE_FACTOR);
   evidence += getPunctuationEvidence(context, candidate);
-  if (isStart && hasTrailingCue(tokens, last) && !isPronoun) evidence += TRAILING_CUE_EVIDENCE;
-  if (!isStart && DETERMINERS.has(tokens[first - 1].word)) evidence -= COMMON_NOUN_PENALTY;
+  if (isStart && hasTrailingCue(tokens, last) && !isPronoun) {
+    evidence += TRAILING_CUE_EVIDENCE;
+  }
+  if (!isStart && DETERMINERS.has(tokens[first - 1].word)) {
+    evidence -= COMMON_NOUN_PENALTY;
+  }
   const isEmbeddedWord = !isStart && words.length === 1 && capitalEvidence === 0;
-  if (isEmbeddedWord && isEnglishWord(words[0])) evidence -= EMBEDDED_WORD_PENALTY;
-  if (startsLongerName(tokens, candidate)) evidence -= LONGER_NAME_PENALTY;
-  if (isPronoun) evidence -= PRONOUN_PENALTY;
+  if (isEmbeddedWord && isEnglishWord(words[0])) {
+    evidence -= EMBEDDED_WORD_PENALTY;
+  }
+  if (startsLongerName(tokens, candidate)) {
+    evidence -= LONGER_NAME_PENALTY;
+  }
+  if (isPronoun) {
+    evidence -= PRONOUN_PENALTY;
+  }
 
   // "and it was great" and "loved it" are prose, whereas ", it," is an item.
   const isDelimited = isPronoun
     ? isItemStart(tokens, first) && (isItemEnd(tokens, last) || words[0] !== 'it') && isEnd
     : isStart && isEnd;
-  if (isTitleList) evidence += isDelimited ? TITLE_LIST_ITEM_EVIDENCE : TITLE_LIST_WORD_EVIDENCE;
+  if (isTitleList) {
+    evidence += isDelimited ? TITLE_LIST_ITEM_EVIDENCE : TITLE_LIST_WORD_EVIDENCE;
+  }
   return {...candidate, evidence, isDelimited};
 }

@@ -21,14 +21,22 @@ const SENTENCE_END = /[.!?] /;
 function findListStart(tokens: Token[], first: number): {earliest: number; cueEvidence: number} {
   let wordCount = 0;
   let earliest = first;
-  if (!isItemStart(tokens, first)) return {earliest, cueEvidence: 0};
+  if (!isItemStart(tokens, first)) {
+    return {earliest, cueEvidence: 0};
+  }
   while (earliest > 0 && first - earliest < MAX_SKIPPED_WORD_COUNT) {
-    if (SENTENCE_END.test(tokens[earliest].gap) || wordCount === MAX_ITEM_WORD_COUNT) break;
+    if (SENTENCE_END.test(tokens[earliest].gap) || wordCount === MAX_ITEM_WORD_COUNT) {
+      break;
+    }
     earliest--;
-    if (isConjunction(tokens[earliest])) continue;
+    if (isConjunction(tokens[earliest])) {
+      continue;
+    }
     wordCount = isItemStart(tokens, earliest) ? 0 : wordCount + 1;
     const cueEvidence = wordCount > 0 ? getLeadingCueEvidence(tokens, earliest) : 0;
-    if (cueEvidence > 0) return {earliest, cueEvidence};
+    if (cueEvidence > 0) {
+      return {earliest, cueEvidence};
+    }
   }
   return {earliest, cueEvidence: 0};
 }
@@ -70,8 +78,12 @@ export function createListScorer(
     }
     const followsMention = mentions.some(other => isListedBefore(other, candidate));
     const precedesMention = mentions.some(other => isListedBefore(candidate, other));
-    if (followsMention && precedesMention) return BETWEEN_MENTIONS_EVIDENCE;
-    if (followsMention || precedesMention) return LISTED_WITH_MENTION_EVIDENCE;
+    if (followsMention && precedesMention) {
+      return BETWEEN_MENTIONS_EVIDENCE;
+    }
+    if (followsMention || precedesMention) {
+      return LISTED_WITH_MENTION_EVIDENCE;
+    }
 
     const listedPeers = peers.filter(
       other => isListedBefore(other, candidate) || isListedBefore(candidate, other),

@@ -60,7 +60,9 @@ function findLeadingSentiment(words: string[]): Sentiment | null {
   for (const [pattern, cueSentiment] of LEADING_CUES) {
     for (const match of context.matchAll(pattern)) {
       const end = match.index + match[0].length;
-      if (end > latestEnd) [sentiment, latestEnd] = [cueSentiment, end];
+      if (end > latestEnd) {
+        [sentiment, latestEnd] = [cueSentiment, end];
+      }
     }
   }
   return sentiment;
@@ -70,14 +72,18 @@ function findTrailingSentiment(words: string[]): {sentiment: Sentiment; wordCoun
   const context = words.join(' ');
   for (const [pattern, sentiment] of TRAILING_CUES) {
     const match = pattern.exec(context);
-    if (match) return {sentiment, wordCount: match[0].trim().split(' ').length};
+    if (match) {
+      return {sentiment, wordCount: match[0].trim().split(' ').length};
+    }
   }
   return null;
 }
 
 /** Returns the words in the brackets that directly follow token `last`: "Coco (loved)". */
 function getBracketedWords(tokens: Token[], last: number): string[] {
-  if (!tokens[last + 1]?.gap.includes('(')) return [];
+  if (!tokens[last + 1]?.gap.includes('(')) {
+    return [];
+  }
   const end = tokens.findIndex(
     (token, tokenIndex) => tokenIndex > last + 1 && token.gap.includes(')'),
   );
@@ -108,7 +114,9 @@ export function getSentiments(tokens: Token[], spans: Span[]): Sentiment[] {
     const {first} = group[0];
     const {last} = group[group.length - 1];
     let start = first;
-    while (start > firstUnreadIndex && !SENTENCE_END.test(tokens[start].gap)) start--;
+    while (start > firstUnreadIndex && !SENTENCE_END.test(tokens[start].gap)) {
+      start--;
+    }
     const leadingWords = getWords(tokens, {first: start, last: first - 1});
     // An item that the catalog lacks interrupts a list without ending it.
     const isSameList = !SENTENCE_END.test(tokens[start].gap) && !leadingWords.includes('but');

@@ -62,7 +62,9 @@ function selectMentions(
     previousCount = mentions.length;
     for (const candidate of candidates) {
       const span = getFullSpan(candidate);
-      if (mentions.some(mention => isOverlapping(getFullSpan(mention), span))) continue;
+      if (mentions.some(mention => isOverlapping(getFullSpan(mention), span))) {
+        continue;
+      }
       if (candidate.evidence + getListEvidence(candidate, mentions) >= MENTION_THRESHOLD) {
         mentions.push(candidate);
       }
@@ -101,7 +103,9 @@ export function findTitleMentions(
 export function findPersonMentions(catalog: NamedCatalog, text: string): PersonMention[] {
   const tokens = tokenizeText(text);
   const people = findPersonSpans(catalog.names, tokens);
-  if (people.length === 0) return [];
+  if (people.length === 0) {
+    return [];
+  }
   const titles = selectMentions(catalog, {text, tokens, isTitleList: false}, people);
   return people
     .filter(span => !titles.some(title => isOverlapping(title, span)))

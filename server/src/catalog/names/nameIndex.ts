@@ -49,8 +49,11 @@ const LEAD_COUNT = 3;
 
 function appendItem<Item>(map: Map<string, Item[]>, key: string, item: Item): void {
   const items = map.get(key);
-  if (items === undefined) map.set(key, [item]);
-  else if (items[items.length - 1] !== item) items.push(item);
+  if (items === undefined) {
+    map.set(key, [item]);
+  } else if (items[items.length - 1] !== item) {
+    items.push(item);
+  }
 }
 
 /** Returns log10 of the vote count, or of the popularity for a title without one. */
@@ -78,18 +81,28 @@ async function indexNames(
   await forEachYielding(rankedIndexes, (titleIndex, rank) => {
     const {name} = titles[titleIndex];
     const words = splitWords(name);
-    if (words.length === 0) return;
+    if (words.length === 0) {
+      return;
+    }
     paddedNames[titleIndex] = ['', ...words, ''].join(' ');
-    for (const word of words) appendItem(titleIndexesByWord, word, titleIndex);
+    for (const word of words) {
+      appendItem(titleIndexesByWord, word, titleIndex);
+    }
 
     for (const [key, form] of listAliases(name, words)) {
       const alias = {key, titleIndex, form};
       appendItem(aliasesByKey, key, alias);
       keyHeads.add(key.slice(0, KEY_HEAD_LENGTH));
-      if (rank < WELL_KNOWN_TITLE_COUNT) appendItem(wellKnownAliases, key, alias);
-      if (form !== 'full' && form !== 'variant' && form !== 'articleless') continue;
+      if (rank < WELL_KNOWN_TITLE_COUNT) {
+        appendItem(wellKnownAliases, key, alias);
+      }
+      if (form !== 'full' && form !== 'variant' && form !== 'articleless') {
+        continue;
+      }
       for (const length of PREFIX_LENGTHS) {
-        if (length <= key.length) appendItem(aliasesByPrefix, key.slice(0, length), alias);
+        if (length <= key.length) {
+          appendItem(aliasesByPrefix, key.slice(0, length), alias);
+        }
       }
     }
   });
@@ -116,8 +129,11 @@ async function indexPeople(
     directors.concat(cast).forEach((name, position) => {
       const key = getNameKey(name);
       let person = peopleByKey.get(key);
-      if (!person) peopleByKey.set(key, (person = {name, titleIndexes: [titleIndex]}));
-      else if (person.titleIndexes.at(-1) !== titleIndex) person.titleIndexes.push(titleIndex);
+      if (!person) {
+        peopleByKey.set(key, (person = {name, titleIndexes: [titleIndex]}));
+      } else if (person.titleIndexes.at(-1) !== titleIndex) {
+        person.titleIndexes.push(titleIndex);
+      }
 
       if (position < leadCount && !wellKnownPeople.get(key)?.includes(person)) {
         appendItem(wellKnownPeople, key, person);

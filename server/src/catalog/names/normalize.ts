@@ -19,7 +19,9 @@ const SEPARATORS = /[^\p{L}\p{N}]+/gu;
 
 /** Returns lower-case words separated by single spaces, without accents or punctuation. */
 export function normalizeName(text: string): string {
-  if (PLAIN_WORDS.test(text)) return text.toLowerCase();
+  if (PLAIN_WORDS.test(text)) {
+    return text.toLowerCase();
+  }
   return text
     .replaceAll('´', "'")
     .normalize('NFKD')
@@ -73,7 +75,9 @@ export function getCanonicalWord(word: string): string {
 /** Returns the key of `words` as written and, where it differs, their canonical key. */
 export function listKeys(words: readonly string[]): string[] {
   const key = words.join('');
-  if (!words.some(word => CANONICAL_WORDS.has(word))) return [key];
+  if (!words.some(word => CANONICAL_WORDS.has(word))) {
+    return [key];
+  }
   const canonicalWords = words.map(getCanonicalWord);
   // "It Chapter" is an unfinished name, not a spelling of "It".
   return canonicalWords.at(-1) === '' ? [key] : [key, canonicalWords.join('')];

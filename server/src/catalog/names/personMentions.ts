@@ -41,10 +41,14 @@ function findByFullName(index: NameIndex, words: string[]): Person | undefined {
     key.length >= MIN_TYPO_KEY_LENGTH &&
     !words.every(isEnglishWord) &&
     words.every(word => getWordRarity(word) > MIN_TYPO_WORD_RARITY);
-  if (!mayHaveTypo) return undefined;
+  if (!mayHaveTypo) {
+    return undefined;
+  }
   // One typo leaves either the first name or the surname intact.
   const tree = index.wellKnownPeople;
-  if (!tree.has(words[1]) && tree.atPrefix(words[0]).keys().next().done) return undefined;
+  if (!tree.has(words[1]) && tree.atPrefix(words[0]).keys().next().done) {
+    return undefined;
+  }
   return [...findTypoMatches(tree, key).values()].at(0)?.[0];
 }
 
@@ -56,11 +60,15 @@ function getProminence(index: NameIndex, {titleIndexes}: Person): number {
 function findBySurname(index: NameIndex, tokens: Token[], tokenIndex: number): Person | undefined {
   const word = getBaseWord(tokens[tokenIndex]);
   const rarity = getWordRarity(word);
-  if (rarity < MIN_CUED_SURNAME_RARITY) return undefined;
+  if (rarity < MIN_CUED_SURNAME_RARITY) {
+    return undefined;
+  }
   const hasCue =
     SURNAME_LEADING_WORDS.has(tokens[tokenIndex - 1]?.word) ||
     SURNAME_TRAILING_WORD.test(tokens[tokenIndex + 1]?.word ?? '');
-  if (!hasCue && rarity < MIN_SURNAME_RARITY) return undefined;
+  if (!hasCue && rarity < MIN_SURNAME_RARITY) {
+    return undefined;
+  }
 
   const person = index.wellKnownPeople
     .get(word)
@@ -73,12 +81,18 @@ function findPersonAt(index: NameIndex, tokens: Token[], first: number): PersonS
   const words = [tokens[first].word];
   let span: PersonSpan | null = null;
   for (let last = first + 1; last < Math.min(tokens.length, first + MAX_NAME_WORD_COUNT); last++) {
-    if (!NAME_GAP.test(tokens[last].gap)) break;
+    if (!NAME_GAP.test(tokens[last].gap)) {
+      break;
+    }
     const person = findByFullName(index, [...words, getBaseWord(tokens[last])]);
-    if (person) span = {first, last, person};
+    if (person) {
+      span = {first, last, person};
+    }
     words.push(tokens[last].word);
   }
-  if (span) return span;
+  if (span) {
+    return span;
+  }
   const person = findBySurname(index, tokens, first);
   return person ? {first, last: first, person} : null;
 }

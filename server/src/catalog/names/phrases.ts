@@ -47,7 +47,9 @@ export function isItemEnd(tokens: Token[], last: number): boolean {
 }
 
 export function hasTrailingCue(tokens: Token[], last: number): boolean {
-  if (last + 1 === tokens.length || PUNCTUATION.test(tokens[last + 1].gap)) return false;
+  if (last + 1 === tokens.length || PUNCTUATION.test(tokens[last + 1].gap)) {
+    return false;
+  }
   return TRAILING_CUE.test(
     getWords(tokens, {first: last + 1, last: last + CUE_WORD_COUNT}).join(' '),
   );
@@ -63,7 +65,9 @@ export function isPhraseEnd(tokens: Token[], last: number): boolean {
 
 export function getLeadingCueEvidence(tokens: Token[], first: number): number {
   const previousWord = tokens[first - 1]?.word;
-  if (/[,.!?]/.test(tokens[first].gap) && previousWord !== 'g' && previousWord !== 'eg') return 0;
+  if (/[,.!?]/.test(tokens[first].gap) && previousWord !== 'g' && previousWord !== 'eg') {
+    return 0;
+  }
   const words = getWords(tokens, {first: Math.max(0, first - CUE_WORD_COUNT), last: first - 1});
   const context = words.join(' ');
   return LEADING_CUES.find(([pattern]) => pattern.test(context))?.[1] ?? 0;

@@ -66,10 +66,14 @@ function getTypoPenalty(typed: string, key: string): number {
 function scoreTypos(index: NameIndex, words: string[], onScore: ScoreListener): void {
   const key = words.join('');
   const hasUnknownWord = words.some(word => !index.titleIndexesByWord.has(word));
-  if (index.wellKnownAliases.get(key)?.some(alias => alias.form === 'full')) return;
+  if (index.wellKnownAliases.get(key)?.some(alias => alias.form === 'full')) {
+    return;
+  }
   for (const [aliasKey, aliases] of findTypoMatches(index.wellKnownAliases, key)) {
     const penalty = getTypoPenalty(key, aliasKey) + (hasUnknownWord ? 0 : UNLIKELY_EDIT_PENALTY);
-    for (const {titleIndex, form} of aliases) onScore(titleIndex, FORM_SCORES[form] - penalty);
+    for (const {titleIndex, form} of aliases) {
+      onScore(titleIndex, FORM_SCORES[form] - penalty);
+    }
   }
 }
 
@@ -87,24 +91,32 @@ function scorePrefixes(
   );
   let candidateCount = 0;
   for (const alias of index.aliasesByPrefix.get(bucketKey) ?? []) {
-    if (!alias.key.startsWith(key) || !isAllowed(alias.titleIndex)) continue;
+    if (!alias.key.startsWith(key) || !isAllowed(alias.titleIndex)) {
+      continue;
+    }
     const coverage = (PREFIX_COVERAGE_WEIGHT * key.length) / alias.key.length;
     const formPenalty = (FORM_SCORES.full - FORM_SCORES[alias.form]) / 2;
     const isRespaced = !index.paddedNames[alias.titleIndex].includes(paddedPrefix);
     const penalty = PREFIX_PENALTY + formPenalty + (isRespaced ? OMITTED_SPACE_PENALTY : 0);
     onScore(alias.titleIndex, FORM_SCORES.full - penalty + coverage);
-    if (++candidateCount === CANDIDATES_PER_SOURCE) return;
+    if (++candidateCount === CANDIDATES_PER_SOURCE) {
+      return;
+    }
   }
 }
 
 function scorePeople(index: NameIndex, words: string[], onScore: ScoreListener): void {
   function scorePerson(person: Person, score: number): void {
-    for (const titleIndex of person.titleIndexes) onScore(titleIndex, score);
+    for (const titleIndex of person.titleIndexes) {
+      onScore(titleIndex, score);
+    }
   }
 
   const key = words.join('');
   const namedPerson = index.peopleByKey.get(key);
-  if (namedPerson) scorePerson(namedPerson, words.length > 1 ? PERSON_SCORE : PARTIAL_PERSON_SCORE);
+  if (namedPerson) {
+    scorePerson(namedPerson, words.length > 1 ? PERSON_SCORE : PARTIAL_PERSON_SCORE);
+  }
 
   const tree = index.wellKnownPeople;
   const partialMatches =
@@ -113,7 +125,9 @@ function scorePeople(index: NameIndex, words: string[], onScore: ScoreListener):
   if (!namedPerson && people.length === 0 && key.length >= MIN_PERSON_TYPO_LENGTH) {
     people.push(...[...findTypoMatches(tree, key).values()].flat());
   }
-  for (const person of people) scorePerson(person, PARTIAL_PERSON_SCORE);
+  for (const person of people) {
+    scorePerson(person, PARTIAL_PERSON_SCORE);
+  }
 }
 
 function scoreQuery(
@@ -134,7 +148,9 @@ function scoreQuery(
 }
 
 function getYearPenalty(yearDifference: number): number {
-  if (yearDifference === 0) return 0;
+  if (yearDifference === 0) {
+    return 0;
+  }
   return Math.abs(yearDifference) === 1 ? ADJACENT_YEAR_PENALTY : OTHER_YEAR_PENALTY;
 }
 
@@ -146,11 +162,15 @@ export function searchTitles(
   limit: number,
 ): number[] {
   const words = splitWords(query);
-  if (words.length === 0) return [];
+  if (words.length === 0) {
+    return [];
+  }
 
   const scores = new Map<number, number>();
   function recordScore(titleIndex: number, score: number): void {
-    if (score > (scores.get(titleIndex) ?? -Infinity)) scores.set(titleIndex, score);
+    if (score > (scores.get(titleIndex) ?? -Infinity)) {
+      scores.set(titleIndex, score);
+    }
   }
 
   scoreQuery(names, words, isAllowed, recordScore);

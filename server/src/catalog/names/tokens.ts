@@ -16,7 +16,9 @@ const SENTENCE_END = /[.!?\n]/;
 
 /** Replaces the numbers of "1. Dune 2. Up" with commas of the same length, which keeps all offsets. */
 function replaceListNumbers(text: string): string {
-  if (!/(?:^|\s)1[.)]\s/.test(text)) return text;
+  if (!/(?:^|\s)1[.)]\s/.test(text)) {
+    return text;
+  }
   return text.replace(/(?<=^|\s)\d{1,2}[.)](?=\s)/g, marker => ','.padEnd(marker.length));
 }
 
@@ -28,7 +30,9 @@ export function tokenizeText(sourceText: string): Token[] {
   const tokens: Token[] = [];
   for (const {0: source, index: start} of text.matchAll(SOURCE_WORD)) {
     const word = getNameKey(source);
-    if (word === '') continue;
+    if (word === '') {
+      continue;
+    }
     const gap = text.slice(tokens.at(-1)?.end ?? 0, start);
     const isSentenceStart = tokens.length === 0 || SENTENCE_END.test(gap);
     const hasCapital = hasLowerCaseWord && /^\p{Lu}/u.test(source) && !/^I(?:$|['’])/.test(source);

@@ -55,7 +55,9 @@ function loadRarities(): Map<string, number> {
       rarities.set(word.toLowerCase(), Math.log10(CORPUS_WORD_COUNT / count));
     }
   }
-  for (const word of INFORMAL_WORDS.split(' ')) rarities.set(word, FUNCTION_WORD_RARITY);
+  for (const word of INFORMAL_WORDS.split(' ')) {
+    rarities.set(word, FUNCTION_WORD_RARITY);
+  }
   return rarities;
 }
 
@@ -71,7 +73,9 @@ function isDescriptor(word: string): boolean {
 
 /** Returns -log10 of the word's frequency: about 1.5 for "the", 3 for "love", 5 for "frozen". */
 export function getWordRarity(word: string): number {
-  if (DESCRIPTORS.has(word)) return Math.min(DESCRIPTOR_RARITY, RARITIES.get(word) ?? Infinity);
+  if (DESCRIPTORS.has(word)) {
+    return Math.min(DESCRIPTOR_RARITY, RARITIES.get(word) ?? Infinity);
+  }
   return RARITIES.get(word) ?? (/^\d+s?$/.test(word) ? NUMBER_RARITY : UNKNOWN_WORD_RARITY);
 }
 
@@ -80,7 +84,9 @@ export function getPhraseRarity(words: string[]): number {
   const isDescription =
     words.some(isDescriptor) &&
     words.every(word => isDescriptor(word) || getWordRarity(word) <= FUNCTION_WORD_RARITY);
-  if (isDescription) return FUNCTION_WORD_RARITY + MIN_ADDED_RARITY * (words.length - 1);
+  if (isDescription) {
+    return FUNCTION_WORD_RARITY + MIN_ADDED_RARITY * (words.length - 1);
+  }
 
   // Neighbouring words predict each other, so all but the rarest are discounted.
   const [rarest, ...others] = words.map(getWordRarity).sort((a, b) => b - a);

@@ -45,8 +45,12 @@ function createWordQuery(index: NameIndex, word: string, isPrefix: boolean): Wor
 function countTypos(paddedName: string, queries: WordQuery[]): number | null {
   let typoCount = 0;
   for (const {pattern, typoPatterns} of queries) {
-    if (paddedName.includes(pattern)) continue;
-    if (!typoPatterns.some(typoPattern => paddedName.includes(typoPattern))) return null;
+    if (paddedName.includes(pattern)) {
+      continue;
+    }
+    if (!typoPatterns.some(typoPattern => paddedName.includes(typoPattern))) {
+      return null;
+    }
     typoCount++;
   }
   return typoCount;
@@ -62,7 +66,9 @@ export function findWordMatches(
   const queries = [...new Set(words)]
     .filter(word => !OPTIONAL_WORDS.has(word))
     .map(word => createWordQuery(index, word, word === words.at(-1)));
-  if (queries.length === 0) return [];
+  if (queries.length === 0) {
+    return [];
+  }
   const rarest = queries.reduce((a, b) => (b.titleCount < a.titleCount ? b : a));
 
   const matches: WordMatch[] = [];
@@ -70,8 +76,12 @@ export function findWordMatches(
     const maxLength = matches.length + limitPerTerm;
     for (const titleIndex of titleIndexes) {
       const typoCount = countTypos(index.paddedNames[titleIndex], queries);
-      if (typoCount !== null && isAllowed(titleIndex)) matches.push({titleIndex, typoCount});
-      if (matches.length === maxLength) break;
+      if (typoCount !== null && isAllowed(titleIndex)) {
+        matches.push({titleIndex, typoCount});
+      }
+      if (matches.length === maxLength) {
+        break;
+      }
     }
   }
   return matches;
