@@ -45,6 +45,14 @@ export class Device {
     await this.page.getByRole('button', {name, exact: true}).first().click();
   }
 
+  async pickFile(buttonName: string, fileName: string, text: string) {
+    const chooser = this.page.waitForEvent('filechooser');
+    await this.pressButton(buttonName);
+    await (
+      await chooser
+    ).setFiles({name: fileName, mimeType: 'text/plain', buffer: Buffer.from(text)});
+  }
+
   async openTab(name: 'Home' | 'Search' | 'Chat' | 'Tonight' | 'Taste') {
     await this.page.getByRole('tab', {name}).click();
   }

@@ -45,3 +45,8 @@ export function formatTitleFacts(title: Title, viewerServices: Service[]): strin
 export function formatHour(hour: number): string {
   return `${hour % 12 || 12} ${hour < 12 ? 'am' : 'pm'}`;
 }
+
+/** Returns a date such as "Jan 4, 2027". */
+export function formatDate(date: Date): string {
+  return date.toLocaleDateString('en-US', {year: 'numeric', month: 'short', day: 'numeric'});
+}

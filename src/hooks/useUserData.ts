@@ -2,7 +2,7 @@ import {NavigationContext} from '@react-navigation/native';
 import {useCallback, useContext, useSyncExternalStore} from 'react';
 
 import {getCurrentQueue} from '../domain/queue';
-import type {QueueItem, Settings, UserData} from '../domain/records';
+import {type QueueItem, type Settings, updateSettings, type UserData} from '../domain/records';
 import {useServices} from './useAppContext';
 
 /**
@@ -38,6 +38,11 @@ export function useUserData<Selection>(select: (data: UserData) => Selection): S
 
 export function useSettings(): Settings {
   return useUserData(data => data.settings);
+}
+
+export function useUpdateSettings(): (changes: Partial<Settings>) => void {
+  const {store} = useServices();
+  return changes => store.update(data => updateSettings(data, changes));
 }
 
 export function useQueue(): QueueItem[] {

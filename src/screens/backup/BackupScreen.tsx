@@ -1,9 +1,76 @@
+import {ArchiveIcon} from '@solar-icons/react-native/bold/archive';
+import {ExportIcon} from '@solar-icons/react-native/linear/export';
+import {ImportIcon} from '@solar-icons/react-native/linear/import';
+import {useMutation} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
+import {InlineMessage} from '../../components/InlineMessage';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
+import {ScrollPage} from '../../components/ScrollPage';
+import {toLocalDay} from '../../domain/time';
+import {useAdapters, useServices} from '../../hooks/useAppContext';
+import {useUserData} from '../../hooks/useUserData';
+import {getFileErrorMessage, pickTextFile} from '../../services/pickTextFile';
+import {createBackupText, parseBackupText} from '../../store/backupFile';
 import {tints} from '../../styles/theme';
+import {describeUserData} from './describeUserData';
+import {RestoreSheet} from './RestoreSheet';
+
+const MAX_BACKUP_MEGABYTES = 100;
 
 export function BackupScreen(): ReactElement {
-  return <Screen tint={tints.teal}><ScreenHeader title="Backup" /></Screen>;
+  const {store} = useServices();
+  const adapters = useAdapters();
+  const contents = useUserData(describeUserData);
+  const sharing = useMutation({
+    mutationFn: async () => {
+      const now = new Date();
+      await adapters.shareSheet.shareJsonFile(
+        `duskreel-backup-${toLocalDay(now)}`,
+        await createBackupText(store, now),
+      );
+    },
+  });
+  const picking = useMutation({
+    mutationFn: async () => {
+      const file = await pickTextFile(adapters, MAX_BACKUP_MEGABYTES);
+      return file && parseBackupText(file.text);
+    },
+  });
+
+  const footer = (
+    <>
+      {sharing.isError && <InlineMessage message="Couldn't create the backup. Try again." />}
+      {picking.isError && <InlineMessage message={getFileErrorMessage(picking.error)} />}
+      <Button
+        label="Back up"
+        icon={ExportIcon}
+        isBusy={sharing.isPending}
+        onPress={() => sharing.mutate()}
+      />
+      <Button
+        variant="glass"
+        label="Restore from a file"
+        icon={ImportIcon}
+        isBusy={picking.isPending}
+        onPress={() => picking.mutate()}
+      />
+    </>
+  );
+  return (
+    <Screen tint={tints.teal} tintOpacity={0.7}>
+      <ScreenHeader title="Back up and restore" />
+      <ScrollPage footer={footer}>
+        <EmptyState
+          icon={ArchiveIcon}
+          message="This phone has the only copy"
+          detail={`A backup is one file with your ${contents}, plus your queue, chats and settings. Keep it somewhere private.`}
+        />
+      </ScrollPage>
+      {picking.data && <RestoreSheet backup={picking.data} onClose={picking.reset} />}
+    </Screen>
+  );
 }

@@ -1,0 +1,80 @@
+import {BellIcon} from '@solar-icons/react-native/linear/bell';
+import {EyeClosedIcon} from '@solar-icons/react-native/linear/eye-closed';
+import type {ReactElement} from 'react';
+import {Linking, StyleSheet, View} from 'react-native';
+import {useStore} from 'zustand';
+
+import {Card} from '../../components/Card';
+import {Glyph} from '../../components/Glyph';
+import {InlineMessage} from '../../components/InlineMessage';
+import {Text} from '../../components/Text';
+import {Toggle} from '../../components/Toggle';
+import {useServices} from '../../hooks/useAppContext';
+import {useSettings, useUpdateSettings} from '../../hooks/useUserData';
+import {colors, spacing} from '../../styles/theme';
+import type {ToggleSettingProps} from './SettingsRow';
+
+function ToggleTile({icon, description, ...toggle}: ToggleSettingProps): ReactElement {
+  return (
+    <Card style={styles.tile}>
+      <View style={styles.tileTop}>
+        <Glyph icon={icon} size={24} />
+        <Toggle {...toggle} />
+      </View>
+      <Text variant="section">{toggle.label}</Text>
+      <Text variant="caption" color={colors.textSupporting}>
+        {description}
+      </Text>
+    </Card>
+  );
+}
+
+/** Blind mode and the reminder, which shows as on only while the system permits it. */
+export function ToggleTiles(): ReactElement {
+  const {reminder} = useServices();
+  const {blindMode, reminderOn} = useSettings();
+  const updateSettings = useUpdateSettings();
+  const permission = useStore(reminder.state, state => state.permission);
+
+  function changeReminder(isOn: boolean): void {
+    updateSettings({reminderOn: isOn});
+    if (isOn && permission === 'denied') {
+      Linking.openSettings();
+    } else if (isOn) {
+      reminder.requestPermission();
+    }
+  }
+
+  return (
+    <>
+      <View style={styles.tiles}>
+        <ToggleTile
+          icon={EyeClosedIcon}
+          label="Blind mode"
+          description="Hide posters until you commit"
+          value={blindMode}
+          onChange={isOn => updateSettings({blindMode: isOn})}
+        />
+        <ToggleTile
+          icon={BellIcon}
+          label="Reminder"
+          description="8 pm, if something is queued"
+          value={reminderOn && permission === 'granted'}
+          onChange={changeReminder}
+        />
+      </View>
+      {permission === 'denied' && (
+        <InlineMessage
+          message="Reminders off — enable in system settings"
+          action={{label: 'Open', onPress: () => changeReminder(true)}}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: {flexDirection: 'row', gap: spacing.sm},
+  tile: {flex: 1, gap: spacing.xs, paddingTop: spacing.sm},
+  tileTop: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between'},
+});
