@@ -48,7 +48,7 @@ async function openRepeatedDeck(device: Device, prepare: () => Promise<void>) {
   } as const;
   await device.launchApp({data: createUserData({vibeSessions: [{...session, picks: []}]})});
   await prepare();
-  await device.pressButton(/again|repeat/i);
+  await device.pressButton(/^Repeat last vibe/);
 }
 
 const vibeCheckStates: ScreenState[] = [

@@ -1,5 +1,5 @@
 import type {Title} from '../../src/domain/title';
-import {createQueuedData} from '../support/deckFlows';
+import {createQueuedData} from '../../test/support/queuedData';
 import type {Device} from '../support/device';
 import type {ScreenState} from '../support/screenState';
 

@@ -1,7 +1,3 @@
-import type {UserData} from '../../src/domain/records';
-import {recordSwipe} from '../../src/domain/swipes';
-import type {Title} from '../../src/domain/title';
-import {createSwipe, createUserData} from '../../test/support/factories';
 import type {Device} from './device';
 
 export async function selectOption(device: Device, name: string) {
@@ -35,15 +31,14 @@ export async function dragTopCard({page}: Device, distance: number) {
   await page.mouse.move(x + width / 2 + distance, y + height / 2, {steps: 12});
 }
 
-/** The data of a viewer who swiped each of `titles` right at `savedAt`. */
-export function createQueuedData(
-  titles: Title[],
-  savedAt = new Date(),
-  settings: Partial<UserData['settings']> = {},
-) {
-  const addedAt = savedAt.getTime();
-  const swipes = titles.map(({id, genres}) =>
-    createSwipe({titleId: id, genres, createdAt: addedAt}),
+export async function openQueueFromDeck(device: Device) {
+  await pressButtons(device, ['Back', 'Back']);
+  await device.openTab('Tonight');
+}
+
+/** Returns the reminder's time in the phone's zone, such as "1/8/2027, 20:00:00", or null. */
+export function readScheduledTime({page}: Device) {
+  return page.evaluate(
+    () => window.device.notifier.scheduledTime?.toLocaleString('en-US', {hourCycle: 'h23'}) ?? null,
   );
-  return swipes.reduce(recordSwipe, createUserData({}, settings));
 }

@@ -6,6 +6,8 @@ import {formatClockTime, getEndTime} from './watchTime';
 
 /** The fit assumed for a title that no vibe check ranked today. */
 const NEUTRAL_FIT = 75;
+/** The runtime assumed where the catalog has none. */
+const TYPICAL_RUNTIME_MINUTES = 100;
 const LATE_HOUR = 23;
 /** Before this hour, it is still the previous night. */
 const MORNING_HOUR = 5;
@@ -21,8 +23,8 @@ interface Candidate {
   title: Title;
   fit: number | null;
   taste: number;
-  /** Minutes of viewing after 23:00; null when the runtime is unknown. */
-  lateMinutes: number | null;
+  /** Minutes of viewing after 23:00. */
+  lateMinutes: number;
 }
 
 function findTodaysFit(sessions: VibeSession[], titleId: string, now: Date): number | null {
@@ -36,18 +38,15 @@ function computeMeanWeight({genres}: Title, weights: GenreWeights): number {
   return genres.reduce((sum, genre) => sum + (weights[genre] ?? 0) / genres.length, 0);
 }
 
-function countLateMinutes(title: Title, now: Date): number | null {
-  if (!title.runtimeMinutes) {
-    return null;
-  }
+function countLateMinutes(title: Title, now: Date): number {
   const lateTime = new Date(now.getFullYear(), now.getMonth(), now.getDate(), LATE_HOUR);
   const minutesLeft =
     now.getHours() < MORNING_HOUR ? 0 : (lateTime.getTime() - now.getTime()) / MINUTE_MS;
-  return Math.max(0, title.runtimeMinutes - Math.max(0, minutesLeft));
+  return Math.max(0, (title.runtimeMinutes ?? TYPICAL_RUNTIME_MINUTES) - Math.max(0, minutesLeft));
 }
 
 function computeScore({fit, taste, lateMinutes}: Candidate): number {
-  return (fit ?? NEUTRAL_FIT) + taste - (lateMinutes ?? 0) * POINTS_PER_LATE_MINUTE;
+  return (fit ?? NEUTRAL_FIT) + taste - lateMinutes * POINTS_PER_LATE_MINUTE;
 }
 
 /** Returns one clause for each measure on which `winner` is ahead of its `rivals`. */
@@ -67,7 +66,9 @@ function listAdvantages(
     advantages.push(`is closest to your taste for ${likedGenre.toLowerCase()}`);
   }
   const endTime = getEndTime(title, now);
-  const laterCount = rivals.filter(rival => (rival.lateMinutes ?? 0) > (lateMinutes ?? 0)).length;
+  const laterCount = rivals.filter(
+    rival => rival.title.runtimeMinutes && rival.lateMinutes > lateMinutes,
+  ).length;
   if (endTime && laterCount > 0) {
     const others = laterCount === rivals.length ? 'the rest' : 'some of the rest';
     const verb = title.kind === 'series' ? 'fits an episode in' : 'wraps up';
@@ -94,7 +95,7 @@ export function decideForMe(titles: Title[], data: UserData, now: Date): Verdict
     return {title, reason: "It's the only one in your queue."};
   }
   if (computeScore(winner) === computeScore(rivals[0])) {
-    return {title, reason: 'It was a tie at the top, and you saved this one earlier.'};
+    return {title, reason: 'Too close to call, so your earlier save wins.'};
   }
   const advantages = listAdvantages(winner, rivals, weights, now).slice(-2);
   const summary = advantages.join(' and ') || 'has the best balance of fit, taste and length';

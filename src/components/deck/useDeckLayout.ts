@@ -12,7 +12,7 @@ const CONTROLS_HEIGHT = CONTROL_SIZE + 8;
 /** A name, a line of facts and a reason of three lines. */
 const DETAILS_HEIGHT = 144;
 /** The share of the card's height by which the watermark shows above it. */
-const WATERMARK_SHARE = 0.14;
+const WATERMARK_SHARE = 0.155;
 const MIN_CARD_WIDTH = 150;
 const MAX_CARD_WIDTH_SHARE = 0.72;
 
