@@ -10,7 +10,7 @@ import {diversify} from './diversify.js';
 import type {TitlePredicate} from './filters.js';
 import {createMask} from './indexing/titleAttributes.js';
 import type {Taste} from './taste.js';
-import {getMoodScore, MOOD_THRESHOLD} from './titleTraits.js';
+import {getAppeal, getMoodScore, MOOD_THRESHOLD, MOOD_TRACE_THRESHOLD} from './titleTraits.js';
 import {convertScoreToFit, createVibeScorer, type TitleScorer, type Vibe} from './vibeScore.js';
 
 interface DeckRequest {
@@ -37,11 +37,20 @@ const MIN_SIDE_SCAN_LENGTH = 1000;
 const TASTE_EXPONENTS = {selection: 2.2, fit: 0.35};
 const HOST_TASTE_SHARE = 0.4;
 const PICKS_PER_EXPLORATION = 5;
-/** With a guest, the worse served of the two viewers decides most of the score. */
-const LOWER_SCORE_SHARE = 0.7;
+/** No title on no service reaches this, and no badly rated one. */
+const MIN_EXPLORATION_APPEAL = 0.62;
 
-function hasMood(catalog: Catalog, titleIndex: number, {mood}: Vibe): boolean {
-  return getMoodScore(catalog, titleIndex, mood) >= MOOD_THRESHOLD;
+function hasMood(
+  catalog: Catalog,
+  titleIndex: number,
+  {mood}: Vibe,
+  minScore = MOOD_THRESHOLD,
+): boolean {
+  return getMoodScore(catalog, titleIndex, mood) >= minScore;
+}
+
+function isStreamable(catalog: Catalog, titleIndex: number): boolean {
+  return catalog.ranking.quality.availability[titleIndex] === 1;
 }
 
 function createMatchScorer({ranking}: Catalog, {vibe, guestVibe}: DeckRequest): TitleScorer {
@@ -50,14 +59,8 @@ function createMatchScorer({ranking}: Catalog, {vibe, guestVibe}: DeckRequest): 
     return getHostScore;
   }
   const getGuestScore = createVibeScorer(ranking, guestVibe);
-  return titleIndex => {
-    const hostScore = getHostScore(titleIndex);
-    const guestScore = getGuestScore(titleIndex);
-    return (
-      LOWER_SCORE_SHARE * Math.min(hostScore, guestScore) +
-      (1 - LOWER_SCORE_SHARE) * Math.max(hostScore, guestScore)
-    );
-  };
+  // The geometric mean prefers a fair match for both viewers to a perfect match for one.
+  return titleIndex => Math.sqrt(getHostScore(titleIndex) * getGuestScore(titleIndex));
 }
 
 /** Taste can lower any title, but lifts only one that has the mood and can be streamed. */
@@ -68,8 +71,7 @@ function createAffinityScorer(
   const share = guestVibe ? HOST_TASTE_SHARE : 1;
   return titleIndex => {
     const affinity = share * taste.getAffinity(titleIndex);
-    const canBeLifted =
-      hasMood(catalog, titleIndex, vibe) && catalog.ranking.quality.availability[titleIndex] === 1;
+    const canBeLifted = hasMood(catalog, titleIndex, vibe) && isStreamable(catalog, titleIndex);
     return canBeLifted ? affinity : Math.min(0, affinity);
   };
 }
@@ -98,17 +100,23 @@ function collectCandidates(catalog: Catalog, request: DeckRequest, count: number
     );
   }
   if (guestVibe) {
-    pools.push(
-      takeSidePool(catalog, vibe, isAllowed, index => hasMood(catalog, index, guestVibe)),
-      takeSidePool(catalog, guestVibe, isAllowed, index => hasMood(catalog, index, vibe)),
-    );
+    for (const minScore of [MOOD_THRESHOLD, MOOD_TRACE_THRESHOLD]) {
+      pools.push(
+        takeSidePool(catalog, vibe, isAllowed, index =>
+          hasMood(catalog, index, guestVibe, minScore),
+        ),
+        takeSidePool(catalog, guestVibe, isAllowed, index =>
+          hasMood(catalog, index, vibe, minScore),
+        ),
+      );
+    }
   }
   const candidates = new Set<number>();
   pools.forEach(pool => pool.forEach(titleIndex => candidates.add(titleIndex)));
   return candidates;
 }
 
-/** Titles that have the requested moods and none of the viewer's usual genres. */
+/** Good titles that have the requested moods and none of the viewer's usual genres. */
 function collectExplorationCandidates(catalog: Catalog, request: DeckRequest): number[] {
   const {vibe, guestVibe = vibe, taste, isAllowed} = request;
   if (taste.usualGenres.length === 0) {
@@ -124,7 +132,8 @@ function collectExplorationCandidates(catalog: Catalog, request: DeckRequest): n
       genreMasks[index] !== 0 &&
       (genreMasks[index] & usualMask) === 0 &&
       hasMood(catalog, index, vibe) &&
-      hasMood(catalog, index, guestVibe),
+      hasMood(catalog, index, guestVibe) &&
+      getAppeal(catalog, index) >= MIN_EXPLORATION_APPEAL,
   );
 }
 

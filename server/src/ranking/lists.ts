@@ -1,8 +1,7 @@
 import type {Catalog} from '../catalog/catalog.js';
-import {GENRES, type Genre, type Mood} from '../catalog/vocabulary.js';
+import type {Genre, Mood} from '../catalog/vocabulary.js';
 import {getTitlesByVibe} from './candidates.js';
 import type {TitlePredicate} from './filters.js';
-import {createMask} from './indexing/titleAttributes.js';
 import {createReasonWriter} from './reasons/reasonWriter.js';
 import {getMoodScore, MOOD_TRACE_THRESHOLD} from './titleTraits.js';
 import {convertScoreToFit, createVibeScorer} from './vibeScore.js';
@@ -44,20 +43,18 @@ function takeOnePerFranchise(
   return [...titleByFranchise.values(), ...repeats].slice(0, limit);
 }
 
-/** The most appealing allowed titles of `genre`, or of the whole catalog. */
+/** The best allowed titles of `genre`, or of the whole catalog. */
 export function listGenreTitles(
   catalog: Catalog,
   genre: Genre | undefined,
   isAllowed: TitlePredicate,
   limit: number,
 ): number[] {
-  const {attributes, titlesByAppeal} = catalog.ranking;
-  const genreMask = createMask(GENRES, genre ? [genre] : []);
+  const {titlesByGenre, titlesByAppeal} = catalog.ranking;
   return takeOnePerFranchise(
     catalog,
-    titlesByAppeal,
-    titleIndex =>
-      (attributes.genreMasks[titleIndex] & genreMask) === genreMask && isAllowed(titleIndex),
+    (genre && titlesByGenre.get(genre)) ?? titlesByAppeal,
+    isAllowed,
     limit,
   );
 }

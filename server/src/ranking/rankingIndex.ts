@@ -1,4 +1,5 @@
 import type {CatalogTitle} from '../catalog/catalogTitle.js';
+import type {Genre} from '../catalog/vocabulary.js';
 import {computeAppeal, type Appeal} from './indexing/appeal.js';
 import {
   loadEditorialLabels,
@@ -6,6 +7,7 @@ import {
   type EditorialLabel,
 } from './indexing/editorialLabels.js';
 import {findFranchises, type Franchises} from './indexing/franchises.js';
+import {buildGenreLists} from './indexing/genreLists.js';
 import {computeMoodScores, type MoodScores} from './indexing/moodScores.js';
 import {computeQualityScores, type QualityScores} from './indexing/quality.js';
 import {sortByScore} from './indexing/sortByScore.js';
@@ -25,6 +27,7 @@ export interface RankingIndex {
   tags: TagIndex;
   moods: MoodScores;
   titlesByAppeal: Uint32Array;
+  titlesByGenre: Map<Genre, Uint32Array>;
   titlesByVibeKey: Map<string, Uint32Array>;
 }
 
@@ -41,6 +44,7 @@ export async function buildRankingIndex(
   const terms = await buildTermIndex(titles, labels, titlesByAppeal);
   const tags = await buildTagIndex(labels, editorialLabels, terms, titlesByAppeal);
   const moods = await computeMoodScores({titles, labels, attributes, quality, terms});
+  const titlesByGenre = await buildGenreLists({attributes, appeal, tags, titlesByAppeal});
   const titlesByVibeKey = await buildVibeLists({moods, appeal});
   return {
     attributes,
@@ -52,6 +56,7 @@ export async function buildRankingIndex(
     tags,
     moods,
     titlesByAppeal,
+    titlesByGenre,
     titlesByVibeKey,
   };
 }

@@ -35,6 +35,8 @@ const GENRE_WEIGHT_SMOOTHING = 8;
 const MAX_GENRE_WEIGHT = 20;
 const SHARES = {genreWeights: 0.6, genres: 0.2, tags: 0.5, kind: 0.08};
 const MAX_USUAL_GENRE_COUNT = 4;
+/** About three saves. */
+const MIN_USUAL_GENRE_WEIGHT = 0.15;
 const MIN_USUAL_GENRE_SHARE = 0.5;
 
 /**
@@ -69,9 +71,9 @@ function multiplyGenres(genreMask: number, weights: number[]): number {
 }
 
 function findUsualGenres(weights: number[]): Genre[] {
-  const minWeight = MIN_USUAL_GENRE_SHARE * Math.max(...weights);
+  const minWeight = Math.max(MIN_USUAL_GENRE_WEIGHT, MIN_USUAL_GENRE_SHARE * Math.max(...weights));
   return [...weights.keys()]
-    .filter(genreIndex => weights[genreIndex] > 0 && weights[genreIndex] >= minWeight)
+    .filter(genreIndex => weights[genreIndex] >= minWeight)
     .sort((left, right) => weights[right] - weights[left])
     .slice(0, MAX_USUAL_GENRE_COUNT)
     .map(genreIndex => GENRES[genreIndex]);

@@ -1,4 +1,5 @@
 import type {CatalogTitle} from '../../catalog/catalogTitle.js';
+import {interpolateToOne} from '../math.js';
 import type {EditorialLabel} from './editorialLabels.js';
 import {forEachYielding} from './forEachYielding.js';
 import type {Franchises} from './franchises.js';
@@ -26,15 +27,11 @@ const MIN_QUALITY_FACTOR = 0.55;
 const POOR_RATING_FACTOR = 0.7;
 const MIN_DECENT_ACCLAIM = 0.3;
 const SEQUEL_FACTOR = 0.9;
-const CHILD_FACTOR = 0.96;
+const CHILD_FACTOR = 0.94;
 const PRESCHOOL_FACTOR = 0.85;
 /** A short film does not fill an evening. */
 const SHORT_FILM_FACTOR = 0.8;
 const MAX_SHORT_FILM_MINUTES = 45;
-
-function interpolateToOne(start: number, progress: number): number {
-  return start + (1 - start) * Math.min(1, progress);
-}
 
 function isMadeForChildren(
   {genres, advisory}: CatalogTitle,

@@ -17,7 +17,9 @@ interface Member {
   isNumbered: boolean;
 }
 
-const SUBTITLE_PATTERN = /(?::| [-–] | and the ).*/;
+const LEAD_ACTOR_COUNT = 3;
+/** "Harry Potter and the ..." has a subtitle, and "Beauty and the Beast" has none. */
+const SUBTITLE_PATTERN = /(?::| [-–] |(?<=^(?!The )\S+ \S+) and the ).*/;
 const ARTICLE_PATTERN = /^(?:the|a|an) /;
 const PART_PATTERN = / (?:(?:part|chapter|vol|volume|episode) \w+|ii|iii|iv|vi|vii|viii|ix)$/;
 /** A digit may belong to the name ("Super 8"), so it needs an earlier title of the base name. */
@@ -32,30 +34,48 @@ function createMember(title: CatalogTitle, titleIndex: number): Member {
   return {titleIndex, baseName, isNumbered: baseName !== mainName};
 }
 
+function listPeople({cast, directors}: CatalogTitle): string[] {
+  return [...new Set([...cast.slice(0, LEAD_ACTOR_COUNT), ...directors])];
+}
+
+/** An earlier title with two people in common, or with one and a name that this one extends. */
+function findPredecessor(
+  member: Member,
+  people: string[],
+  membersByPerson: Map<string, Member>,
+): Member | undefined {
+  const earlierMembers = people.flatMap(person => membersByPerson.get(person) ?? []);
+  return earlierMembers.find(
+    (earlier, position) =>
+      member.baseName.startsWith(earlier.baseName) || earlierMembers.indexOf(earlier) < position,
+  );
+}
+
 /**
- * Links titles whose names start with the same word, given in order of release. Two are one
- * franchise when they share their base name, a lead actor or a director.
+ * Links titles whose names start with the same word, given in order of release. A title joins the
+ * franchise of its predecessor, or else of an earlier title with the same base name, such as a remake.
  */
 function linkMembers(
   titles: readonly CatalogTitle[],
   members: Member[],
   {firstTitles, sequelFlags}: Franchises,
 ): void {
-  const firstTitleByKey = new Map<string, number>();
-  for (const {titleIndex, baseName, isNumbered} of members) {
-    const {cast, directors} = titles[titleIndex];
-    const people = [...cast.slice(0, 3), ...directors];
-    const predecessorKeys = DIGIT_PATTERN.test(baseName)
-      ? [baseName.slice(0, -2), ...people]
-      : people;
-    const predecessorKey = predecessorKeys.find(key => firstTitleByKey.has(key));
-    const firstTitle = firstTitleByKey.get(predecessorKey ?? baseName) ?? titleIndex;
+  const membersByName = new Map<string, Member>();
+  const membersByPerson = new Map<string, Member>();
+  for (const member of members) {
+    const {titleIndex, baseName, isNumbered} = member;
+    const people = listPeople(titles[titleIndex]);
+    const predecessor =
+      findPredecessor(member, people, membersByPerson) ??
+      (DIGIT_PATTERN.test(baseName)
+        ? membersByName.get(baseName.replace(DIGIT_PATTERN, ''))
+        : undefined);
+    const relative = predecessor ?? membersByName.get(baseName);
 
-    firstTitles[titleIndex] = firstTitle;
-    sequelFlags[titleIndex] = Number(isNumbered || predecessorKey !== undefined);
-    for (const key of [baseName, ...people]) {
-      firstTitleByKey.set(key, firstTitle);
-    }
+    firstTitles[titleIndex] = relative ? firstTitles[relative.titleIndex] : titleIndex;
+    sequelFlags[titleIndex] = Number(isNumbered || predecessor !== undefined);
+    membersByName.set(baseName, member);
+    people.forEach(person => membersByPerson.set(person, member));
   }
 }
 

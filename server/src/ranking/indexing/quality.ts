@@ -27,7 +27,7 @@ const DOCUMENTARY_RATING_OFFSET = 0.3;
 const ACCLAIM_SHARE = 0.6;
 /** Past this renown, more fame mostly means that the viewer has seen the title. */
 const SATURATED_RENOWN = 0.85;
-const NO_SERVICE_FACTOR = 0.65;
+const NO_SERVICE_FACTOR = 0.6;
 
 function computeAcclaim(title: CatalogTitle, rating: number, voteCount: number): number {
   const offset =

@@ -140,7 +140,7 @@ export const MOOD_PHRASES: Record<Mood, MoodPhrases> = {
   },
   'mind-bending': {
     adjective: 'mind-bending',
-    noun: 'brain-teasing',
+    noun: 'intrigue',
     accent: 'a puzzle inside',
     payoffs: [
       ['a puzzle to sink into slowly', 'it bends your mind without hurrying'],

@@ -13,8 +13,8 @@ export interface ReasonFacts {
   mood: MoodPhrases;
   /** Those of the guest's mood, or else of the title's strongest other mood. */
   otherMood: MoodPhrases | undefined;
-  /** One of the viewer's usual genres that the title has. */
-  usualGenre: Genre | undefined;
+  /** The viewer's usual genres that the title has. */
+  usualGenres: Genre[];
   findRelatedName: () => string | undefined;
   /** Chooses the same option for the same title. */
   choose: (options: readonly string[]) => string;
@@ -28,9 +28,28 @@ const MIN_NOTABLE_VOTE_COUNT = 5000;
 const MAX_SHORT_MOVIE_MINUTES = 100;
 const MAX_SHORT_EPISODE_MINUTES = 35;
 
-function describeGenre(genre: Genre): string {
-  return genre === 'Science Fiction' ? 'sci-fi' : genre.toLowerCase();
-}
+/** Complete "you go for ...". Drama is too broad to mention. */
+const GENRE_NOUNS: Partial<Record<Genre, string>> = {
+  Action: 'action',
+  Adventure: 'adventures',
+  Animation: 'animation',
+  Comedy: 'comedies',
+  Crime: 'crime stories',
+  Documentary: 'documentaries',
+  Family: 'family viewing',
+  Fantasy: 'fantasy',
+  History: 'history',
+  Horror: 'horror',
+  Music: 'music on screen',
+  Mystery: 'mysteries',
+  Reality: 'reality shows',
+  Romance: 'love stories',
+  'Science Fiction': 'sci-fi',
+  Sport: 'sports stories',
+  Thriller: 'thrillers',
+  War: 'war stories',
+  Western: 'westerns',
+};
 
 export const EXPLORATION_PATTERN: ReasonPattern = (premise, {mood, choose}) =>
   `${choose(['A wild card', 'Not your usual', 'A change of scene'])}, but still ${mood.adjective}. ${premise}.`;
@@ -43,9 +62,10 @@ export const TASTE_PATTERNS: ReasonPattern[] = [
     const name = findRelatedName();
     return name && `${premise}. ${capitalize(mood.adjective)}, in the spirit of ${name}.`;
   },
-  (premise, {mood, usualGenre}) =>
-    usualGenre &&
-    `${premise}. ${capitalize(mood.adjective)}, and you do like your ${describeGenre(usualGenre)}.`,
+  (premise, {mood, usualGenres}) => {
+    const genreNoun = usualGenres.map(genre => GENRE_NOUNS[genre]).find(Boolean);
+    return genreNoun && `${premise}. ${capitalize(mood.adjective)}, and you go for ${genreNoun}.`;
+  },
 ];
 
 /** Patterns that state one more fact about the title. */

@@ -71,7 +71,7 @@ function collectFacts(
     editorialTags: catalog.ranking.labels[titleIndex]?.tags,
     mood: MOOD_PHRASES[mood],
     otherMood: otherMood && MOOD_PHRASES[otherMood],
-    usualGenre: taste?.usualGenres.find(genre => title.genres.includes(genre)),
+    usualGenres: taste?.usualGenres.filter(genre => title.genres.includes(genre)) ?? [],
     findRelatedName: () =>
       taste?.likedIndexes.length
         ? findRelatedName(catalog, titleIndex, taste.likedIndexes)
