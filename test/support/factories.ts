@@ -1,5 +1,6 @@
 import {
   createEmptyUserData,
+  type ChatMessage,
   type Settings,
   type Swipe,
   type UserData,
@@ -41,6 +42,20 @@ export function createSwipe(overrides: Partial<Swipe> = {}): Swipe {
     mood: 'cozy',
     genres: ['Family', 'Comedy'],
     decisionMs: 2000,
+    createdAt: Date.now(),
+    ...overrides,
+  };
+}
+
+export function createChatMessage(overrides: Partial<ChatMessage> = {}): ChatMessage {
+  return {
+    id: `message-${overrides.text}`,
+    thread: 'initial',
+    role: 'ai',
+    text: 'A stored reply.',
+    titleIds: [],
+    constraints: [],
+    removedConstraintId: null,
     createdAt: Date.now(),
     ...overrides,
   };

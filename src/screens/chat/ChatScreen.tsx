@@ -4,17 +4,16 @@ import {type ReactElement, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 
-import {EdgeFade} from '../../components/EdgeFade';
 import {IconButton} from '../../components/IconButton';
 import {PromptField} from '../../components/PromptField';
 import {Screen} from '../../components/Screen';
 import {TabHeader} from '../../components/TabHeader';
 import {getThreadMessages, selectChatThread, summarizeThreads} from '../../domain/chat';
-import {useServices} from '../../hooks/useAppContext';
+import {useAdapters, useServices} from '../../hooks/useAppContext';
 import {useTabBarClearance} from '../../hooks/useBottomClearance';
 import {useUserData} from '../../hooks/useUserData';
 import {createId} from '../../services/createId';
-import {colors, spacing, tints} from '../../styles/theme';
+import {colors, spacing, tints, withOpacity} from '../../styles/theme';
 import {MessageList} from './MessageList';
 import {StarterPrompts} from './StarterPrompts';
 import {ThreadSheet} from './ThreadSheet';
@@ -22,8 +21,10 @@ import {useChatPrompt} from './useChatPrompt';
 
 const MAX_MESSAGE_LENGTH = 500;
 const INITIAL_COMPOSER_HEIGHT = 52;
+const FADE_COLORS = [0, 0.85, 1].map(opacity => withOpacity(colors.chatPage, opacity));
 
 export function ChatScreen(): ReactElement {
+  const {Gradient} = useAdapters();
   const {store} = useServices();
   const prompt = useChatPrompt();
   const allMessages = useUserData(data => data.chatMessages);
@@ -90,7 +91,11 @@ export function ChatScreen(): ReactElement {
               bottomClearance={bottomClearance}
             />
           )}
-          <EdgeFade height={bottomClearance} color={colors.chatPage} />
+          <Gradient
+            colors={FADE_COLORS}
+            locations={[0, spacing.lg / bottomClearance, 1]}
+            style={[styles.fade, {height: bottomClearance}]}
+          />
           <View
             onLayout={event => setComposerHeight(event.nativeEvent.layout.height)}
             style={[styles.composer, {bottom: composerBottom}]}>
@@ -118,5 +123,6 @@ export function ChatScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
+  fade: {position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none'},
   composer: {position: 'absolute', left: spacing.md, right: spacing.md},
 });

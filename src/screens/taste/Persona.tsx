@@ -28,6 +28,7 @@ export function Persona({archetype, persona, isStatic = false}: PersonaProps): R
         variant="cardTitle"
         centered
         allowFontScaling={allowFontScaling}
+        adjustsFontSizeToFit={isStatic}
         numberOfLines={isStatic ? 1 : undefined}
         style={styles.archetype}>
         {archetype}

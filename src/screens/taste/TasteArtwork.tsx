@@ -48,6 +48,6 @@ export function TasteArtwork({
 
 const styles = StyleSheet.create({
   artwork: {alignItems: 'center'},
-  watermark: {marginBottom: -spacing.lg},
+  watermark: {marginBottom: -spacing.md},
   posters: {height: POSTER_WIDTH / sizes.posterAspectRatio},
 });

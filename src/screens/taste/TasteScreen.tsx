@@ -41,27 +41,27 @@ export function TasteScreen(): ReactElement {
 
   return (
     <Screen tint={tints.plum}>
-      <TabHeader
-        overline={
-          swipes.length > 0
-            ? `From ${formatCount(swipes.length, 'swipe')}`
-            : 'It grows with every swipe'
-        }
-        title="Your taste"
-        action={
-          hasPersona && (
-            <Button
-              label="Share card"
-              icon={ShareIcon}
-              variant="glass"
-              compact
-              onPress={() => setIsSharing(true)}
-            />
-          )
-        }
-      />
-      {!liked.isLoading && (
-        <ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={{paddingBottom}}>
+      <ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={{paddingBottom}}>
+        <TabHeader
+          overline={
+            swipes.length > 0
+              ? `From ${formatCount(swipes.length, 'swipe')}`
+              : 'It grows with every swipe'
+          }
+          title="Your taste"
+          action={
+            hasPersona && (
+              <Button
+                label="Share card"
+                icon={ShareIcon}
+                variant="glass"
+                compact
+                onPress={() => setIsSharing(true)}
+              />
+            )
+          }
+        />
+        {!liked.isLoading && (
           <FadeIn style={styles.content}>
             <View style={styles.identity}>
               <TasteArtwork archetype={hasPersona ? archetype : ''} likedTitles={liked.titles} />
@@ -71,8 +71,8 @@ export function TasteScreen(): ReactElement {
             {!isUnlocked && <UnlockProgress swipeCount={swipes.length} />}
             <Insights stats={stats} genreWeights={genreWeights} />
           </FadeIn>
-        </ScrollView>
-      )}
+        )}
+      </ScrollView>
       {isSharing && (
         <ShareCardSheet
           content={{archetype, persona, likedTitles: liked.titles, ringValues}}

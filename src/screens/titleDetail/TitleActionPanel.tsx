@@ -1,16 +1,15 @@
 import {CheckCircleIcon as CheckBoldIcon} from '@solar-icons/react-native/bold/check-circle';
-import {ForbiddenCircleIcon as ForbiddenBoldIcon} from '@solar-icons/react-native/bold/forbidden-circle';
 import {MoonStarsIcon} from '@solar-icons/react-native/bold/moon-stars';
 import {CheckCircleIcon} from '@solar-icons/react-native/linear/check-circle';
-import {ForbiddenCircleIcon} from '@solar-icons/react-native/linear/forbidden-circle';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {Button} from '../../components/Button';
 import {StarRating} from '../../components/StarRating';
+import {Text} from '../../components/Text';
 import type {Swipe} from '../../domain/records';
 import type {Title} from '../../domain/title';
-import {spacing} from '../../styles/theme';
+import {colors, spacing} from '../../styles/theme';
 import {useTitleActions} from './useTitleActions';
 
 interface TitleActionPanelProps {
@@ -19,16 +18,10 @@ interface TitleActionPanelProps {
 }
 
 export function TitleActionPanel({title, source}: TitleActionPanelProps): ReactElement {
-  const {
-    isQueued,
-    isWatched,
-    isHidden,
-    stars,
-    toggleQueued,
-    toggleWatched,
-    toggleHidden,
-    setRating,
-  } = useTitleActions(title, source);
+  const {isQueued, isWatched, stars, toggleQueued, toggleWatched, setRating} = useTitleActions(
+    title,
+    source,
+  );
   return (
     <View style={styles.panel}>
       <View style={styles.buttons}>
@@ -49,17 +42,11 @@ export function TitleActionPanel({title, source}: TitleActionPanelProps): ReactE
           style={styles.watchedButton}
         />
       </View>
-      <View style={styles.opinion}>
+      <View style={styles.rating}>
+        <Text variant="caption" color={colors.textSupporting}>
+          {stars > 0 ? 'Your rating' : 'Seen it? Rate it'}
+        </Text>
         <StarRating stars={stars} onRate={setRating} />
-        <Button
-          label={isHidden ? 'Hidden' : 'Not for me'}
-          accessibilityLabel={isHidden ? 'Hidden. Suggest it again' : undefined}
-          icon={isHidden ? ForbiddenBoldIcon : ForbiddenCircleIcon}
-          variant={isHidden ? 'danger' : 'plain'}
-          compact
-          onPress={toggleHidden}
-          style={styles.hideButton}
-        />
       </View>
     </View>
   );
@@ -70,12 +57,12 @@ const styles = StyleSheet.create({
   buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   queueButton: {flexGrow: 100, minWidth: 184, paddingHorizontal: 12},
   watchedButton: {flexGrow: 1, paddingHorizontal: spacing.md},
-  // The margin aligns the first star, which is centred in its touch target, with the gutter.
-  opinion: {
+  // The margin aligns the last star, which is centred in its touch target, with the gutter.
+  rating: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'space-between',
-    marginLeft: -spacing.sm,
+    marginRight: -spacing.sm,
   },
-  hideButton: {paddingHorizontal: spacing.sm},
 });

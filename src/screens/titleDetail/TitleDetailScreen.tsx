@@ -1,12 +1,14 @@
 import {ClapperboardIcon} from '@solar-icons/react-native/bold/clapperboard';
 import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
 
 import {EmptyState} from '../../components/EmptyState';
 import {ErrorState} from '../../components/ErrorState';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import type {ScreenProps} from '../../navigation/routes';
-import {tints} from '../../styles/theme';
+import {spacing, tints} from '../../styles/theme';
+import {HideButton} from './HideButton';
 import {ShareButton} from './ShareButton';
 import {TitleContent} from './TitleContent';
 import {TitleSkeleton} from './TitleSkeleton';
@@ -17,7 +19,16 @@ export function TitleDetailScreen({route, navigation}: ScreenProps<'TitleDetail'
   const state = useTitle(kind, id);
   return (
     <Screen tint={tints.blue}>
-      <ScreenHeader action={state.status === 'loaded' && <ShareButton title={state.title} />} />
+      <ScreenHeader
+        action={
+          state.status === 'loaded' && (
+            <View style={styles.actions}>
+              <HideButton title={state.title} />
+              <ShareButton title={state.title} />
+            </View>
+          )
+        }
+      />
       {/* A link to another title changes the params of this screen, so the key resets its state. */}
       {state.status === 'loaded' && <TitleContent key={id} title={state.title} source={source} />}
       {state.status === 'loading' && <TitleSkeleton />}
@@ -33,3 +44,7 @@ export function TitleDetailScreen({route, navigation}: ScreenProps<'TitleDetail'
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+});

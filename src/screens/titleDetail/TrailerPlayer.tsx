@@ -1,8 +1,8 @@
 import {useIsFocused} from '@react-navigation/native';
 import {PauseIcon} from '@solar-icons/react-native/bold/pause';
 import {PlayIcon} from '@solar-icons/react-native/bold/play';
-import {VolumeCrossIcon} from '@solar-icons/react-native/bold/volume-cross';
-import {VolumeLoudIcon} from '@solar-icons/react-native/bold/volume-loud';
+import {MutedIcon} from '@solar-icons/react-native/linear/muted';
+import {VolumeLoudIcon} from '@solar-icons/react-native/linear/volume-loud';
 import {focusManager} from '@tanstack/react-query';
 import {type ReactElement, type ReactNode, useRef, useState, useSyncExternalStore} from 'react';
 import {StyleSheet, View} from 'react-native';
@@ -90,7 +90,7 @@ export function TrailerPlayer({url, cover, onError}: TrailerPlayerProps): ReactE
           </Text>
         )}
         <IconButton
-          icon={isMuted ? VolumeCrossIcon : VolumeLoudIcon}
+          icon={isMuted ? MutedIcon : VolumeLoudIcon}
           label={isMuted ? 'Unmute trailer' : 'Mute trailer'}
           variant="plain"
           onPress={() => setIsMuted(!isMuted)}

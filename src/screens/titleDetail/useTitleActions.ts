@@ -1,13 +1,5 @@
 import {useToast} from '../../components/Toast';
-import {
-  hideTitle,
-  includesTitle,
-  markWatched,
-  rateTitle,
-  restoreWatched,
-  unhideTitle,
-  unmarkWatched,
-} from '../../domain/library';
+import {markWatched, rateTitle, restoreWatched, unmarkWatched} from '../../domain/library';
 import {removeQueueItem, restoreQueueItem} from '../../domain/queue';
 import type {Swipe} from '../../domain/records';
 import {addToTonight} from '../../domain/swipes';
@@ -20,12 +12,10 @@ import {createId} from '../../services/createId';
 interface TitleActions {
   isQueued: boolean;
   isWatched: boolean;
-  isHidden: boolean;
   /** 0 when unrated. */
   stars: number;
   toggleQueued(): void;
   toggleWatched(): void;
-  toggleHidden(): void;
   setRating(stars: number): void;
 }
 
@@ -38,7 +28,6 @@ export function useTitleActions(title: Title, source: Swipe['source']): TitleAct
   const queueItem = useQueue().find(item => item.titleId === titleId);
   const watchedMark = useUserData(data => data.watched.find(mark => mark.titleId === titleId));
   const rating = useUserData(data => data.ratings.find(record => record.titleId === titleId));
-  const isHidden = useUserData(data => includesTitle(data.hidden, titleId));
 
   function toggleQueued(): void {
     if (queueItem) {
@@ -75,16 +64,6 @@ export function useTitleActions(title: Title, source: Swipe['source']): TitleAct
     });
   }
 
-  function toggleHidden(): void {
-    const unhide = (): void => store.update(data => unhideTitle(data, titleId));
-    if (isHidden) {
-      unhide();
-      return;
-    }
-    store.update(data => hideTitle(data, titleId, new Date()), [title]);
-    showToast({message: "We won't suggest it again", onUndo: unhide});
-  }
-
   function setRating(stars: number): void {
     store.update(data => rateTitle(data, title, stars, new Date()), [title]);
     playHapticTick();
@@ -93,11 +72,9 @@ export function useTitleActions(title: Title, source: Swipe['source']): TitleAct
   return {
     isQueued: queueItem !== undefined,
     isWatched: watchedMark !== undefined,
-    isHidden,
     stars: rating?.stars ?? 0,
     toggleQueued: useDoubleTapGuard(toggleQueued),
     toggleWatched: useDoubleTapGuard(toggleWatched),
-    toggleHidden: useDoubleTapGuard(toggleHidden),
     setRating,
   };
 }
