@@ -1,9 +1,9 @@
 import type {Catalog} from '../../catalog/catalog.js';
+import type {Mood} from '../../catalog/vocabulary.js';
 import type {EditorialLabel} from '../../ranking/indexing/editorialLabels.js';
 import {sortByScore} from '../../ranking/indexing/sortByScore.js';
 import {clamp} from '../../ranking/math.js';
-import {getMoodScore} from '../../ranking/titleTraits.js';
-import {W} from './tune.js';
+import {getMoodScore, isForChildren} from '../../ranking/titleTraits.js';
 
 /** What chat derives from a catalog's ranking index. */
 export interface ChatIndex {
@@ -16,33 +16,41 @@ export interface ChatIndex {
   latestYear: number;
 }
 
+const WEIGHTS = {acclaim: 0.55, renown: 0.45, distinctiveness: 0.12};
+/** Past this, more votes mean that the viewer has seen the title rather than that it is better. */
+const MAX_RENOWN = 0.87;
+/** People recommend a title for standing out, which these moods signal. */
+const DISTINCTIVE_MOODS: Mood[] = ['mind-bending', 'thoughtful', 'quirky', 'dark'];
+const BONUS_BY_TAG = new Map([
+  ['cult classic', 0.03],
+  ['indie', 0.02],
+  ['blockbuster', -0.04],
+  ['superhero', -0.04],
+]);
+const PENALTIES = {old: 0.05, sequel: 0.12, children: 0.06, shortFilm: 0.3, noService: 0.05};
+const LAST_OLD_YEAR = 1969;
 const MIN_FEATURE_MINUTES = 45;
 
 function computePrior(catalog: Catalog, titleIndex: number): number {
-  const {quality, labels, franchises, appeal, attributes} = catalog.ranking;
-  const tags = labels[titleIndex]?.tags;
-  const isShortFilm =
-    attributes.runtimes[titleIndex] < MIN_FEATURE_MINUTES &&
-    catalog.titles[titleIndex].kind === 'movie';
+  const {quality, labels, franchises} = catalog.ranking;
+  const {kind, year, runtimeMinutes} = catalog.titles[titleIndex];
+  const label = labels[titleIndex];
   let prior =
-    W.acclaim * quality.acclaim[titleIndex] +
-    W.renown * Math.min(W.renownCap, quality.renown[titleIndex]);
-  if (tags) {
+    WEIGHTS.acclaim * quality.acclaim[titleIndex] +
+    WEIGHTS.renown * Math.min(MAX_RENOWN, quality.renown[titleIndex]);
+  if (label) {
     prior +=
-      W.depth *
-      Math.max(
-        ...(['mind-bending', 'thoughtful', 'quirky', 'dark'] as const).map(m =>
-          getMoodScore(catalog, titleIndex, m),
-        ),
-      );
-    if (tags.includes('cult classic') || tags.includes('indie')) prior += W.cult;
-    if (tags.includes('blockbuster') || tags.includes('superhero')) prior -= W.blockbuster;
+      WEIGHTS.distinctiveness *
+      Math.max(...DISTINCTIVE_MOODS.map(mood => getMoodScore(catalog, titleIndex, mood)));
+    prior += label.tags.reduce((sum, tag) => sum + (BONUS_BY_TAG.get(tag) ?? 0), 0);
   }
-  if (attributes.years[titleIndex] < 1970) prior -= W.old;
-  prior -= W.sequel * franchises.sequelFlags[titleIndex] + W.child * appeal.childFlags[titleIndex];
-  if (isShortFilm) prior -= 0.3;
-  if (quality.availability[titleIndex] < 1) prior -= 0.05;
-  return clamp(prior * 0.8, 0, 1);
+  if (year <= LAST_OLD_YEAR) prior -= PENALTIES.old;
+  if (franchises.sequelFlags[titleIndex]) prior -= PENALTIES.sequel;
+  if (isForChildren(catalog, titleIndex)) prior -= PENALTIES.children;
+  if (kind === 'movie' && (runtimeMinutes ?? Infinity) < MIN_FEATURE_MINUTES)
+    prior -= PENALTIES.shortFilm;
+  if (quality.availability[titleIndex] < 1) prior -= PENALTIES.noService;
+  return clamp(prior, 0, 1);
 }
 
 function buildChatIndex(catalog: Catalog): ChatIndex {

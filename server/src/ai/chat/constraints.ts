@@ -6,6 +6,7 @@ import {
   type Service,
 } from '../../catalog/vocabulary.js';
 import type {EditorialLabel} from '../../ranking/indexing/editorialLabels.js';
+import {capitalize} from '../../ranking/reasons/capitalize.js';
 import {ENGLISH_SPEAKING_REGION, type Region} from './lexicon/regions.js';
 import type {Topic} from './lexicon/topic.js';
 
@@ -52,8 +53,9 @@ export type Constraint =
   | {type: 'audience'; maxContentRating: ContentRating}
   | {type: 'rating'; min: number};
 
-/** What the latest turn does. The last three get a reply without cards. */
-export type Intent = 'request' | 'refinement' | 'more' | 'greeting' | 'thanks' | 'unclear';
+/** What the latest turn does. Only a `TitleIntent` gets cards. */
+export type Intent = TitleIntent | 'greeting' | 'thanks' | 'unclear';
+type TitleIntent = 'request' | 'refinement' | 'more';
 
 /** A thread, folded into the request that is in force. */
 export interface ChatQuery {
@@ -72,6 +74,10 @@ export interface Chip {
 
 const MAX_LABEL_WORD_COUNT = 3;
 const SERVICE_LIST_FORMAT = new Intl.ListFormat('en-GB', {type: 'disjunction'});
+
+export function isAskingForTitles(intent: Intent): intent is TitleIntent {
+  return intent === 'request' || intent === 'refinement' || intent === 'more';
+}
 
 export function filterConstraints<Type extends Constraint['type']>(
   constraints: readonly Constraint[],
@@ -116,10 +122,6 @@ function formatRuntime({min, max}: RangeConstraint): string {
 function formatRegion({region, isNegated}: RegionConstraint): string {
   if (!isNegated) return region.label;
   return region === ENGLISH_SPEAKING_REGION ? 'International' : `Not ${region.label}`;
-}
-
-export function capitalize(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 function formatExample(name: string, weight: number): string {

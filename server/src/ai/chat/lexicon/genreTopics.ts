@@ -5,7 +5,7 @@ export const GENRE_TOPICS = parseTopicTable(
   `
 action | Action | action-packed; gunfights, martial arts, chase | | explosion, kick ass, kicks ass, ass kicking, shoot em up, action packed, action scene
 animation | Animation | | | animated, cartoon
-anime | Animation | anime; studio ghibli, japan | manga | shonen
+anime | Animation, JP | anime; studio ghibli, japan | manga | shonen
 comedy | Comedy, funny | | | comedic
 crime | Crime | ; gangsters, noir, gritty, heist, detective | | criminal, underworld
 documentaries | Documentary | documentary | | documentary, doc, docu, docuseries, non fiction

@@ -20,7 +20,7 @@ export const REGIONS: Region[] = [
   ENGLISH_SPEAKING_REGION,
   defineRegion('Latin American', 'MX BR AR CL CO PE UY', 'latin american?|south american'),
   defineRegion('American', 'US', '(?<!(?:native|african) )american'),
-  defineRegion('Korean', 'KR', '(?:south )?korean(?! war)|from (?:south )?korea|k ?dramas?'),
+  defineRegion('Korean', 'KR', '(?:south )?korean(?! war)|from (?:south )?korea'),
   defineRegion('Japanese', 'JP', 'japanese|from japan|j(?= horror)'),
   defineRegion('Chinese', 'CN HK TW', 'chinese|from china|mandarin|cantonese|taiwanese'),
   defineRegion('Hong Kong', 'HK'),

@@ -26,7 +26,6 @@ export const REQUEST_WORDS = new Set(
   edit update thanks thx pls plz folks guys anybody anyone whatever nope yeah hmm okay welcome
   minutes hours runtime length rated rating shorter longer newer older picks pick instead surprise random
   ending endings beginning credits throughout overall level proper properly actual cliche cliches generic
-  cheap budget standard benchmark category related regarding towards toward within along beyond besides`.split(
-    /\s+/,
-  ),
+  cheap budget standard benchmark category related regarding towards toward within along beyond besides
+  though although however whether either neither several bunch couple ago`.split(/\s+/),
 );

@@ -17,6 +17,8 @@ export interface Topic {
   negatedLabel: string;
   mood: Mood | undefined;
   genres: Genre[];
+  /** The country that a genre is tied to. */
+  country: string | undefined;
   /** Editorial tags that mean the topic. */
   tags: string[];
   /** Editorial tags that are partial evidence of it. */
@@ -29,7 +31,8 @@ export interface Topic {
   isVerifiable: boolean;
 }
 
-const traitsSchema = z.array(z.enum([...MOODS, ...GENRES]));
+const ANIME_COUNTRY = 'JP';
+const traitsSchema = z.array(z.enum([...MOODS, ...GENRES, ANIME_COUNTRY]));
 
 function splitList(text = ''): string[] {
   return text
@@ -40,7 +43,7 @@ function splitList(text = ''): string[] {
 
 /**
  * Parses one topic a line, from the columns
- * `name / negated label | mood and genres | tags ; related tags | terms | other phrases`.
+ * `name / negated label | mood, genres, country | tags ; related tags | terms | other phrases`.
  */
 export function parseTopicTable(category: TopicCategory, table: string): Topic[] {
   const negation = category === 'mood' || category === 'tone' ? 'Not' : 'No';
@@ -62,6 +65,7 @@ export function parseTopicTable(category: TopicCategory, table: string): Topic[]
         negatedLabel,
         mood: MOODS.find(mood => traits.includes(mood)),
         genres: GENRES.filter(genre => traits.includes(genre)),
+        country: traits.find(trait => trait === ANIME_COUNTRY),
         tags,
         relatedTags: splitList(relatedTagList),
         terms,

@@ -80,7 +80,8 @@ function correctTypo(word: string): string {
   const corrections = [word, singularize(word)].flatMap(form => [
     ...findTypoMatches(phraseWords, form).keys(),
   ]);
-  return corrections.find(correction => correction[0] === word[0]) ?? word;
+  const plausible = corrections.filter(correction => correction[0] === word[0]);
+  return plausible.sort((left, right) => getWordRarity(left) - getWordRarity(right)).at(0) ?? word;
 }
 
 function matchTopicAt(words: string[], start: number): TopicMatch | null {

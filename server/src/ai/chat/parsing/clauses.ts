@@ -23,12 +23,12 @@ export const PERSON_MARKER = 'qqperson';
 
 const SENTENCE_END = /[!?\n]+|\.+(?!\d)/;
 const CLAUSE_END =
-  /[,;:()[\]–—]|\s-\s|\b(?=(?:but|though|although|however|because|so (?:i|we|now)|and (?:now|i|we|im|want|need)|(?<!not (?:really )?)looking for)\b)/;
+  /[,;:()[\]–—]|\s-\s|\b(?=(?:(?<!(?:any|every|no)thing )but|though|although|however|because|so (?:i|we|now)|and (?:now|i|we|im|want|need)|(?<!not (?:really )?)looking for)\b)/;
 const GREETING =
   /^(?:(?:hi|hey|hello|yo|request|suggestions?|help|ok|so|all|guys|everyone|there|reddit)(?: |$))*$/;
 /** The commas of "no gore, ghosts or zombies" must not end the negation. */
 const NEGATED_LIST =
-  /\b(?:no|not|without|nothing|hate|avoid) [\w -]{1,25}(?:, ?(?!no\b|not\b)[\w -]{1,20})+,? (?:or|nor|etc)\b/g;
+  /\b(?:no|not|without|nothing|hate|avoid) [\w -]{1,25}(?:, ?(?!(?:no|not|on|in|with|for|from|just|but|and|i|something|preferably|maybe)\b)[\w -]{1,20}){1,5},? (?:or|nor|etc)\b/g;
 /** A run of capitalized words, which is a name that no index knows. */
 const UNKNOWN_NAME =
   /(?!I['’]|(?:Any|Best|Good|No|Not|Some|Need|Want|Like|Loved?|Liked|Seen|Just|Think|Movies?|Films?|Preferably|Also|Something|More|Nothing)\b)\p{Lu}[\p{Ll}'’]+(?: (?:(?:of|the|in|on|for|a) )*(?!I['’])\p{Lu}[\p{Ll}'’]+)+|(?<= )\p{Lu}\p{Ll}+['’]s(?= (?:movies|films|\d))/gu;
@@ -60,11 +60,12 @@ function maskReferences(text: string, {examples, people}: References): string {
   );
 }
 
-/** Spells out the symbols that normalization would drop. */
+/** Drops forum markup, and spells out shorthand and the symbols that normalization would lose. */
 function expandSymbols(text: string): string {
   return text
     .replace(/^\W*(?:request|suggest(?:ion)?|req)s?\b\W*(?=\p{L})/iu, '')
     .replace(/&amp;/g, 'and')
+    .replace(/\bk[ -]?dramas?\b/gi, 'korean series')
     .replace(/https?:\/\/\S+/g, ' ')
     .replace(/\b(?:e\.g|i\.e)\.?/gi, 'like')
     .replace(/<=? ?(?=\d)(?!3\b)/g, ' under ')

@@ -2,7 +2,7 @@ const NEGATOR =
   '(?:no|not|non|nothing|none|never|without|less|minus|except|excluding|exclude|avoid|avoiding|skip|neither|nor|isnt|arent|dont|doesnt|didnt|cant stand|cant handle|cant do|cant watch|hates?|hated|dislikes?|(?:tired|sick|instead) of|(?:rather|other) than|(?:anything|everything) but|away from|low on|light on|little to no|too)';
 /** Words that may stand between a negator and its object. Any other word ends the negation. */
 const FILLER =
-  '(?:a|an|the|any|too|so|very|really|that|thats|overly|super|much|many|more|lots?|of|all|big|huge|fan|into|in|on|for|with|about|from|to|be|is|are|it|want|wanna|need|like|enjoy|care|looking|interested|mood|keen|watch|see|have|has|involve|involving|contain|rely|relying|something|anything|movies?|films?|shows?|stuff|excessive|extreme|cheap|gratuitous|especially|particularly|please|or|nor|and|ruledout)';
+  '(?:a|an|as|the|any|too|so|very|really|that|thats|overly|super|much|many|more|lots?|of|all|big|huge|fan|into|in|on|for|with|about|from|to|be|is|are|it|want|wanna|need|like|enjoy|care|looking|interested|mood|keen|watch|see|have|has|involve|involving|contain|rely|relying|something|anything|movies?|films?|shows?|stuff|excessive|extreme|cheap|gratuitous|especially|particularly|please|or|nor|and|ruledout)';
 const NEGATION = new RegExp(`\\b${NEGATOR}(?: ${FILLER}){0,7} ?$`);
 const TRAILING_NEGATION =
   /^ ?(?:free\b|(?:\w+ )?(?:(?:is|are) not|isnt|arent) (?:really )?(?:my|for me|our))/;

@@ -3,7 +3,6 @@ import {getWordRarity} from '../../../catalog/names/wordRarity.js';
 import type {Constraint, PersonConstraint, TopicConstraint} from '../constraints.js';
 import {REQUEST_WORDS} from '../lexicon/requestWords.js';
 import {matchTopics} from '../lexicon/topicLookup.js';
-import {W} from '../tune.js';
 import {PERSON_MARKER, TITLE_MARKER, type Clause} from './clauses.js';
 import {CONSUMED_MARKER, extractFilters} from './filterRules.js';
 import {isNegatedPhrase, NEGATED_MARKER} from './negation.js';
@@ -17,7 +16,10 @@ export interface ParsedClause {
   weight: number;
 }
 
+const BODY_WEIGHT = 0.7;
+const MIN_PLOT_WORD_RARITY = 3.5;
 const ASIDE_WEIGHT = 0.25;
+const NUMBER_OR_ADVERB = /^\d|.{4}ly$/;
 const INFLECTION = /(?<=.{2})(?:e?s|ed|ing)$/;
 const MARKER = new RegExp(
   `^(?:${[TITLE_MARKER, PERSON_MARKER, CONSUMED_MARKER, NEGATED_MARKER].join('|')})`,
@@ -34,7 +36,7 @@ function getClauseWeight({role, isHeadline, text}: Clause): number {
   const isAboutViewing =
     role === 'anecdote' && /\b(?:saw|seen|watched|finished|binged)\b/.test(text);
   if (role !== 'request' && !isAboutViewing) return ASIDE_WEIGHT;
-  return isHeadline ? 1 : W.body;
+  return isHeadline ? 1 : BODY_WEIGHT;
 }
 
 /** Reads the topics and people of `words`, and replaces each with a marker. */
@@ -80,17 +82,20 @@ function extractSubjects(
   return {topics, people};
 }
 
+/** Rates an inflected word by its base form, so that "goes" is as common as "go". */
+function getBaseRarity(word: string): number {
+  return Math.min(
+    ...[word, word.replace(INFLECTION, ''), word.replace(INFLECTION, 'e')].map(getWordRarity),
+  );
+}
+
 function listPlotWords(words: string[]): string[] {
   return words.filter(
     (word, index) =>
-      Math.min(
-        getWordRarity(word),
-        getWordRarity(word.replace(INFLECTION, '')),
-        getWordRarity(word.replace(INFLECTION, 'e')),
-      ) >= W.wordRarity &&
       !REQUEST_WORDS.has(word) &&
       !MARKER.test(word) &&
-      !/^\d|.{4}ly$/.test(word) &&
+      !NUMBER_OR_ADVERB.test(word) &&
+      getBaseRarity(word) >= MIN_PLOT_WORD_RARITY &&
       !isNegatedPhrase(words.slice(0, index).join(' ')),
   );
 }

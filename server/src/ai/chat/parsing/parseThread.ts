@@ -45,54 +45,84 @@ function mergeConstraints(catalog: Catalog, constraints: Constraint[]): Constrai
   ];
 }
 
-function applyTurn(
-  catalog: Catalog,
-  state: ThreadState,
-  {text, removedConstraintId, replyIndexes}: UserTurn,
-  turn: Turn | null,
-): ThreadState {
-  if (!turn) {
-    const constraints = state.constraints.filter(
-      constraint => getConstraintId(catalog, constraint) !== removedConstraintId,
-    );
-    return {...state, intent: 'refinement', constraints};
-  }
-  if (turn.intent !== 'request' && turn.intent !== 'refinement')
-    return {...state, intent: turn.intent};
-
-  const isRefinement = turn.intent === 'refinement';
-  const base = isRefinement ? state : createState(replyIndexes.length);
-  const followUp = isRefinement
-    ? parseFollowUp(catalog, normalizeName(text), base.constraints, replyIndexes.at(-1) ?? [])
-    : {constraints: [], isAskingForMore: false};
-  const added = [...turn.constraints, ...followUp.constraints];
-  const isFirstRequest = state.constraints.length === 0 && replyIndexes.length === 0;
-  return {
-    ...base,
-    intent:
-      !isRefinement || isFirstRequest
-        ? 'request'
-        : followUp.isAskingForMore
-          ? 'more'
-          : 'refinement',
-    constraints: mergeConstraints(catalog, [...base.constraints, ...added]),
-    skippedIndexes: [
-      ...base.skippedIndexes,
-      ...filterConstraints(added, 'title').map(({titleIndex}) => titleIndex),
-      ...(followUp.isAskingForMore ? replyIndexes.slice(base.earlierReplyCount).flat() : []),
-    ],
-    isLongPost: turn.isLongPost,
-  };
-}
-
 function createState(earlierReplyCount: number): ThreadState {
   return {
-    intent: 'unclear',
+    intent: 'request',
     constraints: [],
     skippedIndexes: [],
     isLongPost: false,
     earlierReplyCount,
   };
+}
+
+function addConstraints(catalog: Catalog, state: ThreadState, added: Constraint[]): ThreadState {
+  return {
+    ...state,
+    constraints: mergeConstraints(catalog, [...state.constraints, ...added]),
+    skippedIndexes: [
+      ...state.skippedIndexes,
+      ...filterConstraints(added, 'title').map(({titleIndex}) => titleIndex),
+    ],
+  };
+}
+
+function applyRefinement(
+  catalog: Catalog,
+  state: ThreadState,
+  {text, replyIndexes}: UserTurn,
+  turn: Turn,
+): ThreadState {
+  const followUp = parseFollowUp(
+    catalog,
+    normalizeName(text),
+    state.constraints,
+    replyIndexes.at(-1) ?? [],
+  );
+  const isFirstRequest = state.constraints.length === 0 && replyIndexes.length === 0;
+  const base: ThreadState = followUp.isAskingForMore
+    ? {
+        ...state,
+        intent: 'more',
+        constraints: state.constraints.filter(({type}) => type !== 'previousPicks'),
+        skippedIndexes: [
+          ...state.skippedIndexes,
+          ...replyIndexes.slice(state.earlierReplyCount).flat(),
+        ],
+      }
+    : {...state, intent: 'refinement'};
+  const refined = addConstraints(catalog, base, [...turn.constraints, ...followUp.constraints]);
+  return {
+    ...refined,
+    intent: isFirstRequest ? 'request' : base.intent,
+    isLongPost: state.isLongPost && followUp.isAskingForMore,
+  };
+}
+
+/** `turn` is null where the viewer removed a chip. */
+function applyTurn(
+  catalog: Catalog,
+  state: ThreadState,
+  userTurn: UserTurn,
+  turn: Turn | null,
+): ThreadState {
+  if (!turn) {
+    const constraints = state.constraints.filter(
+      constraint => getConstraintId(catalog, constraint) !== userTurn.removedConstraintId,
+    );
+    return {...state, intent: 'refinement', constraints};
+  }
+  switch (turn.intent) {
+    case 'request':
+      return addConstraints(
+        catalog,
+        {...createState(userTurn.replyIndexes.length), isLongPost: turn.isLongPost},
+        turn.constraints,
+      );
+    case 'refinement':
+      return applyRefinement(catalog, state, userTurn, turn);
+    default:
+      return {...state, intent: turn.intent};
+  }
 }
 
 /** Folds the thread into the request in force: the latest new request and the refinements after it. */

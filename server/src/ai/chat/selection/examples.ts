@@ -2,7 +2,6 @@ import type {Catalog} from '../../../catalog/catalog.js';
 import {MOODS, type Kind} from '../../../catalog/vocabulary.js';
 import type {EditorialLabel} from '../../../ranking/indexing/editorialLabels.js';
 import {
-  addRow,
   forEachRowEntry,
   getRowColumns,
   multiplyRow,
@@ -10,7 +9,6 @@ import {
 } from '../../../ranking/indexing/sparseMatrix.js';
 import type {TitleScorer} from '../../../ranking/vibeScore.js';
 import type {Constraint, PersonConstraint} from '../constraints.js';
-import {W} from '../tune.js';
 
 /** A title to resemble or, with a negative `weight`, to differ from. */
 export interface Example {
@@ -29,22 +27,8 @@ const PREVIOUS_PICK_WEIGHT = 0.6;
 const TITLES_PER_DIRECTOR = 3;
 const DIRECTOR_TITLE_WEIGHT = 0.35;
 const TAG_POSITION_DECAY = 0.05;
-/** Facts about a production, which two titles can share without feeling alike. */
-const INCIDENTAL_TAGS = [
-  'based on a book',
-  'sequel',
-  'remake',
-  'new york',
-  'los angeles',
-  'london',
-  'female lead',
-  'ensemble',
-  'blockbuster',
-  'classic',
-  'siblings',
-  'fatherhood',
-  'family',
-];
+/** The weight of alike moods, relative to that of alike tags. */
+const MOOD_WEIGHT = 0.45;
 
 function createListedExample(
   {titles, ranking}: Catalog,
@@ -118,23 +102,19 @@ export function createLikenessScorer(
   {ranking}: Catalog,
   examples: readonly Example[],
 ): TitleScorer {
-  const {vectors, relatedTags, idByTag} = ranking.tags;
+  const {vectors} = ranking.tags;
   const tagProfile = new Float32Array(vectors.columnCount);
   const moodProfile = new Float32Array(MOODS.length);
   for (const {tags, moods, weight} of examples) {
     for (const [tagId, value] of tags) {
       tagProfile[tagId] += Math.abs(weight) * value;
-      addRow(relatedTags, tagId, W.related * Math.abs(weight) * value, tagProfile);
     }
     moodProfile.forEach(
       (_, moodIndex) => (moodProfile[moodIndex] += Math.abs(weight) * moods[moodIndex]),
     );
   }
-  for (const tagId of INCIDENTAL_TAGS.flatMap(tag => idByTag.get(tag) ?? []))
-    tagProfile[tagId] *= W.generic;
-  const tagScale =
-    W.tagSim / (Math.sqrt(tagProfile.reduce((sum, value) => sum + value * value, 0)) || 1);
-  const moodScale = W.moodSim / (Math.hypot(...moodProfile) || 1);
+  const tagScale = 1 / (Math.sqrt(tagProfile.reduce((sum, value) => sum + value * value, 0)) || 1);
+  const moodScale = MOOD_WEIGHT / (Math.hypot(...moodProfile) || 1);
   const moodScores = ranking.moods.scores;
 
   return titleIndex => {

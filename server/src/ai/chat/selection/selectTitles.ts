@@ -1,14 +1,20 @@
 import type {Catalog} from '../../../catalog/catalog.js';
-import {takeAllowed} from '../../../ranking/candidates.js';
+import {takeAllowed, type ScoredTitle} from '../../../ranking/candidates.js';
 import {diversify} from '../../../ranking/diversify.js';
 import {createTitleFilter, type TitlePredicate} from '../../../ranking/filters.js';
 import {isFamilySafe} from '../../../ranking/similar.js';
 import {isForChildren} from '../../../ranking/titleTraits.js';
 import type {Preferences} from '../../../routes/schemas.js';
 import {getChatIndex} from '../chatIndex.js';
-import {filterConstraints, type ChatQuery, type Constraint} from '../constraints.js';
+import {
+  filterConstraints,
+  isAskingForTitles,
+  type ChatQuery,
+  type Constraint,
+} from '../constraints.js';
 import {createCriterion, type Criterion} from './criteria.js';
-import {scoreCandidates} from './scoring.js';
+import {isForYoungAudience} from './scoreTerms.js';
+import {scoreTitles} from './scoring.js';
 
 export interface Selection {
   /** Best first. */
@@ -20,8 +26,6 @@ export interface Selection {
 }
 
 export const CARD_COUNT = 5;
-/** The best-known allowed titles that are scored. A selective filter reaches the long tail. */
-const CANDIDATE_COUNT = 2500;
 /** When nothing matches, a constraint of an earlier type is given up first. */
 const RELAXATION_ORDER: Constraint['type'][] = [
   'runtime',
@@ -36,8 +40,8 @@ const RELAXATION_ORDER: Constraint['type'][] = [
   'audience',
 ];
 
-function combineFilters(isPreferred: TitlePredicate, criteria: Criterion[]): TitlePredicate {
-  const filters = [...criteria.flatMap(({isAllowed}) => isAllowed ?? []), isPreferred];
+function combineFilters(baseFilter: TitlePredicate, criteria: Criterion[]): TitlePredicate {
+  const filters = [...criteria.flatMap(({isAllowed}) => isAllowed ?? []), baseFilter];
   return titleIndex => {
     for (const isAllowed of filters) {
       if (!isAllowed(titleIndex)) return false;
@@ -49,11 +53,11 @@ function combineFilters(isPreferred: TitlePredicate, criteria: Criterion[]): Tit
 /** Returns the filter to give up: the first whose removal is enough, or else the first of all. */
 function findBlockingCriterion(
   catalog: Catalog,
-  isPreferred: TitlePredicate,
+  baseFilter: TitlePredicate,
   criteria: Criterion[],
 ): Criterion | undefined {
   const hasMatch = (remaining: Criterion[]): boolean =>
-    takeAllowed(getChatIndex(catalog).titlesByPrior, combineFilters(isPreferred, remaining), 1)
+    takeAllowed(getChatIndex(catalog).titlesByPrior, combineFilters(baseFilter, remaining), 1)
       .length > 0;
   if (!hasMatch([])) return undefined;
   const filters = criteria
@@ -69,9 +73,48 @@ function findBlockingCriterion(
   );
 }
 
-function hasOnlyChildrensExamples(catalog: Catalog, constraints: Constraint[]): boolean {
+/** "Like Paddington" and nothing else must not bring up adult horror. */
+function isLikeChildrensTitles(catalog: Catalog, constraints: Constraint[]): boolean {
   const liked = filterConstraints(constraints, 'title').filter(({weight}) => weight > 0);
-  return liked.length > 0 && liked.every(({titleIndex}) => isForChildren(catalog, titleIndex));
+  return (
+    liked.length > 0 &&
+    liked.every(({titleIndex}) => isForChildren(catalog, titleIndex)) &&
+    !constraints.some(({type}) => type === 'topic' || type === 'unlistedTitle')
+  );
+}
+
+function isChildFriendlyRequest(
+  catalog: Catalog,
+  constraints: Constraint[],
+  {maxContentRating}: Preferences,
+): boolean {
+  const genres = filterConstraints(constraints, 'topic').flatMap(({topic, isNegated}) =>
+    isNegated ? [] : topic.genres,
+  );
+  return (
+    maxContentRating === 'G' ||
+    maxContentRating === 'PG' ||
+    constraints.some(isForYoungAudience) ||
+    genres.some(genre => genre === 'Animation' || genre === 'Family') ||
+    filterConstraints(constraints, 'title').some(
+      ({titleIndex, weight}) => weight > 0 && isForChildren(catalog, titleIndex),
+    )
+  );
+}
+
+/** The filter that no constraint and no relaxation can lift. */
+function createBaseFilter(
+  catalog: Catalog,
+  query: ChatQuery,
+  preferences: Preferences,
+): TitlePredicate {
+  const skippedIndexes = new Set(query.skippedIndexes);
+  const isSuggestible = createTitleFilter(catalog, preferences);
+  const isForFamily = isLikeChildrensTitles(catalog, query.constraints);
+  return titleIndex =>
+    isSuggestible(titleIndex) &&
+    !skippedIndexes.has(titleIndex) &&
+    (!isForFamily || isFamilySafe(catalog, titleIndex));
 }
 
 /**
@@ -84,57 +127,33 @@ export function selectTitles(
   preferences: Preferences,
   count = CARD_COUNT,
 ): Selection {
-  if (query.intent === 'greeting' || query.intent === 'thanks' || query.intent === 'unclear') {
+  if (!isAskingForTitles(query.intent)) {
     return {titleIndexes: [], constraints: query.constraints, blockingConstraint: null};
   }
-  const skippedIndexes = new Set(query.skippedIndexes);
-  const isSuggestible = createTitleFilter(catalog, preferences);
-  const isForFamily =
-    hasOnlyChildrensExamples(catalog, query.constraints) &&
-    !query.constraints.some(({type}) => type === 'topic');
-  const isPreferred: TitlePredicate = titleIndex =>
-    isSuggestible(titleIndex) &&
-    !skippedIndexes.has(titleIndex) &&
-    (!isForFamily || isFamilySafe(catalog, titleIndex));
-
+  const {isLongPost} = query;
+  const baseFilter = createBaseFilter(catalog, query, preferences);
   let criteria = query.constraints.map(constraint => createCriterion(catalog, constraint));
-  const findCandidates = (): number[] =>
-    takeAllowed(
-      getChatIndex(catalog).titlesByPrior,
-      combineFilters(isPreferred, criteria),
-      CANDIDATE_COUNT,
-    );
-  let candidates = findCandidates();
+  const scoreMatches = (): ScoredTitle[] =>
+    scoreTitles(catalog, {
+      criteria,
+      isAllowed: combineFilters(baseFilter, criteria),
+      isLongPost,
+      tasteProfile: preferences.tasteProfile,
+    });
+
+  let scoredTitles = scoreMatches();
   let blockingConstraint: Constraint | null = null;
-  while (candidates.length === 0) {
-    const blocking = findBlockingCriterion(catalog, isPreferred, criteria);
+  while (scoredTitles.length === 0) {
+    const blocking = findBlockingCriterion(catalog, baseFilter, criteria);
     blockingConstraint ??= blocking?.constraint ?? null;
-    if (!blocking || !query.isLongPost || blocking.constraint.type === 'audience') break;
+    // An age limit protects someone, so only the viewer may remove it.
+    if (!blocking || !isLongPost || blocking.constraint.type === 'audience') break;
     criteria = criteria.filter(criterion => criterion !== blocking);
-    candidates = findCandidates();
+    scoredTitles = scoreMatches();
   }
 
   const constraints = criteria.map(({constraint}) => constraint);
-  const isChildFriendly =
-    isForFamily ||
-    preferences.maxContentRating === 'G' ||
-    preferences.maxContentRating === 'PG' ||
-    constraints.some(
-      c =>
-        c.type === 'audience' ||
-        (c.type === 'topic' &&
-          !c.isNegated &&
-          c.topic.genres.some(genre => genre === 'Animation' || genre === 'Family')),
-    );
-  const scoredTitles = scoreCandidates(
-    catalog,
-    candidates,
-    criteria,
-    preferences.tasteProfile,
-    query.isLongPost,
-  );
-  const titleIndexes = diversify(catalog, scoredTitles, count, {isChildFriendly}).map(
-    ({titleIndex}) => titleIndex,
-  );
-  return {titleIndexes, constraints, blockingConstraint};
+  const isChildFriendly = isChildFriendlyRequest(catalog, constraints, preferences);
+  const cards = diversify(catalog, scoredTitles, count, {isChildFriendly});
+  return {titleIndexes: cards.map(({titleIndex}) => titleIndex), constraints, blockingConstraint};
 }

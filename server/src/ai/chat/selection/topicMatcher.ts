@@ -5,17 +5,18 @@ import {getPhraseTerm} from '../../../ranking/indexing/termIndex.js';
 import {createMask} from '../../../ranking/indexing/titleAttributes.js';
 import type {TitleScorer} from '../../../ranking/vibeScore.js';
 import type {Topic} from '../lexicon/topic.js';
-import {W} from '../tune.js';
 
 /** The strength from which a title counts as having a topic. */
 export const TOPIC_THRESHOLD = 0.4;
 
+/** Related tags count for more where a topic has no tag of its own. */
+const TAG_STRENGTHS = {own: 0.85, related: 0.2, onlyRelated: 0.35};
 const EVIDENCE_SCALE = 255;
 /** The weights in a unit-length row from which a tag or a term is central to a title. */
 const CENTRAL_TAG_WEIGHT = 0.36;
 const CENTRAL_TERM_WEIGHT = 0.25;
 /** An editorial label is complete, so a word that it does not confirm is probably incidental. */
-const LABELLED_EVIDENCE = {tag: 1, term: 0.4};
+const LABELLED_EVIDENCE = {tag: 1, term: 0.36};
 const UNLABELLED_EVIDENCE = {tag: 0.55, term: 0.7};
 
 /** By `titleIndex`, from 0 to `EVIDENCE_SCALE`: how clearly tags and terms show the topic. */
@@ -36,8 +37,10 @@ function collectEvidence({ranking}: Catalog, topic: Topic): Uint8Array {
       );
     });
   };
-  topic.tags.forEach(tag => addTag(tag, 0.85));
-  topic.relatedTags.forEach(tag => addTag(tag, topic.tags.length > 0 ? W.relTag * 0.6 : W.relTag));
+  topic.tags.forEach(tag => addTag(tag, TAG_STRENGTHS.own));
+  topic.relatedTags.forEach(tag =>
+    addTag(tag, topic.tags.length > 0 ? TAG_STRENGTHS.related : TAG_STRENGTHS.onlyRelated),
+  );
   for (const termId of new Set(topic.terms.map(term => terms.idByTerm.get(getPhraseTerm(term))))) {
     if (termId === undefined) continue;
     forEachRowEntry(terms.postings, termId, (titleIndex, value) => {
@@ -59,15 +62,20 @@ export function createTopicMatcher(catalog: Catalog, topic: Topic): TitleScorer 
   const genreMask = createMask(GENRES, topic.genres);
   const moodIndex = topic.mood ? MOODS.indexOf(topic.mood) : -1;
   const hasTrait = genreMask !== 0 || moodIndex >= 0;
-  const {category} = topic;
+  const {category, country} = topic;
+  const moodShare = topic.tags.length > 0 ? 0.5 : 1;
 
   return titleIndex => {
     const shown = evidence[titleIndex] / EVIDENCE_SCALE;
     const mood = moodIndex < 0 ? 0 : moodScores[titleIndex * MOODS.length + moodIndex];
     const sharedGenres = genreMasks[titleIndex] & genreMask;
     if (category === 'genre') {
-      if (sharedGenres !== genreMask) return 0.3 * Math.max(shown, mood);
-      const typicality = moodIndex < 0 ? 0.4 + 0.6 * shown : 0.7 * mood + 0.3 * shown;
+      const hasGenres =
+        sharedGenres === genreMask &&
+        (!country || catalog.titles[titleIndex].countries.includes(country));
+      if (!hasGenres) return 0.3 * Math.max(shown, mood);
+      const typicality =
+        moodIndex < 0 ? 0.4 + 0.6 * shown : moodShare * mood + (1 - moodShare) * shown;
       return TOPIC_THRESHOLD + (1 - TOPIC_THRESHOLD) * typicality;
     }
     const trait = Math.max(mood, sharedGenres === 0 ? 0 : 0.7);

@@ -5,7 +5,12 @@ import {resolveTitleIds} from '../../../ranking/filters.js';
 import {describePremise} from '../../../ranking/reasons/premise.js';
 import type {ChatRequest} from '../../../routes/ai.contract.js';
 import {formatList} from '../../genreWording.js';
-import {getConstraintLabel, type ChatQuery, type Constraint} from '../constraints.js';
+import {
+  getConstraintLabel,
+  isAskingForTitles,
+  type ChatQuery,
+  type Constraint,
+} from '../constraints.js';
 import {CARD_COUNT, type Selection} from '../selection/selectTitles.js';
 import {describeCards} from './describeCards.js';
 import {listLeads, listOpenings} from './openings.js';
@@ -23,7 +28,7 @@ const QUESTIONS = {
   ],
   thanks: ['Enjoy! Want anything else lined up?', 'Any time. Shall I look for anything else?'],
   unclear: [
-    'I didn’t catch a movie wish in that. What mood are you in, or what did you love lately?',
+    'I didn’t quite catch that. What mood are you in, or what did you love lately?',
     'I only know movies and series, I’m afraid. Are you after something funny, tense or cozy?',
     'You’ve lost me there. Can you give me a mood, a genre or a title you liked?',
   ],
@@ -77,7 +82,7 @@ function explainEmptyResult(
     query.intent === 'more'
       ? `That’s all I have${scope} for this one.`
       : `Nothing${scope} fits all of that.`;
-  return `${problem} Remove ${label} and I’ll look again.`;
+  return `${problem} Try removing ${label}.`;
 }
 
 function listOpeningOptions(
@@ -124,7 +129,7 @@ export function composeText(
     const seed = crc32(`${request.message} ${request.previousMessages?.length} ${options[0]}`);
     return options[seed % options.length];
   };
-  if (query.intent === 'greeting' || query.intent === 'thanks' || query.intent === 'unclear') {
+  if (!isAskingForTitles(query.intent)) {
     return choose(QUESTIONS[query.intent]);
   }
   if (titleIndexes.length === 0)

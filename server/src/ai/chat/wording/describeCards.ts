@@ -18,6 +18,8 @@ export interface CardDescription {
 
 const MAX_ADJECTIVE_COUNT = 2;
 const MAX_QUALIFIER_COUNT = 2;
+/** A limit above this says nothing about a series. */
+const MAX_EPISODE_MINUTES = 60;
 const MAX_CHECKED_TOPIC_COUNT = 4;
 /** Each genre's form before "series", and its plural for movies where it has one. */
 const GENRE_FORMS: Partial<Record<string, [modifier: string, plural?: string]>> = {
@@ -88,7 +90,9 @@ function describeQualifier(
     case 'years':
       return [describeYears(constraint)];
     case 'runtime':
-      return [describeRuntime(constraint, kindNoun)];
+      return kindNoun === 'series' && (constraint.max ?? 0) > MAX_EPISODE_MINUTES
+        ? []
+        : [describeRuntime(constraint, kindNoun)];
     case 'services':
       return [getConstraintLabel(catalog, constraint).replace('On', 'on')];
     case 'audience':

@@ -1,4 +1,5 @@
-import {capitalize, type Intent} from '../constraints.js';
+import {capitalize} from '../../../ranking/reasons/capitalize.js';
+import type {Intent} from '../constraints.js';
 import type {CardDescription} from './describeCards.js';
 
 export interface OpeningFacts extends CardDescription {
@@ -22,7 +23,7 @@ function listRequestOpenings({
   if (examples) {
     return [
       `If you liked ${examples}, try these ${cards}.`,
-      `${capitalize(cards)} with something of ${examples} about them.`,
+      `For a fan of ${examples}, I’d pick these ${cards}.`,
       `${capitalize(cards)} in the spirit of ${examples}.`,
       `Going by ${examples}, I’d line up these ${cards}.`,
     ];
@@ -72,7 +73,7 @@ export function listOpenings(facts: OpeningFacts): string[] {
     return [
       `Done: ${count} ${noun}.`,
       `Sure, here are ${count} ${noun}.`,
-      `Got it, now it’s ${count} ${noun}.`,
+      `Got it: ${count} ${noun}.`,
     ];
   }
   return listRequestOpenings(facts);
@@ -85,13 +86,15 @@ export function listLeads(name: string, premise: string, isOnlyCard: boolean): s
     /^(?:An?|The|One|Two|Three|Four|Five|Six|Seven|Every|His|Her|How|What)\b/,
     word => word.toLowerCase(),
   );
-  if (isOnlyCard) return [`It’s ${name}: ${clause}.`];
+  const subject = `${name}${name.includes(':') ? ' –' : ':'} ${clause}`;
+  if (isOnlyCard) return [`It’s ${subject}.`];
+  if (name.includes(':')) return [`Start with ${subject}.`];
   if (clause === premise)
     return [`${premise}: that’s ${name}, my first pick.`, `${premise}: start with ${name}.`];
   return [
-    `Start with ${name}: ${clause}.`,
+    `Start with ${subject}.`,
     `I’d put on ${name} first: ${clause}.`,
-    `My pick is ${name}: ${clause}.`,
+    `My pick is ${subject}.`,
     `Try ${name} first: ${clause}.`,
   ];
 }

@@ -1,0 +1,112 @@
+import type {Catalog} from '../../../catalog/catalog.js';
+import {KINDS} from '../../../catalog/vocabulary.js';
+import {createMask} from '../../../ranking/indexing/titleAttributes.js';
+import {isForChildren} from '../../../ranking/titleTraits.js';
+import type {TitleScorer} from '../../../ranking/vibeScore.js';
+import {filterConstraints, type Constraint, type TopicConstraint} from '../constraints.js';
+import type {TopicCategory} from '../lexicon/topic.js';
+import type {Criterion} from './criteria.js';
+import type {Example} from './examples.js';
+
+/** A score is the weighted sum of such terms. */
+export type ScoreTerm = [weight: number, getValue: TitleScorer];
+
+const WEIGHTS = {
+  topics: 0.8,
+  words: 0.45,
+  requiredWords: 0.9,
+  person: 0.25,
+  region: 0.3,
+  childAudience: 0.4,
+};
+const CATEGORY_WEIGHTS: Record<TopicCategory, number> = {
+  genre: 0.8,
+  mood: 0.9,
+  tone: 1.1,
+  theme: 1.1,
+};
+/** A required topic is the request itself, so a typical title beats a famous one. */
+const REQUIRED_TOPIC_FACTOR = 1.6;
+/** The share of its weight that a topic gains if all examples have it, or loses if none does. */
+const EXAMPLE_SUPPORT_SHARE = 0.5;
+const KIND_WEIGHTS = {weak: 0.2, strong: 0.6};
+/** A limit from here up is meant for movies: nearly every episode is within it. */
+const MIN_MOVIE_RUNTIME_LIMIT = 65;
+
+function getTopicWeight(
+  {topic, weight, isRequired}: TopicConstraint,
+  getStrength: TitleScorer,
+  liked: Example[],
+): number {
+  const baseWeight = weight * CATEGORY_WEIGHTS[topic.category];
+  if (isRequired) return baseWeight * REQUIRED_TOPIC_FACTOR;
+  const strengths = liked.flatMap(({titleIndex}) =>
+    titleIndex === null ? [] : getStrength(titleIndex),
+  );
+  const support = strengths.reduce(
+    (sum, strength) => sum + (2 * strength - 1) / strengths.length,
+    0,
+  );
+  return baseWeight * (1 + EXAMPLE_SUPPORT_SHARE * support);
+}
+
+/** Many topics count for more than one, but not for so much that they swamp the other terms. */
+function listTopicTerms(criteria: Criterion[], liked: Example[]): ScoreTerm[] {
+  const terms = criteria.flatMap(({constraint, getStrength}): ScoreTerm[] =>
+    constraint.type === 'topic' && getStrength
+      ? [[getTopicWeight(constraint, getStrength, liked), getStrength]]
+      : [],
+  );
+  const totalWeight = terms.reduce((sum, [weight]) => sum + weight, 0);
+  const scale = WEIGHTS.topics / Math.sqrt(Math.max(1, totalWeight / REQUIRED_TOPIC_FACTOR));
+  return terms.map(([weight, getStrength]) => [scale * weight, getStrength]);
+}
+
+export function isForYoungAudience(constraint: Constraint): boolean {
+  return (
+    constraint.type === 'audience' &&
+    (constraint.maxContentRating === 'G' || constraint.maxContentRating === 'PG')
+  );
+}
+
+export function listCriterionTerms(
+  catalog: Catalog,
+  criteria: Criterion[],
+  liked: Example[],
+): ScoreTerm[] {
+  const terms = listTopicTerms(criteria, liked);
+  const hasOnlyWords = terms.length === 0 && liked.length === 0;
+  for (const {constraint, getStrength} of criteria) {
+    if (isForYoungAudience(constraint)) {
+      terms.push([WEIGHTS.childAudience, titleIndex => Number(isForChildren(catalog, titleIndex))]);
+    } else if (getStrength && (constraint.type === 'person' || constraint.type === 'region')) {
+      terms.push([WEIGHTS[constraint.type] * constraint.weight, getStrength]);
+    } else if (getStrength && constraint.type === 'words') {
+      terms.push([
+        hasOnlyWords || constraint.isRequired ? WEIGHTS.requiredWords : WEIGHTS.words,
+        getStrength,
+      ]);
+    }
+  }
+  return terms;
+}
+
+/** People who name no kind mostly mean a movie, unless their examples are all series. */
+export function createKindTerm(
+  catalog: Catalog,
+  constraints: Constraint[],
+  liked: Example[],
+  isLongPost: boolean,
+): ScoreTerm {
+  const {kindMasks} = catalog.ranking.attributes;
+  const hasMovieLimit = filterConstraints(constraints, 'runtime').some(
+    ({max}) => max !== null && max >= MIN_MOVIE_RUNTIME_LIMIT,
+  );
+  const isSeries = !hasMovieLimit && liked.length > 0 && liked.every(({kind}) => kind === 'series');
+  const kindMask = createMask(KINDS, [isSeries ? 'series' : 'movie']);
+  const isStrong = hasMovieLimit || (isLongPost && !isSeries);
+  return [
+    KIND_WEIGHTS[isStrong ? 'strong' : 'weak'],
+    titleIndex => Number(kindMasks[titleIndex] === kindMask),
+  ];
+}
