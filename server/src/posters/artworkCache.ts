@@ -10,7 +10,7 @@ export interface ArtworkCacheLimits {
 
 type RenderImage = () => Promise<Buffer<ArrayBuffer>>;
 
-export interface ArtworkCache {
+interface ArtworkCache {
   /** Concurrent calls with one `key` share one `renderImage` call. A failure is not cached. */
   getImage(key: string, renderImage: RenderImage): Promise<Buffer<ArrayBuffer>>;
 }

@@ -1,7 +1,7 @@
 import type {Catalog} from '../catalog/catalog.js';
 import type {Genre, Mood} from '../catalog/vocabulary.js';
 import {getTags, getTitleMoods} from '../ranking/titleTraits.js';
-import {rotateHues, type Palette} from './drawing/color.js';
+import {rotatePaletteHues, type Palette} from './drawing/color.js';
 import {TYPEFACES_BY_MOOD, type Typeface} from './lettering/typefaces.js';
 import {listMoodPalettes} from './palettes.js';
 import {createRandom, type Random} from './random.js';
@@ -24,7 +24,7 @@ function selectPalette(mood: Mood, scene: Scene, random: Random): Palette {
   const palettes = listMoodPalettes(mood).filter(
     palette => scene.acceptsPalette?.(palette) ?? true,
   );
-  return rotateHues(random.pickItem(palettes), random.nextFloat(-1, 1) * MAX_HUE_ROTATION);
+  return rotatePaletteHues(random.pickItem(palettes), random.nextFloat(-1, 1) * MAX_HUE_ROTATION);
 }
 
 function selectFigureGroup(

@@ -2,7 +2,7 @@ import sharp from 'sharp';
 import {drawFill, mapIndexes, traceRect} from './drawing/svg.js';
 import {createRandom} from './random.js';
 
-const TILE_SIZE = 96;
+const TILE_SIZE = 64;
 /** Of 255. Stronger grain multiplies the JPEG size. */
 const MAX_ALPHA = 6;
 

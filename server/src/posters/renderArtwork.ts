@@ -7,8 +7,8 @@ import {drawGrain} from './grain.js';
 import {layoutName} from './lettering/layoutName.js';
 import {createRandom} from './random.js';
 
-const FADE_TOP = 410;
-const FADE_BOTTOM = 490;
+const FADE_TOP = 406;
+const FADE_BOTTOM = 484;
 /** The flat ground under the name needs no grain, which costs time and bytes per pixel. */
 const GRAIN_BOTTOM = 450;
 const MAX_ZOOM = 1.1;
@@ -35,7 +35,7 @@ function drawScene({seed, scene, palette, figureGroup, hasTerm}: ArtworkDesign):
 
 async function drawName({name, typeface, palette}: ArtworkDesign): Promise<Markup> {
   const outlines = await layoutName(name, typeface);
-  const fadeColors = [0, 0.3, 0.8, 1].map(alpha => setAlpha(palette.shadow, alpha));
+  const fadeColors = [0, 0.55, 0.9, 1].map(alpha => setAlpha(palette.shadow, alpha));
   return [
     drawGradient(traceBand(FADE_TOP, FADE_BOTTOM), ...fadeColors),
     drawFill(traceBand(FADE_BOTTOM - 2), palette.shadow),

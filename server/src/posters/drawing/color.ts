@@ -1,5 +1,7 @@
 import chroma from 'chroma-js';
 
+/** Fire keeps its colour in every palette. */
+export const FLAME_COLOR = '#ff7a29';
 const MAX_NIGHT_LUMINANCE = 0.06;
 
 export interface Palette {
@@ -44,20 +46,18 @@ export function isCoolPalette(palette: Palette): boolean {
   return !isWarmPalette(palette);
 }
 
-/** Rotates the hues of the sky and the scenery, so that two uses of one palette differ. */
-export function rotateHues(palette: Palette, degrees: number): Palette {
-  const rotateHue = (color: string): string => {
-    const [lightness, saturation, hue] = chroma(color).oklch();
-    return chroma.oklch(lightness, saturation, hue + degrees).hex();
-  };
-  return {
-    ...palette,
-    zenith: rotateHue(palette.zenith),
-    sky: rotateHue(palette.sky),
-    midtone: rotateHue(palette.midtone),
-    shadow: rotateHue(palette.shadow),
-  };
+export function rotateHue(color: string, degrees: number): string {
+  const [lightness, saturation, hue] = chroma(color).oklch();
+  return chroma.oklch(lightness, saturation, hue + degrees).hex();
 }
 
-/** Fire keeps its colour in every palette. */
-export const FLAME_COLOR = '#ff7a29';
+/** Rotates the hues of the sky and the scenery, so that two uses of one palette differ. */
+export function rotatePaletteHues(palette: Palette, degrees: number): Palette {
+  return {
+    ...palette,
+    zenith: rotateHue(palette.zenith, degrees),
+    sky: rotateHue(palette.sky, degrees),
+    midtone: rotateHue(palette.midtone, degrees),
+    shadow: rotateHue(palette.shadow, degrees),
+  };
+}

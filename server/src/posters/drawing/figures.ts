@@ -127,15 +127,19 @@ export function drawFigureGroup(context: SceneContext, [x, y]: Point, height: nu
         outfit,
         pose: random.pickItem<Pose>(['standing', 'walking']),
       });
-    case 'couple':
+    case 'couple': {
+      const [leftOutfit, rightOutfit]: Outfit[] = context.hasTerm('lgbtq gay lesbian')
+        ? [outfit, outfit]
+        : ['plain', 'dress'];
       return [
-        drawFigure([x - height * 0.26, y], height, color, {pose: 'reaching'}),
+        drawFigure([x - height * 0.26, y], height, color, {pose: 'reaching', outfit: leftOutfit}),
         drawFigure([x + height * 0.26, y], height * 0.95, color, {
           pose: 'reaching',
-          outfit: 'dress',
+          outfit: rightOutfit,
           isMirrored: true,
         }),
       ];
+    }
     case 'family':
       return [
         drawFigure([x - height * 0.2, y], height, color, {pose: 'reaching', outfit}),
@@ -148,7 +152,7 @@ export function drawFigureGroup(context: SceneContext, [x, y]: Point, height: nu
           height * random.nextFloat(0.82, 1),
           color,
           {
-            pose: random.pickItem<Pose>(['standing', 'walking', 'heroic']),
+            pose: random.pickItem<Pose>(['standing', 'walking', 'reaching']),
             outfit: index === 1 ? outfit : 'plain',
           },
         ),

@@ -50,7 +50,7 @@ const PUFFY_CLOUD =
 const STREAKED_CLOUD =
   'M-80 0a5 5 0 0 1 0-10h42a4 4 0 0 0 0-8h-8a5 5 0 0 1 0-10h76a5 5 0 0 1 0 10h-8a4 4 0 0 0 0 8h62a5 5 0 0 1 0 10Z';
 
-export function drawClouds({palette, random}: SceneContext, topY: number, bottomY: number): Markup {
+function drawClouds({palette, random}: SceneContext, topY: number, bottomY: number): Markup {
   const shape = random.pickItem([PUFFY_CLOUD, STREAKED_CLOUD]);
   const color = setAlpha(mixColors(palette.horizon, palette.light, 0.6), 0.42);
   return mapIndexes(4, index => {
@@ -82,10 +82,12 @@ export function drawSky(context: SceneContext, horizonY: number): Markup {
 
 /** Rings instead of stacked discs: blending costs per pixel, and rings blend each pixel once. */
 export function drawHalo(x: number, y: number, radius: number, color: string): Markup {
+  // A whole radius survives coordinate rounding, which would otherwise open seams between rings.
+  const wholeRadius = Math.round(radius);
   return [
-    drawStroke(traceCircle(x, y, radius * 1.9), setAlpha(color, 0.1), radius * 0.4),
-    drawStroke(traceCircle(x, y, radius * 1.5), setAlpha(color, 0.19), radius * 0.4),
-    drawFill(traceCircle(x, y, radius * 1.3), setAlpha(color, 0.27)),
+    drawStroke(traceCircle(x, y, wholeRadius * 1.9), setAlpha(color, 0.1), wholeRadius * 0.4),
+    drawStroke(traceCircle(x, y, wholeRadius * 1.5), setAlpha(color, 0.19), wholeRadius * 0.4),
+    drawFill(traceCircle(x, y, wholeRadius * 1.3), setAlpha(color, 0.27)),
   ];
 }
 

@@ -7,16 +7,16 @@
 
 export const SCENE_LEFT = -400;
 export const SCENE_RIGHT = 400;
-export const SCENE_WIDTH = SCENE_RIGHT - SCENE_LEFT;
+const SCENE_WIDTH = SCENE_RIGHT - SCENE_LEFT;
 export const SCENE_BOTTOM = 600;
 
 /** SVG elements in painting order. */
 export type Markup = string | Markup[];
 /** One path, or several subpaths of one path. */
-export type PathData = string | string[];
+type PathData = string | string[];
 export type Point = readonly [x: number, y: number];
 
-export interface Transform {
+interface Transform {
   x?: number;
   y?: number;
   scale?: number;
@@ -49,8 +49,12 @@ export function getPolarPoint(x: number, y: number, radius: number, degrees: num
   return [x + radius * Math.cos(radians), y + radius * Math.sin(radians)];
 }
 
+function roundCoordinate(value: number): number {
+  return Math.round(value * 10) / 10;
+}
+
 function formatPoint(x: number, y: number): string {
-  return `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
+  return `${roundCoordinate(x)} ${roundCoordinate(y)}`;
 }
 
 export function traceLine(...points: Point[]): string {
@@ -62,13 +66,14 @@ export function tracePolygon(...points: Point[]): string {
 }
 
 export function traceRect(x: number, y: number, width: number, height: number): string {
-  return tracePolygon([x, y], [x + width, y], [x + width, y + height], [x, y + height]);
+  return `M${formatPoint(x, y)}h${roundCoordinate(width)}v${roundCoordinate(height)}H${roundCoordinate(x)}Z`;
 }
 
 export function traceEllipse(x: number, y: number, radiusX: number, radiusY: number): string {
-  const arc = `A${formatPoint(radiusX, radiusY)} 0 0 1 `;
-  const [left, right] = [formatPoint(x - radiusX, y), formatPoint(x + radiusX, y)];
-  return `M${left}${arc}${right}${arc}${left}Z`;
+  // Relative arcs keep each chord at exactly twice the rounded radius, so the halves share a centre.
+  const diameter = roundCoordinate(radiusX) * 2;
+  const arc = `a${formatPoint(radiusX, radiusY)} 0 0 1 `;
+  return `M${formatPoint(roundCoordinate(x) - diameter / 2, y)}${arc}${diameter} 0${arc}${-diameter} 0Z`;
 }
 
 export function traceCircle(x: number, y: number, radius: number): string {

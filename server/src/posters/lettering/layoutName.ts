@@ -92,6 +92,8 @@ function cleanName(name: string): string {
     .normalize('NFC')
     .replace(/[\s\p{Control}]+/gu, ' ')
     .replaceAll("'", '’')
+    // Fonts kern a middle dot into a preceding L, for Catalan, which hides it.
+    .replaceAll('L·', 'L•')
     .trim();
   const graphemes = splitGraphemes(text);
   return graphemes.length > MAX_NAME_LENGTH

@@ -1,8 +1,8 @@
 const MAX_WORD_LENGTH = 22;
 const OPENING_PUNCTUATION = /[\p{Ps}\p{Pi}]$/u;
-/** A line may end after a space, a dash, full-width punctuation or a word of an unspaced script. */
+/** A line may end after a space, a long dash, full-width punctuation or a word of an unspaced script. */
 const BREAKABLE_ENDING =
-  /[\s\p{Pd}/・、。，：！？ー\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Thai}]$/u;
+  /[\s–—/・、。，：！？ー\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Thai}]$/u;
 
 const wordSegmenter = new Intl.Segmenter('en', {granularity: 'word'});
 const graphemeSegmenter = new Intl.Segmenter('en', {granularity: 'grapheme'});
@@ -37,7 +37,7 @@ export function splitWords(text: string): string[] {
   return words.flatMap(splitLongWord);
 }
 
-export interface MeasuredText {
+interface MeasuredText {
   text: string;
   width: number;
 }

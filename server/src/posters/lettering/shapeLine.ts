@@ -8,7 +8,7 @@ import {splitGraphemes} from './lineBreaks.js';
 const createBidi: () => Bidi = createRequire(import.meta.url)('bidi-js');
 const bidi = createBidi();
 
-export type TextDirection = 'ltr' | 'rtl';
+type TextDirection = 'ltr' | 'rtl';
 
 export interface TextStyle {
   /** Each grapheme uses the first font that covers it. */

@@ -213,8 +213,8 @@ export const ACTION_SCENES: Record<string, Scene> = {
   },
   thunderstorm: {
     draw: drawThunderstorm,
-    subjects: 'superhero lightning tornado hurricane disaster',
-    themes: 'storm mythology supernatural revenge mutant power anime monster demon',
+    subjects: 'superhero lightning tornado hurricane',
+    themes: 'storm mythology supernatural revenge mutant power anime demon disaster',
     affinities: ['Action', 'Fantasy', 'Horror', 'Thriller', 'dark'],
   },
   explosion: {

@@ -214,14 +214,14 @@ export const CITY_SCENES: Record<string, Scene> = {
   },
   ruins: {
     draw: drawRuins,
-    subjects: 'apocalyptic apocalypse dystopia dystopian zombie disaster earthquake wasteland',
-    themes: 'pandemic outbreak virus survivor terrorism nuclear holocaust',
+    subjects: 'apocalyptic apocalypse dystopia dystopian earthquake wasteland',
+    themes: 'pandemic outbreak virus survivor terrorism nuclear holocaust disaster zombie',
     affinities: ['Action', 'Science Fiction'],
   },
   giantMonster: {
     draw: drawGiantMonster,
     subjects: 'kaiju giant_monster kraken lovecraft sea_monster',
-    themes: 'monster creature mutant',
+    themes: 'monster creature mutant disaster',
     affinities: [],
   },
 };

@@ -44,7 +44,7 @@ function drawMeadow(context: SceneContext): Markup {
       );
       return traceCircle(
         treeX + x * height * 0.42,
-        400 - height * (0.7 - y * 0.22),
+        400 - height * (0.64 - y * 0.24),
         radius * random.nextFloat(0.7, 1.2),
       );
     });
@@ -55,7 +55,7 @@ function drawMeadow(context: SceneContext): Markup {
     drawSun(context, 65, random.nextFloat(290, 330), random.nextFloat(55, 85)),
     drawHills(context, 350, 420),
     drawFoliage(getDepthColor(palette, 0.66), 40, 31),
-    drawBareTree(random, [treeX, 400], height * 0.76, palette.shadow),
+    drawBareTree(random, [treeX, 400], height * 0.7, palette.shadow),
     drawFoliage(getDepthColor(palette, 0.48), 26, 19),
     drawFoliage(getDepthColor(palette, 0.28), 34, 8),
     drawFoliage(palette.light, 26, 3),
@@ -174,16 +174,16 @@ function drawFlowerField(context: SceneContext): Markup {
 export const COUNTRYSIDE_SCENES: Record<string, Scene> = {
   meadow: {
     draw: drawMeadow,
-    subjects: 'garden blossom countryside orchard first_love',
+    subjects: 'garden blossom countryside orchard',
     themes:
-      'love_story period_drama grief aging childhood memory motherhood bittersweet spring autumn tearjerker village',
+      'love_story period_drama grief aging childhood memory motherhood bittersweet spring autumn tearjerker village first_love',
     affinities: ['Romance', 'Drama', 'romantic', 'emotional', 'cozy'],
   },
   valley: {
     draw: drawValley,
     subjects: 'valley pilgrimage',
     themes:
-      'journey quest redemption identity fatherhood river immigration faith biopic high_fantasy coming_of',
+      'journey quest redemption identity fatherhood river immigration faith biopic high_fantasy coming_of love_story',
     affinities: [
       'Drama',
       'Adventure',

@@ -211,7 +211,7 @@ export const FANTASY_SCENES: Record<string, Scene> = {
   swordInStone: {
     draw: drawSwordInStone,
     subjects: 'knight medieval sword crusade viking excalibur',
-    themes: 'warrior quest mythology legend empire epic high_fantasy',
+    themes: 'warrior quest mythology legend empire high_fantasy',
     affinities: ['Fantasy', 'History'],
   },
   skyIslands: {

@@ -1,5 +1,5 @@
 import {drawTowerRow} from '../drawing/buildings.js';
-import {getDepthColor, mixColors, setAlpha} from '../drawing/color.js';
+import {getDepthColor, mixColors, rotateHue, setAlpha} from '../drawing/color.js';
 import {drawFigure, selectOutfit} from '../drawing/figures.js';
 import {
   drawCloudBank,
@@ -72,9 +72,9 @@ function drawPartyBalloons(context: SceneContext): Markup {
   const colors = [
     palette.accent,
     palette.light,
-    palette.midtone,
+    rotateHue(palette.accent, 160),
     mixColors(palette.accent, palette.light, 0.5),
-    getDepthColor(palette, 0.75),
+    rotateHue(palette.accent, -70),
   ];
   const phase = random.nextFloat(0, 360);
   const count = random.nextInteger(6, 13);

@@ -153,8 +153,8 @@ export const FLIGHT_SCENES: Record<string, Scene> = {
   },
   parachutes: {
     draw: drawParachutes,
-    subjects: 'paratrooper skydiving world_war spy',
-    themes: 'military mission stunt special_force',
+    subjects: 'paratrooper skydiving spy',
+    themes: 'military mission stunt special_force world_war',
     affinities: ['War'],
   },
 };

@@ -155,14 +155,14 @@ function drawCavern(context: SceneContext): Markup {
 export const GOTHIC_SCENES: Record<string, Scene> = {
   hauntedHouse: {
     draw: drawHauntedHouse,
-    subjects: 'haunted haunting ghost halloween gothic poltergeist',
-    themes: 'supernatural mansion witch demon curse paranormal slasher spooky',
+    subjects: 'haunted haunting halloween gothic poltergeist',
+    themes: 'supernatural mansion witch demon curse paranormal slasher spooky ghost',
     affinities: ['Horror', 'scary'],
   },
   graveyard: {
     draw: drawGraveyard,
-    subjects: 'vampire zombie cemetery graveyard undead dracula',
-    themes: 'funeral afterlife grave demon curse gothic occult devil',
+    subjects: 'vampire zombie cemetery graveyard undead dracula ghost',
+    themes: 'funeral afterlife grave demon curse gothic occult devil supernatural',
     affinities: ['Horror', 'scary'],
   },
   cavern: {

@@ -13,6 +13,7 @@ import {INTERIORS_SCENES} from './interiors.js';
 import {LANDMARKS_SCENES} from './landmarks.js';
 import {MUSIC_SCENES} from './music.js';
 import {NOIR_SCENES} from './noir.js';
+import {OCCULT_SCENES} from './occult.js';
 import {OUTDOORS_SCENES} from './outdoors.js';
 import {ROMANCE_SCENES} from './romance.js';
 import type {Scene} from './scene.js';
@@ -44,6 +45,7 @@ export const SCENES: Record<string, Scene> = {
   ...LANDMARKS_SCENES,
   ...MUSIC_SCENES,
   ...NOIR_SCENES,
+  ...OCCULT_SCENES,
   ...OUTDOORS_SCENES,
   ...ROMANCE_SCENES,
   ...SCIENCE_SCENES,

@@ -187,8 +187,8 @@ function drawUnderwater(context: SceneContext): Markup {
 export const SEA_SCENES: Record<string, Scene> = {
   sea: {
     draw: drawSea,
-    subjects: 'sea pirate ship sailor sailing boat voyage shipwreck navy cruise viking',
-    themes: 'ocean captain fisherman storm naval',
+    subjects: 'pirate ship sailor sailing boat voyage shipwreck navy cruise viking sea',
+    themes: 'ocean captain fisherman storm naval sea',
     affinities: ['Adventure'],
   },
   lighthouse: {
@@ -201,7 +201,7 @@ export const SEA_SCENES: Record<string, Scene> = {
     draw: drawUnderwater,
     subjects:
       'underwater shark whale submarine mermaid ocean dolphin fish diver reef atlantis octopus',
-    themes: 'sea diving marine',
+    themes: 'sea diving marine talking_animal',
     affinities: [],
     acceptsPalette: isCoolPalette,
   },

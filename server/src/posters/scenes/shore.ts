@@ -86,13 +86,14 @@ export const SHORE_SCENES: Record<string, Scene> = {
     draw: drawBeach,
     subjects: 'beach surfing surfer hawaii tropical caribbean resort',
     themes:
-      'vacation summer miami florida paradise los_angeles honeymoon brazil travel dating island',
+      'vacation summer miami florida paradise los_angeles honeymoon brazil travel dating island love_story first_love',
     affinities: ['Reality', 'Romance', 'Comedy'],
   },
   lake: {
     draw: drawLake,
     subjects: 'lake fishing',
-    themes: 'grief melancholy fatherhood sibling divorce illness aging slow_burn loss widow',
+    themes:
+      'grief melancholy fatherhood sibling divorce illness aging slow_burn loss widow love_story',
     affinities: ['Drama', 'emotional', 'thoughtful'],
   },
   bridge: {

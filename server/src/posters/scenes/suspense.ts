@@ -202,14 +202,15 @@ export const SUSPENSE_SCENES: Record<string, Scene> = {
   doorway: {
     draw: drawDoorway,
     subjects: 'home_invasion exorcism basement possession portal slasher demon',
-    themes: 'kidnapping psychological serial_killer disturbing abuse secret cult stranger religion',
+    themes:
+      'kidnapping psychological serial_killer disturbing abuse secret cult stranger religion ghost supernatural',
     affinities: ['Horror', 'Thriller', 'Mystery', 'dark', 'scary'],
   },
   corridor: {
     draw: drawCorridor,
-    subjects: 'asylum bunker claustrophobic psychiatric',
+    subjects: 'asylum bunker claustrophobic psychiatric haunted',
     themes:
-      'trapped experiment psychological hostage mental_illness laboratory conspiracy tense found_footage',
+      'trapped experiment psychological hostage mental_illness laboratory conspiracy tense found_footage ghost',
     affinities: ['Thriller', 'Horror', 'dark', 'mind-bending'],
   },
   eye: {

@@ -125,8 +125,8 @@ function drawShowdown(context: SceneContext): Markup {
 export const UNDERWORLD_SCENES: Record<string, Scene> = {
   backRoom: {
     draw: drawBackRoom,
-    subjects: 'mafia gangster mob con_artist cartel kingpin heist',
-    themes: 'gambling drug corruption interrogation money conspiracy',
+    subjects: 'mafia gangster mob con_artist cartel kingpin',
+    themes: 'gambling drug corruption interrogation money conspiracy heist',
     affinities: ['Crime', 'dark'],
   },
   docks: {

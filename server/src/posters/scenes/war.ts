@@ -169,8 +169,8 @@ export const WAR_SCENES: Record<string, Scene> = {
   },
   radar: {
     draw: drawRadar,
-    subjects: 'spy cold_war espionage cia missile',
-    themes: 'terrorism conspiracy intelligence military nuclear agent surveillance',
+    subjects: 'spy espionage cia missile',
+    themes: 'terrorism conspiracy intelligence military nuclear agent surveillance cold_war',
     affinities: ['Thriller'],
     acceptsPalette: isNightPalette,
   },
