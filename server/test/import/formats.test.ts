@@ -77,6 +77,11 @@ describe('an unusable file fails with its cause', () => {
     ],
     ['cut inside a CSV row', `${CSV}Up,Movie,20`, /truncated.*line 3/],
     ['cut inside a quoted cell', `${CSV}Up,Movie,2009,8,"An old`, /line 3 has an unclosed quote/],
+    [
+      'an unclosed quote before later rows',
+      `${CSV}Up,Movie,2009,8,"An old\nHer,Movie,2013,8,"A voice"\n`,
+      /line 3 has an unclosed quote/,
+    ],
     ['an endless line', 'x'.repeat(1_000_001), /Line 1 exceeds/],
   ])('%s', async (_, content, expectedMessage) => {
     await expect(readContent(content)).rejects.toThrow(expectedMessage);
@@ -108,6 +113,12 @@ describe('one bad row among good ones', () => {
       rejectedRows: [{lineNumber: 1}],
     });
   });
+});
+
+test('a quote inside an unquoted CSV cell is text', async () => {
+  expect((await readContent('title,type,year\nThe 12" Single,Movie,2001\n')).rows[0].name).toBe(
+    'The 12" Single',
+  );
 });
 
 test('any text after a header is read or refused with an OperatorError', async () => {

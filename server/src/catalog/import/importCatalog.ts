@@ -11,8 +11,9 @@ import {
 } from './readRows.js';
 import type {CatalogSource} from './source.js';
 
+const ALWAYS_ALLOWED_REJECTION_COUNT = 10;
 const MAX_SHRINK_COUNT = 10;
-const MAX_SHRINK_SHARE = 0.1;
+const MAX_SHRINK_SHARE = 0.05;
 const MAX_WITHDRAWALS_PER_ARRIVAL = 4;
 
 export interface ImportOptions extends ReadOptions, PlanOptions {
@@ -32,7 +33,7 @@ export interface ImportSummary {
 }
 
 function assertMostRowsValid({rows, rejectedRows}: SourceRows): void {
-  if (rejectedRows.length > Math.max(rows.length, MAX_SHRINK_COUNT)) {
+  if (rejectedRows.length > Math.max(rows.length, ALWAYS_ALLOWED_REJECTION_COUNT)) {
     const headline = `${rejectedRows.length} of ${rows.length + rejectedRows.length} rows are invalid. Correct them, or pass --force to import the others.`;
     throw new OperatorError([headline, ...formatProblems(rejectedRows, 10)].join('\n'));
   }
