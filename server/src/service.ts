@@ -37,7 +37,7 @@ export async function startService(
   async function reserveCall(): Promise<boolean> {
     return (
       !refreshTask.isFailing() &&
-      reserveModelCall(pool.database, new Date(), config.AI_DAILY_CALL_LIMIT).catch(() => false)
+      reserveModelCall(pool.database, new Date(), config.AI_DAILY_CALL_LIMIT)
     );
   }
 

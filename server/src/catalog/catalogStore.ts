@@ -49,10 +49,13 @@ export async function openCatalogStore(
     return buildCatalog(titles, importedAt);
   }
 
-  async function createSnapshot(catalog: Catalog): Promise<CatalogSnapshot & {day: string}> {
+  async function createSnapshot(
+    currentCatalog?: Catalog,
+  ): Promise<CatalogSnapshot & {day: string}> {
     const now = new Date();
     const weekStart = getUtcWeekStart(now);
     const eventCounts = await getTrendingCounts(database, weekStart);
+    const catalog = currentCatalog ?? (await loadCatalog());
     return {
       catalog,
       day: formatUtcDay(now),
@@ -60,14 +63,14 @@ export async function openCatalogStore(
     };
   }
 
-  let snapshot = await createSnapshot(await loadCatalog());
+  let snapshot = await createSnapshot();
 
   return {
     getSnapshot: () => snapshot,
     async refresh() {
       const importedAt = await getLatestImportTime(database);
       if (importedAt?.getTime() !== snapshot.catalog.importedAt?.getTime()) {
-        snapshot = await createSnapshot(await loadCatalog());
+        snapshot = await createSnapshot();
       } else if (formatUtcDay(new Date()) !== snapshot.day) {
         // The order changes weekly, but a title may be released on any day.
         snapshot = await createSnapshot(snapshot.catalog);

@@ -22,7 +22,9 @@ import {
 
 export const MAX_PAGE = 100;
 
-function createCommaListSchema<Item extends z.ZodType<string, string>>(item: Item) {
+function createCommaListSchema<Item extends z.ZodType<string, string>>(
+  item: Item,
+): z.ZodType<z.output<Item>[] | undefined, string | undefined> {
   return z
     .string()
     .transform(value => value.split(',').filter(Boolean))
