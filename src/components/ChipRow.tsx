@@ -1,33 +1,26 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {ScrollView, type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
 
 import {spacing} from '../styles/theme';
-import {Chip} from './Chip';
 
 interface ChipRowProps {
-  labels: string[];
-  selectedLabel?: string;
-  onPress: (label: string) => void;
+  label: string;
+  children: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 
-/** One scrolling line of suggested prompts, with a gutter at each end. */
-export function ChipRow({labels, selectedLabel, onPress, style}: ChipRowProps): ReactElement {
+/** One scrolling line of chips, with a gutter at each end. */
+export function ChipRow({label, children, style}: ChipRowProps): ReactElement {
   return (
     <ScrollView
+      role="group"
+      aria-label={label}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={[styles.row, style]}
       contentContainerStyle={styles.content}>
-      {labels.map(label => (
-        <Chip
-          key={label}
-          label={label}
-          selected={label === selectedLabel}
-          onPress={() => onPress(label)}
-        />
-      ))}
+      {children}
     </ScrollView>
   );
 }

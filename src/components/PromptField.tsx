@@ -74,7 +74,7 @@ export function PromptField({
             <IconButton
               icon={ArrowUpIcon}
               label={sendLabel}
-              variant={text ? 'main' : 'glass'}
+              variant={text || isFloating ? 'main' : 'glass'}
               disabled={!text || prompt.pendingPrompt !== null}
               onPress={sendDraft}
             />

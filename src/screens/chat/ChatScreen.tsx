@@ -21,7 +21,10 @@ import {useChatPrompt} from './useChatPrompt';
 
 const MAX_MESSAGE_LENGTH = 500;
 const INITIAL_COMPOSER_HEIGHT = 52;
-const FADE_COLORS = [0, 0.85, 1].map(opacity => withOpacity(colors.chatPage, opacity));
+/** The colour of the tinted page below the header. */
+const HEADER_EDGE_COLOR = '#250425';
+const TOP_FADE_COLORS = [1, 0].map(opacity => withOpacity(HEADER_EDGE_COLOR, opacity));
+const BOTTOM_FADE_COLORS = [0, 0.85, 1].map(opacity => withOpacity(colors.chatPage, opacity));
 
 export function ChatScreen(): ReactElement {
   const {Gradient} = useAdapters();
@@ -76,7 +79,7 @@ export function ChatScreen(): ReactElement {
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={spacing.sm - composerBottom}
-        style={styles.fill}>
+        style={styles.body}>
         <View style={styles.fill}>
           {messages.length === 0 && !isPending ? (
             <StarterPrompts
@@ -91,10 +94,11 @@ export function ChatScreen(): ReactElement {
               bottomClearance={bottomClearance}
             />
           )}
+          <Gradient colors={TOP_FADE_COLORS} style={[styles.fade, styles.topFade]} />
           <Gradient
-            colors={FADE_COLORS}
+            colors={BOTTOM_FADE_COLORS}
             locations={[0, spacing.lg / bottomClearance, 1]}
-            style={[styles.fade, {height: bottomClearance}]}
+            style={[styles.fade, styles.bottomFade, {height: bottomClearance}]}
           />
           <View
             onLayout={event => setComposerHeight(event.nativeEvent.layout.height)}
@@ -122,7 +126,10 @@ export function ChatScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  body: {flex: 1, marginTop: -spacing.sm},
   fill: {flex: 1},
-  fade: {position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none'},
+  fade: {position: 'absolute', left: 0, right: 0, pointerEvents: 'none'},
+  topFade: {top: 0, height: 14},
+  bottomFade: {bottom: 0},
   composer: {position: 'absolute', left: spacing.md, right: spacing.md},
 });

@@ -6,9 +6,10 @@ import {FadeIn} from '../../components/FadeIn';
 import {TypingIndicator} from '../../components/TypingIndicator';
 import type {ChatMessage} from '../../domain/records';
 import type {PromptState} from '../../hooks/usePrompt';
-import {spacing} from '../../styles/theme';
 import {ReplyBubble, RequestBubble} from './Bubbles';
 import {Reply} from './Reply';
+
+const MESSAGE_GAP = 12;
 
 interface MessageListProps {
   messages: ChatMessage[];
@@ -25,15 +26,14 @@ export function MessageList({
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const [latestMessageY, setLatestMessageY] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
-  const [viewportHeight, setViewportHeight] = useState(0);
   const [initialMessage] = useState(messages.at(-1));
   const latestMessage = pendingPrompt ? undefined : messages.at(-1);
   const animated = !useReducedMotion() && latestMessage !== initialMessage;
 
+  // The offset is clamped to the content, so it is applied again when `contentHeight` changes.
   useEffect(() => {
-    const y = Math.max(0, Math.min(latestMessageY - spacing.sm, contentHeight - viewportHeight));
-    scrollRef.current?.scrollTo({y, animated});
-  }, [latestMessageY, contentHeight, viewportHeight, animated]);
+    scrollRef.current?.scrollTo({y: Math.max(0, latestMessageY - MESSAGE_GAP), animated});
+  }, [latestMessageY, contentHeight, animated]);
 
   function measureLatestMessage(event: LayoutChangeEvent): void {
     setLatestMessageY(event.nativeEvent.layout.y);
@@ -45,7 +45,6 @@ export function MessageList({
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
-      onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
       onContentSizeChange={(_width, height) => setContentHeight(height)}
       contentContainerStyle={[styles.content, {paddingBottom: bottomClearance}]}>
       {messages.map(message =>
@@ -75,4 +74,4 @@ export function MessageList({
   );
 }
 
-const styles = StyleSheet.create({content: {gap: 12}});
+const styles = StyleSheet.create({content: {gap: MESSAGE_GAP, paddingTop: MESSAGE_GAP}});

@@ -45,7 +45,7 @@ export const Reply = memo(function Reply({message, onRefine}: ReplyProps): React
         <Text selectable>{message.text}</Text>
       </ReplyBubble>
       {onRefine && message.constraints.length > 0 && (
-        <View role="group" aria-label="Filters" style={styles.constraints}>
+        <ChipRow label="Filters">
           {message.constraints.map(({id, label}) => (
             <Chip
               key={id}
@@ -55,7 +55,7 @@ export const Reply = memo(function Reply({message, onRefine}: ReplyProps): React
               onPress={() => onRefine({text: `Remove “${label}”`, removedConstraintId: id})}
             />
           ))}
-        </View>
+        </ChipRow>
       )}
       {(cards.length > 0 || isLoading) && (
         <Rail
@@ -72,7 +72,11 @@ export const Reply = memo(function Reply({message, onRefine}: ReplyProps): React
         </Text>
       )}
       {onRefine && followUps.length > 0 && (
-        <ChipRow labels={followUps} onPress={text => onRefine({text})} />
+        <ChipRow label="Follow-ups">
+          {followUps.map(text => (
+            <Chip key={text} label={text} onPress={() => onRefine({text})} />
+          ))}
+        </ChipRow>
       )}
     </View>
   );
@@ -80,11 +84,5 @@ export const Reply = memo(function Reply({message, onRefine}: ReplyProps): React
 
 const styles = StyleSheet.create({
   reply: {gap: spacing.sm},
-  constraints: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: 6,
-    paddingHorizontal: spacing.md,
-  },
   note: {paddingHorizontal: spacing.md},
 });

@@ -2,6 +2,7 @@ import {StarsIcon} from '@solar-icons/react-native/bold/stars';
 import {type ReactElement, useState} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 
+import {Chip} from '../../components/Chip';
 import {ChipRow} from '../../components/ChipRow';
 import {FadeIn} from '../../components/FadeIn';
 import {Glyph} from '../../components/Glyph';
@@ -55,12 +56,16 @@ export function AskPanel({title}: {title: Title}): ReactElement {
           Ask about this
         </Text>
       </View>
-      <ChipRow
-        labels={SUGGESTED_QUESTIONS}
-        selectedLabel={currentQuestion}
-        onPress={text => prompt.send({text})}
-        style={styles.suggestions}
-      />
+      <ChipRow label="Suggested questions" style={styles.suggestions}>
+        {SUGGESTED_QUESTIONS.map(text => (
+          <Chip
+            key={text}
+            label={text}
+            selected={text === currentQuestion}
+            onPress={() => prompt.send({text})}
+          />
+        ))}
+      </ChipRow>
       {currentQuestion && (
         <FadeIn style={styles.exchange}>
           <Text variant="label" color={colors.lilac}>
