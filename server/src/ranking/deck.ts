@@ -99,6 +99,12 @@ function collectCandidates(catalog: Catalog, request: DeckRequest, count: number
       takeSidePool(catalog, vibe, isAllowed, index => (genreMasks[index] & genreMask) !== 0),
     );
   }
+  if (taste.avoidedGenres.length > 0) {
+    const avoidedMask = createMask(GENRES, taste.avoidedGenres);
+    pools.push(
+      takeSidePool(catalog, vibe, isAllowed, index => (genreMasks[index] & avoidedMask) === 0),
+    );
+  }
   if (guestVibe) {
     for (const minScore of [MOOD_THRESHOLD, MOOD_TRACE_THRESHOLD]) {
       pools.push(

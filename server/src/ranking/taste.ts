@@ -17,6 +17,8 @@ export interface Taste {
   getAffinity: TitleScorer;
   /** The viewer's usual genres, strongest first. */
   usualGenres: Genre[];
+  /** The genres that the viewer clearly dislikes. */
+  avoidedGenres: Genre[];
   /** The named and the most recent liked titles. */
   likedIndexes: number[];
 }
@@ -34,10 +36,10 @@ const EXAMPLE_SMOOTHING = 2;
 const GENRE_WEIGHT_SMOOTHING = 8;
 const MAX_GENRE_WEIGHT = 20;
 const SHARES = {genreWeights: 0.6, genres: 0.2, tags: 0.5, kind: 0.08};
-const MAX_USUAL_GENRE_COUNT = 4;
+const MAX_STRONG_GENRE_COUNT = 4;
 /** About three saves. */
-const MIN_USUAL_GENRE_WEIGHT = 0.15;
-const MIN_USUAL_GENRE_SHARE = 0.5;
+const MIN_STRONG_GENRE_WEIGHT = 0.15;
+const MIN_STRONG_GENRE_SHARE = 0.5;
 
 /**
  * Weights liked and passed titles so that they roughly cancel, which leaves what tells them apart
@@ -70,12 +72,15 @@ function multiplyGenres(genreMask: number, weights: number[]): number {
   return genreCount === 0 ? 0 : sum / Math.sqrt(genreCount);
 }
 
-function findUsualGenres(weights: number[]): Genre[] {
-  const minWeight = Math.max(MIN_USUAL_GENRE_WEIGHT, MIN_USUAL_GENRE_SHARE * Math.max(...weights));
+function findStrongestGenres(weights: number[]): Genre[] {
+  const minWeight = Math.max(
+    MIN_STRONG_GENRE_WEIGHT,
+    MIN_STRONG_GENRE_SHARE * Math.max(...weights),
+  );
   return [...weights.keys()]
     .filter(genreIndex => weights[genreIndex] >= minWeight)
     .sort((left, right) => weights[right] - weights[left])
-    .slice(0, MAX_USUAL_GENRE_COUNT)
+    .slice(0, MAX_STRONG_GENRE_COUNT)
     .map(genreIndex => GENRES[genreIndex]);
 }
 
@@ -121,7 +126,8 @@ export function createTaste(
           multiplyGenres(attributes.genreMasks[titleIndex], genreWeights) +
           weightsByKindMask[attributes.kindMasks[titleIndex]],
       ),
-    usualGenres: findUsualGenres(genreWeights),
+    usualGenres: findStrongestGenres(genreWeights),
+    avoidedGenres: findStrongestGenres(genreWeights.map(weight => -weight)),
     likedIndexes: [...namedTitles.liked, ...liked],
   };
 }

@@ -7,6 +7,7 @@ import type {CatalogTitle} from '../../catalog/catalogTitle.js';
 import {getNameKey} from '../../catalog/names/normalize.js';
 import {KINDS, MOODS} from '../../catalog/vocabulary.js';
 import {forEachYielding} from './forEachYielding.js';
+import {getOrInsert} from './getOrInsert.js';
 
 const LABELS_URL = new URL('../../../data/editorial-labels.tsv', import.meta.url);
 const MAX_MOOD_GRADE = 9;
@@ -17,18 +18,20 @@ function parseMoodScores(text: string): number[] {
   return MOODS.map(mood => (grades.get(mood) ?? 0) / MAX_MOOD_GRADE);
 }
 
-const labelSchema = z.object({
-  kind: z.enum(KINDS),
-  name: z.string(),
-  year: z.coerce.number().int(),
-  moods: z
-    .string()
-    .regex(new RegExp(`^((${MOODS.join('|')}):[1-9]( |$))+$`))
-    .transform(parseMoodScores),
-  energy: z.coerce.number().int().min(1).max(5),
-  tags: z.string().transform(text => text.split(',')),
-  hook: z.string(),
-});
+const labelSchema = z
+  .object({
+    kind: z.enum(KINDS),
+    name: z.string(),
+    year: z.coerce.number().int(),
+    moods: z
+      .string()
+      .regex(new RegExp(`^((${MOODS.join('|')}):[1-9]( |$))+$`))
+      .transform(parseMoodScores),
+    energy: z.coerce.number().int().min(1).max(5),
+    tags: z.string().transform(text => text.split(',')),
+    hook: z.string(),
+  })
+  .transform(label => ({...label, nameKey: getNameKey(label.name)}));
 export type EditorialLabel = z.infer<typeof labelSchema>;
 
 let shippedLabels: EditorialLabel[] | undefined;
@@ -40,10 +43,6 @@ export function loadEditorialLabels(): EditorialLabel[] {
   return shippedLabels;
 }
 
-function getLabelKey({kind, name}: Pick<CatalogTitle, 'kind' | 'name'>): string {
-  return `${kind} ${getNameKey(name)}`;
-}
-
 /**
  * Returns each title's label, by kind, normalized name and a year that may be off by one. Of several
  * titles that match a label only the most voted gets it, since labels describe well-known titles.
@@ -52,21 +51,26 @@ export async function matchEditorialLabels(
   titles: readonly CatalogTitle[],
   labels: readonly EditorialLabel[],
 ): Promise<(EditorialLabel | undefined)[]> {
-  const titleIndexesByKey = new Map<string, number[]>(
-    labels.map(label => [getLabelKey(label), []]),
-  );
+  const labelsByNameKey = new Map<string, EditorialLabel[]>();
+  for (const label of labels) {
+    getOrInsert(labelsByNameKey, label.nameKey, () => []).push(label);
+  }
+  const titleIndexByLabel = new Map<EditorialLabel, number>();
   await forEachYielding(titles, (title, titleIndex) => {
-    titleIndexesByKey.get(getLabelKey(title))?.push(titleIndex);
+    const label = labelsByNameKey
+      .get(getNameKey(title.name))
+      ?.find(({kind, year}) => kind === title.kind && Math.abs(year - title.year) <= 1);
+    if (label) {
+      const rival = titles[titleIndexByLabel.get(label) ?? titleIndex];
+      if (rival === title || (title.voteCount ?? 0) > (rival.voteCount ?? 0)) {
+        titleIndexByLabel.set(label, titleIndex);
+      }
+    }
   });
 
   const labelsByTitle = new Array<EditorialLabel | undefined>(titles.length).fill(undefined);
-  await forEachYielding(labels, label => {
-    const [titleIndex] = (titleIndexesByKey.get(getLabelKey(label)) ?? [])
-      .filter(index => Math.abs(titles[index].year - label.year) <= 1)
-      .sort((left, right) => (titles[right].voteCount ?? 0) - (titles[left].voteCount ?? 0));
-    if (titleIndex !== undefined) {
-      labelsByTitle[titleIndex] = label;
-    }
-  });
+  for (const [label, titleIndex] of titleIndexByLabel) {
+    labelsByTitle[titleIndex] = label;
+  }
   return labelsByTitle;
 }

@@ -2,6 +2,7 @@ import type {CatalogTitle} from '../../catalog/catalogTitle.js';
 import {normalizeName} from '../../catalog/names/normalize.js';
 import type {EditorialLabel} from './editorialLabels.js';
 import {forEachYielding} from './forEachYielding.js';
+import {getOrInsert} from './getOrInsert.js';
 
 export interface Franchises {
   /** For each title, the `titleIndex` of its franchise's earliest title, which may be its own. */
@@ -44,7 +45,9 @@ function findPredecessor(
   people: string[],
   membersByPerson: Map<string, Member>,
 ): Member | undefined {
-  const earlierMembers = people.flatMap(person => membersByPerson.get(person) ?? []);
+  const earlierMembers = people
+    .map(person => membersByPerson.get(person))
+    .filter(earlier => earlier !== undefined);
   return earlierMembers.find(
     (earlier, position) =>
       member.baseName.startsWith(earlier.baseName) || earlierMembers.indexOf(earlier) < position,
@@ -87,9 +90,7 @@ export async function findFranchises(
   await forEachYielding(titles, (title, titleIndex) => {
     const member = createMember(title, titleIndex);
     const firstWord = member.baseName.split(' ', 1)[0].replace(/s$/, '');
-    const members = membersByFirstWord.get(firstWord) ?? [];
-    members.push(member);
-    membersByFirstWord.set(firstWord, members);
+    getOrInsert(membersByFirstWord, firstWord, () => []).push(member);
   });
 
   const franchises: Franchises = {

@@ -1,4 +1,5 @@
 import type {EditorialLabel} from './editorialLabels.js';
+import {getOrInsert} from './getOrInsert.js';
 import {
   addRow,
   buildMatrix,
@@ -109,10 +110,12 @@ export async function buildTagIndex(
   terms: TermIndex,
   titlesByAppeal: Uint32Array,
 ): Promise<TagIndex> {
-  const tags = [...new Set(allLabels.flatMap(label => label.tags))];
-  const idByTag = new Map(tags.map((tag, tagId) => [tag, tagId]));
+  const idByTag = new Map<string, number>();
   const getTagIds = (label: EditorialLabel | undefined): number[] =>
-    label?.tags.flatMap(tag => idByTag.get(tag) ?? []) ?? [];
+    label?.tags.map(tag => getOrInsert(idByTag, tag, () => idByTag.size)) ?? [];
+  // Tags that no title of this catalog carries can still be inferred from its words.
+  allLabels.forEach(getTagIds);
+  const tags = [...idByTag.keys()];
 
   const labelTags = await buildMatrix(labels, MAX_TAGS_PER_TITLE, (label, _row, addEntry) =>
     getTagIds(label).forEach(tagId => addEntry(tagId, 1)),

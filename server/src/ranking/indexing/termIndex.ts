@@ -4,6 +4,7 @@ import {eng} from 'stopword';
 import type {CatalogTitle} from '../../catalog/catalogTitle.js';
 import {normalizeName} from '../../catalog/names/normalize.js';
 import type {EditorialLabel} from './editorialLabels.js';
+import {getOrInsert} from './getOrInsert.js';
 import {
   buildMatrix,
   computeIdf,
@@ -51,21 +52,12 @@ function stemWord(word: string): string | null {
 
 /** The stems of `text`, in order and without stop words. */
 export function extractTerms(text: string): string[] {
-  return (text.toLowerCase().match(WORD_PATTERN) ?? []).flatMap(word => stemWord(word) ?? []);
+  return (text.toLowerCase().match(WORD_PATTERN) ?? []).map(stemWord).filter(term => term !== null);
 }
 
 /** The single term that stands for a whole keyword or tag, such as "serial killers". */
 export function getPhraseTerm(phrase: string): string {
   return extractTerms(phrase).join(' ');
-}
-
-function getOrInsert<Key, Value>(map: Map<Key, Value>, key: Key, createValue: () => Value): Value {
-  let value = map.get(key);
-  if (value === undefined) {
-    value = createValue();
-    map.set(key, value);
-  }
-  return value;
 }
 
 /** Returns a function that writes a title's terms, and adds new words and phrases to `idByTerm`. */

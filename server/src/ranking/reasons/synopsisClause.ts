@@ -27,6 +27,7 @@ export function extractOpeningClause(synopsis: string, maxLength: number): strin
   const clause = [...sentence.matchAll(CLAUSE_END)]
     .map(match => sentence.slice(0, match.index))
     .concat(sentence)
-    .findLast(({length}) => length >= MIN_CLAUSE_LENGTH && length <= maxLength);
-  return clause && !UNFINISHED_CLAUSE.test(clause) ? capitalize(clause) : undefined;
+    .filter(({length}) => length >= MIN_CLAUSE_LENGTH && length <= maxLength)
+    .findLast(option => !UNFINISHED_CLAUSE.test(option));
+  return clause && capitalize(clause);
 }
