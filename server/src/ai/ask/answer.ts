@@ -161,7 +161,9 @@ const GENERAL_TOPICS: Topic[] = [
   ],
 ];
 
-/** Answers "are there sharks?" from the premise and the tags. Returns null for any other question. */
+/**
+ * Answers "are there sharks?" from the premise and the tags. Returns null for any other question.
+ */
 function answerPresence(subject: Subject): string | null {
   const match = PRESENCE.exec(subject.question);
   if (!match) {
@@ -176,7 +178,10 @@ function answerPresence(subject: Subject): string | null {
     : "I don't know for sure, but nothing I have on it mentions that.";
 }
 
-/** Whether the answer would reveal the plot. A question about an animal's safety is a content warning. */
+/**
+ * Whether the answer would reveal the plot. A question about an animal's safety is a content
+ * warning.
+ */
 export function isSpoilerQuestion({question}: Subject): boolean {
   return SPOILER.test(question) && !ANIMAL_HARM.test(question);
 }

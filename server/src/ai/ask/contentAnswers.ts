@@ -4,7 +4,9 @@ import {UNRATED_LEVEL} from '../../ranking/indexing/titleAttributes.js';
 import {formatList} from '../genreWording.js';
 import {getMoodLevel, hasTag, joinSentences, type Subject} from './subject.js';
 
-/** The youngest age that each content level suits, by index in `CONTENT_RATINGS`, then adults only. */
+/**
+ * The youngest age that each content level suits, by index in `CONTENT_RATINGS`, then adults only.
+ */
 const MIN_AGE_BY_LEVEL = [0, 8, 13, 17, 18];
 const PG_LEVEL = CONTENT_RATINGS.indexOf('PG');
 const R_LEVEL = CONTENT_RATINGS.indexOf('R');

@@ -127,7 +127,9 @@ export function answerGenres(subject: Subject): string {
   return joinSentences(`It's a ${kind}, filed under ${nouns}.`, describeMoods(subject));
 }
 
-/** Returns the opening of the synopsis: its later sentences are the ones that give the plot away. */
+/**
+ * Returns the opening of the synopsis: its later sentences are the ones that give the plot away.
+ */
 export function getPremise({title}: Subject): string {
   let premise = '';
   for (const {segment} of SENTENCE_SEGMENTER.segment(title.synopsis)) {

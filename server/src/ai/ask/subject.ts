@@ -18,7 +18,10 @@ export interface Subject {
   question: string;
 }
 
-/** After these words, a name is an ordinary word: "is it dark?" about Dark, "with friends" about Friends. */
+/**
+ * After these words, a name is an ordinary word: "is it dark?" about Dark, "with friends" about
+ * Friends.
+ */
 const NOT_BEFORE_NAME = '(?<!\\b(?:it|this|with|too|very|me|my|a))';
 
 export function createSubject(catalog: Catalog, titleIndex: number, request: AskRequest): Subject {

@@ -2,7 +2,9 @@ const MAX_CONSECUTIVE_FAILURES = 3;
 const OPEN_DURATION_MS = 30_000;
 
 export interface CircuitBreaker {
-  /** Whether a call may start. While the circuit is open, one trial call passes per open duration. */
+  /**
+   * Whether a call may start. While the circuit is open, one trial call passes per open duration.
+   */
   tryAcquire(): boolean;
   recordSuccess(): void;
   /** A timeout opens the circuit at once, since each one delays a request by the whole deadline. */

@@ -29,7 +29,10 @@ export interface ModelTask<Result> {
 export interface LanguageModelClient {
   /** Starts the deadline that all model calls of one request share. */
   startDeadline(): AbortSignal;
-  /** Returns null when the model is skipped, over budget, late, failing or malformed. Never rejects. */
+  /**
+   * Returns null when the model is skipped, over budget, late, failing or malformed. Never
+   * rejects.
+   */
   generate<Result>(
     task: ModelTask<Result>,
     input: object,

@@ -49,7 +49,9 @@ function limitItems(items: string[]): string[] {
   return items.slice(0, MAX_ITEM_COUNT).map(item => item.slice(0, MAX_ITEM_LENGTH));
 }
 
-/** The first genre is required, like one that the viewer states. Other topics only order the cards. */
+/**
+ * The first genre is required, like one that the viewer states. Other topics only order the cards.
+ */
 function convertTopics(phrases: string[], isNegated: boolean): Constraint[] {
   return limitItems(phrases)
     .flatMap(phrase => matchTopics(splitWords(phrase)))

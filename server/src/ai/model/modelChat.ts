@@ -83,7 +83,10 @@ async function generateCards(
   };
 }
 
-/** Lets the model add constraints, then reorder the titles that pass every filter and word the reply. */
+/**
+ * Lets the model add constraints, then reorder the titles that pass every filter and word the
+ * reply.
+ */
 export async function generateChatReply(
   client: LanguageModelClient,
   catalog: Catalog,

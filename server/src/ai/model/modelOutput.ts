@@ -18,9 +18,12 @@ export function listMentionedTitles(catalog: Catalog, text: string, isTitleList 
   return findTitleMentions(catalog, text, {isTitleList}).map(mention => mention.titleIndex);
 }
 
-/** Whether `text` names no title beyond `titleIndexes`. Any other one has not passed the filters. */
+/**
+ * Whether `text` names no title beyond `titleIndexes`. Any other one has not passed the filters.
+ */
 export function namesOnlyTitles(catalog: Catalog, text: string, titleIndexes: number[]): boolean {
-  // A mention resolves to the best-known title of its name, which may be a namesake or a first part.
+  // A mention resolves to the best-known title of its name, which may be a namesake or a first
+  // part.
   const names = titleIndexes.map(titleIndex => catalog.names.paddedNames[titleIndex]);
   return listMentionedTitles(catalog, text).every(titleIndex =>
     names.some(name => name.includes(catalog.names.paddedNames[titleIndex])),

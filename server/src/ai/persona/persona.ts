@@ -20,7 +20,9 @@ const BROAD_GENRE_FACTORS: Partial<Record<Genre, number>> = {Drama: 0.6, Comedy:
 /** The top mood only decides between archetypes whose similarity is this close. */
 const TOP_MOOD_BONUS = 0.06;
 
-/** Returns the weight of each known genre that has one, clamped to the app's range, highest first. */
+/**
+ * Returns the weight of each known genre that has one, clamped to the app's range, highest first.
+ */
 export function listGenreWeights(genreWeights: PersonaRequest['genreWeights']): [Genre, number][] {
   return GENRES.map((genre): [Genre, number] => [
     genre,

@@ -83,7 +83,9 @@ const ABBREVIATIONS_BY_KEY = new Map(
   ]),
 );
 
-/** Returns the short names and common misspellings in use for the title or franchise with this key. */
+/**
+ * Returns the short names and common misspellings in use for the title or franchise with this key.
+ */
 export function getAbbreviations(key: string): string[] {
   return ABBREVIATIONS_BY_KEY.get(key) ?? [];
 }

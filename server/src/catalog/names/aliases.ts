@@ -13,7 +13,10 @@ type Aliases = Map<string, AliasForm>;
 
 const ARTICLES = new Set(['the', 'a', 'an']);
 const BRAND_PREFIX = /^(?:Marvel|DC|Disney|Tom Clancy|Tyler Perry|Stephen King)['’]s /;
-/** "and the" follows a franchise's name in "Harry Potter and the ...", but not in "Beauty and the Beast". */
+/**
+ * "and the" follows a franchise's name in "Harry Potter and the ...", but not in "Beauty and the
+ * Beast".
+ */
 const SUBTITLE_SEPARATOR = /: | [-–—] | \(| and the (?<=^(?!The )\S+ \S+ and the )/;
 const NUMBERING = /^(?:part|chapter|vol|volume|episode|season|the movie)\b/i;
 
@@ -37,7 +40,10 @@ function addName(aliases: Aliases, words: string[], form: AliasForm): void {
   }
 }
 
-/** Returns every lookup key of `name`, whose normalized words are `words`. A key keeps its first form. */
+/**
+ * Returns every lookup key of `name`, whose normalized words are `words`. A key keeps its first
+ * form.
+ */
 export function listAliases(name: string, words: string[]): Aliases {
   const aliases: Aliases = new Map();
   aliases.set(words.join(''), 'full');

@@ -65,7 +65,10 @@ export function getLastTokenIndex(candidate: Candidate): number {
   return candidate.yearTokenIndex ?? candidate.last;
 }
 
-/** Negative for a famous title. Rank sets the positive range, so a small catalog has no obscure title. */
+/**
+ * Negative for a famous title. Rank sets the positive range, so a small catalog has no obscure
+ * title.
+ */
 function getObscurity({titles, names}: NamedCatalog, titleIndex: number): number {
   const rankRatio = Math.max(1, names.ranks[titleIndex] / FAMILIAR_RANK);
   const fame = Math.max(0, getRenown(titles[titleIndex]) - FAMOUS_RENOWN);

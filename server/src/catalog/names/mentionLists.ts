@@ -17,7 +17,10 @@ const MAX_ITEM_WORD_COUNT = 5;
 const MAX_SKIPPED_WORD_COUNT = 16;
 const SENTENCE_END = /[.!?] /;
 
-/** Walks back from the item at token `first` to the earliest token of its list and the cue before that. */
+/**
+ * Walks back from the item at token `first` to the earliest token of its list and the cue before
+ * that.
+ */
 function findListStart(tokens: Token[], first: number): {earliest: number; cueEvidence: number} {
   let wordCount = 0;
   let earliest = first;
@@ -41,7 +44,9 @@ function findListStart(tokens: Token[], first: number): {earliest: number; cueEv
   return {earliest, cueEvidence: 0};
 }
 
-/** Returns a function that gives the evidence a candidate gains from the list in which it stands. */
+/**
+ * Returns a function that gives the evidence a candidate gains from the list in which it stands.
+ */
 export function createListScorer(
   tokens: Token[],
   candidates: ScoredCandidate[],

@@ -35,7 +35,10 @@ function getSpanLength({first, last}: Span): number {
   return last - first + 1;
 }
 
-/** "Jackie" in "Jackie Chan" is no title, and neither is "Adam Sandler" in "Adam Sandler: 100% Fresh". */
+/**
+ * "Jackie" in "Jackie Chan" is no title, and neither is "Adam Sandler" in "Adam Sandler: 100%
+ * Fresh".
+ */
 function isPartOfName(candidate: Candidate, person: PersonSpan): boolean {
   const extraLength = getSpanLength(person) - getSpanLength(candidate);
   return (
@@ -55,7 +58,8 @@ function selectMentions(
     .sort((a, b) => getSpanLength(b) - getSpanLength(a) || b.evidence - a.evidence);
   const getListEvidence = createListScorer(context.tokens, candidates);
 
-  // Each accepted mention is evidence for the rest of its list, so passes repeat until none is added.
+  // Each accepted mention is evidence for the rest of its list, so passes repeat until none is
+  // added.
   const mentions: ScoredCandidate[] = [];
   let previousCount: number;
   do {

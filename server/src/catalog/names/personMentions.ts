@@ -9,7 +9,10 @@ export interface PersonSpan extends Span {
 }
 
 const MAX_NAME_WORD_COUNT = 4;
-/** A name made only of words more frequent than this is ordinary prose, unless its owner is well known. */
+/**
+ * A name made only of words more frequent than this is ordinary prose, unless its owner is well
+ * known.
+ */
 const MIN_NAME_RARITY = 4;
 const MIN_SURNAME_RARITY = 5.8;
 const MIN_SURNAME_PROMINENCE = 2;

@@ -14,7 +14,9 @@ export interface Token {
 const SOURCE_WORD = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*(?:['‘’ʼ`´]\p{L}+)*|&/gu;
 const SENTENCE_END = /[.!?\n]/;
 
-/** Replaces the numbers of "1. Dune 2. Up" with commas of the same length, which keeps all offsets. */
+/**
+ * Replaces the numbers of "1. Dune 2. Up" with commas of the same length, which keeps all offsets.
+ */
 function replaceListNumbers(text: string): string {
   if (!/(?:^|\s)1[.)]\s/.test(text)) {
     return text;

@@ -20,7 +20,8 @@ export function findTypoMatches<Value>(
       matches.set(key, value);
     }
   }
-  // fuzzyGet counts a transposition as two edits, and distance 2 is ten times slower than these lookups.
+  // fuzzyGet counts a transposition as two edits, and distance 2 is ten times slower than these
+  // lookups.
   for (let offset = 1; offset < term.length; offset++) {
     const key =
       term.slice(0, offset - 1) + term[offset] + term[offset - 1] + term.slice(offset + 1);

@@ -37,7 +37,8 @@ function createWordQuery(index: NameIndex, word: string, isPrefix: boolean): Wor
     pattern: isPrefix ? ` ${word}` : ` ${word} `,
     typoPatterns,
     postingLists,
-    // A short prefix is not expanded, so its posting list is incomplete and must not be scanned first.
+    // A short prefix is not expanded, so its posting list is incomplete and must not be scanned
+    // first.
     titleCount: isPrefix && !isExpanded ? Infinity : countTitles(),
   };
 }
