@@ -3,7 +3,13 @@ import which from 'which';
 
 import {API_BASE_URL, API_PORT, PREVIEW_PORT, PREVIEW_URL} from './e2e/support/addresses';
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The headless shell comes first: it starts a test in a fraction of the time. */
+const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 function findChromium(): string {
   const path =
