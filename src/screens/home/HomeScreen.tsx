@@ -2,7 +2,6 @@ import {useScrollToTop} from '@react-navigation/native';
 import {type ReactElement, useRef, useState} from 'react';
 import {FlatList} from 'react-native';
 
-import {ListFallback} from '../../components/ListFallback';
 import {Screen} from '../../components/Screen';
 import {demoteShownTitles, getLeadingIds, type HomeRail} from '../../domain/homeRails';
 import {useTabBarClearance} from '../../hooks/useBottomClearance';
@@ -42,15 +41,11 @@ export function HomeScreen(): ReactElement {
         heroTitles={demoteShownTitles(trending.titles, headerIds)}
         hasOfflineNote={!isOnline && hasTrending}
       />
-      {hasTrending ? (
-        <RailSection
-          heading="Trending this week"
-          source={TRENDING_SOURCE}
-          list={{...trending, titles: trending.titles.slice(0, NUMBERED_TITLE_COUNT)}}
-        />
-      ) : (
-        <ListFallback list={trending} />
-      )}
+      <RailSection
+        heading="Trending this week"
+        source={TRENDING_SOURCE}
+        list={{...trending, titles: trending.titles.slice(0, NUMBERED_TITLE_COUNT)}}
+      />
       {savedTitles.length > 0 && <SavedEarlierRail titles={savedTitles} />}
     </>
   );

@@ -40,5 +40,5 @@ export function MoodRows(): ReactElement {
 const styles = StyleSheet.create({
   columns: {gap: spacing.sm, paddingHorizontal: spacing.md},
   column: {gap: spacing.sm},
-  tile: {minWidth: 100, minHeight: 64, paddingRight: 11},
+  tile: {minWidth: 94, minHeight: 64, paddingRight: spacing.sm},
 });

@@ -2,12 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {InlineMessage} from '../../components/InlineMessage';
+import {ListFallback} from '../../components/ListFallback';
 import {Rail} from '../../components/Rail';
 import {SectionHeader} from '../../components/SectionHeader';
 import {useOpenTitle} from '../../hooks/useOpenTitle';
 import type {ListSource, TitleList} from '../../hooks/useTitleList';
-import {getErrorMessage, isApiError} from '../../services/apiError';
 import {spacing} from '../../styles/theme';
 
 interface RailSectionProps {
@@ -16,26 +15,17 @@ interface RailSectionProps {
   list: TitleList;
 }
 
-/** A list's heading and rail. An empty list, or one that is not cached while offline, has none. */
-export function RailSection({heading, source, list}: RailSectionProps): ReactElement | null {
+export function RailSection({heading, source, list}: RailSectionProps): ReactElement {
   const navigation = useNavigation();
   const openTitle = useOpenTitle();
 
-  if (list.error && !isApiError(list.error, 'offline')) {
+  if (list.titles.length === 0 && !list.isLoading) {
     return (
       <View style={styles.section}>
         <SectionHeader title={heading} />
-        <InlineMessage
-          tone="info"
-          message={getErrorMessage(list.error)}
-          action={{label: 'Try again', onPress: list.retry}}
-          style={styles.message}
-        />
+        <ListFallback list={list} compact />
       </View>
     );
-  }
-  if (list.titles.length === 0 && !list.isLoading) {
-    return null;
   }
   return (
     <View style={styles.section}>
@@ -55,7 +45,4 @@ export function RailSection({heading, source, list}: RailSectionProps): ReactEle
   );
 }
 
-const styles = StyleSheet.create({
-  section: {marginBottom: spacing.md},
-  message: {marginHorizontal: spacing.md},
-});
+const styles = StyleSheet.create({section: {marginBottom: spacing.md}});

@@ -5,6 +5,7 @@ import {demoteShownTitles, getLeadingIds, type HomeRail} from '../../domain/home
 import type {Title} from '../../domain/title';
 import {useCachedTitles} from '../../hooks/useCachedTitles';
 import {type ListSource, useTitleList} from '../../hooks/useTitleList';
+import {isApiError} from '../../services/apiError';
 import {RailSection} from './RailSection';
 
 interface SuggestionRailProps {
@@ -20,14 +21,21 @@ function LoadedRail({
   source,
   shownIds,
   onLeadingIdsChange,
-}: SuggestionRailProps & {heading: string; source: ListSource}): ReactElement {
+}: SuggestionRailProps & {heading: string; source: ListSource}): ReactElement | null {
   const list = useTitleList(source);
   const titles = demoteShownTitles(list.titles, shownIds);
   const leadingIds = useShallow(getLeadingIds)(titles);
-  useEffect(
-    () => onLeadingIdsChange(rail.key, leadingIds),
-    [onLeadingIdsChange, rail.key, leadingIds],
-  );
+  useEffect(() => {
+    if (leadingIds.length > 0) {
+      onLeadingIdsChange(rail.key, leadingIds);
+    }
+  }, [onLeadingIdsChange, rail.key, leadingIds]);
+
+  // An empty rail, or one that is not cached while offline, has nothing for the viewer to act on.
+  const canRetry = list.error !== null && !isApiError(list.error, 'offline');
+  if (titles.length === 0 && !list.isLoading && !canRetry) {
+    return null;
+  }
   return <RailSection heading={heading} source={source} list={{...list, titles}} />;
 }
 

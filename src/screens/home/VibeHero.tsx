@@ -3,7 +3,7 @@ import {RestartIcon} from '@solar-icons/react-native/bold/restart';
 import {StarsIcon} from '@solar-icons/react-native/bold/stars';
 import {UsersGroupRoundedIcon} from '@solar-icons/react-native/bold/users-group-rounded';
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {Button} from '../../components/Button';
 import {PosterFan} from '../../components/PosterFan';
@@ -24,7 +24,10 @@ import {
 } from '../../styles/theme';
 import {HeroShortcut} from './HeroShortcut';
 
-const POSTER_WIDTH = 84;
+const POSTER_WIDTH_RATIO = 0.21;
+const MAX_POSTER_WIDTH = 84;
+/** Below this window width, divided by the font scale, the button needs the whole panel. */
+const MIN_WIDTH_FOR_FAN = 340;
 
 function RepeatShortcut({lastVibe}: {lastVibe: Vibe}): ReactElement {
   const navigation = useNavigation();
@@ -47,6 +50,8 @@ export function VibeHero({titles}: {titles: Title[]}): ReactElement {
   const {Gradient} = useAdapters();
   const navigation = useNavigation();
   const lastSession = useUserData(data => data.vibeSessions.at(-1));
+  const {width, fontScale} = useWindowDimensions();
+  const posterWidth = Math.min(MAX_POSTER_WIDTH, Math.round(width * POSTER_WIDTH_RATIO));
   return (
     <View style={styles.panel}>
       <Gradient colors={gradients.aiPanel} direction="diagonal" style={StyleSheet.absoluteFill} />
@@ -61,9 +66,11 @@ export function VibeHero({titles}: {titles: Title[]}): ReactElement {
             onPress={() => navigation.navigate('VibeCheck')}
           />
         </View>
-        <View style={styles.fan}>
-          <PosterFan titles={titles} posterWidth={POSTER_WIDTH} spread={0.36} />
-        </View>
+        {width / fontScale >= MIN_WIDTH_FOR_FAN && (
+          <View style={styles.fan}>
+            <PosterFan titles={titles} posterWidth={posterWidth} spread={0.32} hasFallback />
+          </View>
+        )}
       </View>
       <View style={styles.shortcuts}>
         {lastSession && <RepeatShortcut lastVibe={lastSession} />}
@@ -85,9 +92,9 @@ const styles = StyleSheet.create({
     borderRadius: radii.xl,
     overflow: 'hidden',
   },
-  main: {flexDirection: 'row', alignItems: 'center', paddingLeft: 20},
+  main: {flexDirection: 'row', alignItems: 'center', paddingHorizontal: 20},
   pitch: {flex: 1, alignItems: 'flex-start', gap: 12, paddingVertical: spacing.md},
-  fan: {paddingLeft: spacing.xl, paddingRight: 44},
+  fan: {paddingLeft: 34, paddingRight: 20},
   shortcuts: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -4,13 +4,13 @@ import type {ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {Glyph} from '../../components/Glyph';
+import {MoodPoster} from '../../components/MoodPoster';
 import {Text} from '../../components/Text';
 import {Toggle} from '../../components/Toggle';
 import {updateSettings} from '../../domain/records';
 import {useAdapters, useServices} from '../../hooks/useAppContext';
 import {useSettings} from '../../hooks/useUserData';
 import {colors, glassSurface, radii, spacing, withOpacity} from '../../styles/theme';
-import {MoodPoster} from './MoodPoster';
 import {QuestionPage} from './QuestionPage';
 
 const MAX_POSTER_HEIGHT_RATIO = 0.2;

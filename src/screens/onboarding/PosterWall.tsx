@@ -3,13 +3,13 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Animated, {css, useReducedMotion} from 'react-native-reanimated';
 
 import {EdgeFade} from '../../components/EdgeFade';
+import {MoodPoster} from '../../components/MoodPoster';
 import {Poster} from '../../components/Poster';
 import type {Title} from '../../domain/title';
 import {type Mood, MOODS} from '../../domain/vocabulary';
 import {useAdapters} from '../../hooks/useAppContext';
 import {useTitleList} from '../../hooks/useTitleList';
 import {colors, spacing, withOpacity} from '../../styles/theme';
-import {MoodPoster} from './MoodPoster';
 
 const COLUMN_INDEXES = [0, 1, 2, 3];
 const ROW_INDEXES = [0, 1, 2, 3];

@@ -3,25 +3,25 @@ import type {ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {Glyph} from '../../components/Glyph';
+import {PosterFan} from '../../components/PosterFan';
 import {Text} from '../../components/Text';
 import {Watermark} from '../../components/Watermark';
 import {useAdapters} from '../../hooks/useAppContext';
 import {colors, glassSurface, gradients, radii, spacing} from '../../styles/theme';
-import {MoodPosterFan} from './MoodPosterFan';
 import {QuestionPage} from './QuestionPage';
 
 const POSTER_WIDTH_RATIO = 0.18;
 
 export function ReminderPage(): ReactElement {
   const {Gradient} = useAdapters();
-  const posterWidth = useWindowDimensions().height * POSTER_WIDTH_RATIO;
+  const posterWidth = Math.round(useWindowDimensions().height * POSTER_WIDTH_RATIO);
   return (
     <QuestionPage
       question="A nudge at 8 pm?"
-      explanation="One reminder, only on evenings when you’ve saved titles and haven’t picked one yet.">
+      explanation="One reminder, only when you’ve saved titles and haven’t picked yet.">
       <View aria-hidden style={styles.illustration}>
         <Watermark text="8 pm" style={styles.watermark} />
-        <MoodPosterFan posterWidth={posterWidth} />
+        <PosterFan titles={[]} posterWidth={posterWidth} hasFallback />
         <View style={styles.notification}>
           <Gradient colors={gradients.mainButton} direction="diagonal" style={styles.appIcon}>
             <Glyph icon={MoonStarsIcon} />

@@ -10,7 +10,6 @@ import {useServices} from '../../hooks/useAppContext';
 import {useTitleList} from '../../hooks/useTitleList';
 import {useSettings} from '../../hooks/useUserData';
 import {colors, spacing} from '../../styles/theme';
-import {MoodPosterFan} from './MoodPosterFan';
 import {QuestionPage} from './QuestionPage';
 
 /** A shorter window needs all its height for the services. */
@@ -22,11 +21,7 @@ function ServicesPreview(): ReactElement {
   const {titles} = useTitleList({type: 'trending'});
   return (
     <View style={styles.preview}>
-      {titles.length > 0 ? (
-        <PosterFan titles={titles} posterWidth={POSTER_WIDTH} />
-      ) : (
-        <MoodPosterFan posterWidth={POSTER_WIDTH} />
-      )}
+      <PosterFan titles={titles} posterWidth={POSTER_WIDTH} hasFallback />
     </View>
   );
 }

@@ -2,9 +2,9 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle, Path} from 'react-native-svg';
 
-import {type Mood, MOODS} from '../../domain/vocabulary';
-import {useAdapters} from '../../hooks/useAppContext';
-import {moodColors, radii, sizes} from '../../styles/theme';
+import {type Mood, MOODS} from '../domain/vocabulary';
+import {useAdapters} from '../hooks/useAppContext';
+import {moodColors, radii, sizes} from '../styles/theme';
 
 const NIGHT_COLOR = '#170B38';
 const SUN_COLOR = '#FFF1D6';
