@@ -27,13 +27,20 @@ const BONUS_BY_TAG = new Map([
   ['blockbuster', -0.04],
   ['superhero', -0.04],
 ]);
-const PENALTIES = {old: 0.05, sequel: 0.12, children: 0.06, shortFilm: 0.3, noService: 0.05};
+const PENALTIES = {
+  old: 0.05,
+  sequel: 0.12,
+  children: 0.06,
+  shortFilm: 0.3,
+  documentary: 0.08,
+  noService: 0.05,
+};
 const LAST_OLD_YEAR = 1969;
 const MIN_FEATURE_MINUTES = 45;
 
 function computePrior(catalog: Catalog, titleIndex: number): number {
   const {quality, labels, franchises} = catalog.ranking;
-  const {kind, year, runtimeMinutes} = catalog.titles[titleIndex];
+  const {kind, genres, year, runtimeMinutes} = catalog.titles[titleIndex];
   const label = labels[titleIndex];
   let prior =
     WEIGHTS.acclaim * quality.acclaim[titleIndex] +
@@ -49,6 +56,7 @@ function computePrior(catalog: Catalog, titleIndex: number): number {
   if (isForChildren(catalog, titleIndex)) prior -= PENALTIES.children;
   if (kind === 'movie' && (runtimeMinutes ?? Infinity) < MIN_FEATURE_MINUTES)
     prior -= PENALTIES.shortFilm;
+  if (genres.includes('Documentary')) prior -= PENALTIES.documentary;
   if (quality.availability[titleIndex] < 1) prior -= PENALTIES.noService;
   return clamp(prior, 0, 1);
 }

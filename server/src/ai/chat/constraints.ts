@@ -73,7 +73,7 @@ export interface Chip {
 }
 
 const MAX_LABEL_WORD_COUNT = 3;
-const SERVICE_LIST_FORMAT = new Intl.ListFormat('en-GB', {type: 'disjunction'});
+const ALTERNATIVES_FORMAT = new Intl.ListFormat('en-GB', {type: 'disjunction'});
 
 export function isAskingForTitles(intent: Intent): intent is TitleIntent {
   return intent === 'request' || intent === 'refinement' || intent === 'more';
@@ -104,6 +104,11 @@ export function getConstraintId(catalog: Catalog, constraint: Constraint): strin
     default:
       return constraint.type;
   }
+}
+
+/** Returns "a, b or c". */
+export function formatAlternatives(items: string[]): string {
+  return ALTERNATIVES_FORMAT.format(items);
 }
 
 function formatYears({min, max}: RangeConstraint): string {
@@ -153,7 +158,7 @@ export function getConstraintLabel(catalog: Catalog, constraint: Constraint): st
     case 'kind':
       return constraint.kind === 'movie' ? 'Movies' : 'Series';
     case 'services':
-      return `On ${SERVICE_LIST_FORMAT.format(constraint.services.map(service => SERVICE_NAMES[service]))}`;
+      return `On ${formatAlternatives(constraint.services.map(service => SERVICE_NAMES[service]))}`;
     case 'audience':
       return constraint.maxContentRating === 'G'
         ? 'Rated G'

@@ -27,5 +27,6 @@ export const REQUEST_WORDS = new Set(
   minutes hours runtime length rated rating shorter longer newer older picks pick instead surprise random
   ending endings beginning credits throughout overall level proper properly actual cliche cliches generic
   cheap budget standard benchmark category related regarding towards toward within along beyond besides
-  though although however whether either neither several bunch couple ago`.split(/\s+/),
+  though although however whether either neither several bunch couple ago until everyone everybody
+  top rent stand sucked hard tired happen part spend assume somewhere`.split(/\s+/),
 );

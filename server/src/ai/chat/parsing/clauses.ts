@@ -4,10 +4,10 @@ import {findTopic} from '../lexicon/topicLookup.js';
 import type {References} from './references.js';
 
 /**
- * An anecdote tells of the writer ("I saw it on Netflix in 2019") and a concession allows something
- * without asking for it ("subtitles are fine"). Neither may become a filter.
+ * An aside tells of the writer ("I saw it on Netflix in 2019") or of a bonus, and counts little. A
+ * concession allows something without asking for it ("subtitles are fine"). Neither becomes a filter.
  */
-export type ClauseRole = 'request' | 'anecdote' | 'concession';
+export type ClauseRole = 'request' | 'aside' | 'concession';
 
 export interface Clause {
   /** Normalized words, with `TITLE_MARKER` for each title and `PERSON_MARKER` and an index for each person. */
@@ -37,17 +37,17 @@ const MAX_DESCRIPTOR_RARITY = 3;
 
 const RELATIVES =
   '(?:wife|husband|girlfriend|boyfriend|gf|bf|partner|mom|mum|mother|dad|father|brother|sister|friend|roommate|son|daughter|family|parents|dog|cat)s?';
-const ANECDOTE = new RegExp(
+const ASIDE = new RegExp(
   [
     `\\b(?:my|our) ${RELATIVES} (?:is|was|are|were|works?|has|had|just|moved|got)\\b(?! (?:looking|into|a fan|a big|a huge|obsessed|\\d))`,
     '\\b(?:i am|im|i was|we are|i work as|as) an? (?!(?:\\w+ )?(?:fan|sucker|lover))',
     '\\b(?:i am|im) \\d\\d\\b',
     '^(?:(?:but|so|and) )?(?:(?:i|we|ive|weve) )?(?:(?:have|had|just|recently|first|already|finally) )*(?:saw|seen|watched|rewatched|caught|found|finished|binged)\\b',
-    '\\b(?:when i was|years ago|i was born|i grew up|i start|i live|i work|long time lurker|english is not|sorry for)\\b',
+    '\\b(?:when i was|years ago|i was born|i grew up|i start|i am from|im from|^work (?:in|as|at)|bonus|a plus|welcome|works? too|i live|i work|long time lurker|english is not|sorry for)\\b',
   ].join('|'),
 );
 const CONCESSION =
-  /\b(?:(?:is|are) (?:also |totally |all )?(?:fine|ok|okay|welcome|optional|a plus|a bonus)|(?:dont|do not|wouldnt) (?:really )?(?:mind|care(?! for))|open to|(?:fine|ok|okay) with|(?:doesnt|dont|does not|do not) (?:really |necessarily )?(?:matter|have to|need)|not necessarily|not required|bonus|works? too|(?:can|could) be|or not$)\b/;
+  /\b(?:(?:is|are) (?:also |totally |all )?(?:fine|ok|okay|optional)|(?:dont|do not|wouldnt) (?:really )?(?:mind|care(?! for))|open to|(?:fine|ok|okay) with|(?:doesnt|dont|does not|do not) (?:really |necessarily )?(?:matter|have to|need)|not necessarily|not required|anything goes|can be|or not$)\b/;
 
 function maskReferences(text: string, {examples, people}: References): string {
   const markers = [
@@ -60,13 +60,21 @@ function maskReferences(text: string, {examples, people}: References): string {
   );
 }
 
-/** Drops forum markup, and spells out shorthand and the symbols that normalization would lose. */
+/** Removes what a pasted forum post carries besides its words: links, entities and a leading tag. */
+export function stripMarkup(message: string): string {
+  return message
+    .replace(/\[([^\]]*)\] ?\((?:https?:|www\.)[^)]*\)?/g, '"$1"')
+    .replace(/(?:https?:\/\/|www\.)\S+/g, ' ')
+    .replace(/&amp;/g, '&')
+    .replace(/&#(?:39|x27);/g, "'")
+    .replace(/&#?\w+;/g, ' ')
+    .replace(/^\s*(?:[[(](?:request|suggest\w*|req)[\])]|request ?[:-])/i, '');
+}
+
+/** Spells out shorthand, and the symbols that normalization would drop. */
 function expandSymbols(text: string): string {
   return text
-    .replace(/^\W*(?:request|suggest(?:ion)?|req)s?\b\W*(?=\p{L})/iu, '')
-    .replace(/&amp;/g, 'and')
     .replace(/\bk[ -]?dramas?\b/gi, 'korean series')
-    .replace(/https?:\/\/\S+/g, ' ')
     .replace(/\b(?:e\.g|i\.e)\.?/gi, 'like')
     .replace(/<=? ?(?=\d)(?!3\b)/g, ' under ')
     .replace(/>=? ?(?=\d)/g, ' over ')
@@ -98,7 +106,7 @@ function maskUnknownNames(sentence: string, isHeadline: boolean): string {
 
 function getClauseRole(text: string): ClauseRole {
   if (CONCESSION.test(text)) return 'concession';
-  return ANECDOTE.test(text) ? 'anecdote' : 'request';
+  return ASIDE.test(text) ? 'aside' : 'request';
 }
 
 export function splitClauses(text: string, references: References): Clause[] {

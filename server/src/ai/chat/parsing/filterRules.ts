@@ -26,6 +26,7 @@ const MAX_AGE_BY_RATING: [ContentRating, number][] = [
   ['PG', 12],
   ['PG-13', 16],
 ];
+const MOVIE_WORD = /\b(?:movies?|films?|flicks?)\b/;
 const HIGH_RATING = 7.5;
 
 function createAudience(maxContentRating: ContentRating): Constraint {
@@ -60,17 +61,17 @@ const AUDIENCE_RULES: FilterRule[] = [
 const KIND_RULES: FilterRule[] = [
   // "The Bourne series" and "the show Dark" describe an example.
   defineRule(
-    `(?<=${TITLE_MARKER} )(?:series|movies|films)|(?:the|this|that) (?:tv )?(?:show|series|movie|film)|series of|another show$`,
+    `(?<=${TITLE_MARKER} )(?:series|movies|films)|(?:the|this|that) (?:tv )?(?:show|series|movie|film)(?= ${TITLE_MARKER}|$)|series of|(?:favou?rite|best) (?:tv )?show (?:is|i|ive|ever)|another show$`,
     () => null,
   ),
   defineRule(
     '(?:tv |mini ?|limited |docu)?series|tv shows?|(?<!(?:that|which|it|to|and|really|who) )shows(?! (?:how|the|what|us|a)\\b)|(?<!^|(?:that|to|you|please|which|can|and|just|only|now|really|but|movies|films|the) )show(?! (?:me|us|my|how)\\b)|to binge|binge ?worthy|bingeable|(?<=(?:only|just|no|not) )tv',
     ({isNegated}) => ({type: 'kind', kind: isNegated ? 'movie' : 'series'}),
   ),
-  defineRule(
-    '(?<!(?:family|kids|cult|disney|road|holiday|buddy|con|party|art|period|b|love) )(?:movies?|films?|flicks?)',
-    () => ({type: 'kind', kind: 'movie'}),
-  ),
+  defineRule('(?<=\b(?:no|not) (?:an? )?)(?:movies?|films?)$', () => ({
+    type: 'kind',
+    kind: 'series',
+  })),
 ];
 
 const REGION_RULES: FilterRule[] = [
@@ -126,5 +127,7 @@ export function extractFilters(
         `${textBefore}${isNegated ? NEGATED_MARKER : CONSUMED_MARKER} ${textAfter}`.trimEnd();
     }
   }
+  // The word stays in the text, since topics such as "family movie" contain it.
+  if (MOVIE_WORD.test(remainingText)) filters.push({type: 'kind', kind: 'movie'});
   return {filters, remainingText};
 }

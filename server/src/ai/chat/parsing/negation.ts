@@ -4,6 +4,9 @@ const NEGATOR =
 const FILLER =
   '(?:a|an|as|the|any|too|so|very|really|that|thats|overly|super|much|many|more|lots?|of|all|big|huge|fan|into|in|on|for|with|about|from|to|be|is|are|it|want|wanna|need|like|enjoy|care|looking|interested|mood|keen|watch|see|have|has|involve|involving|contain|rely|relying|something|anything|movies?|films?|shows?|stuff|excessive|extreme|cheap|gratuitous|especially|particularly|please|or|nor|and|ruledout)';
 const NEGATION = new RegExp(`\\b${NEGATOR}(?: ${FILLER}){0,7} ?$`);
+/** A negator shortly before a phrase, other than in an idiom such as "not your typical" or "don't know". */
+const LOOSE_NEGATION =
+  /\b(?:dont|doesnt|didnt|not|no|nothing|arent|isnt|without|hate|(?:tired|sick) of|ruledout or)(?! (?:your|just|only|know|sure|matter|seen|watched|many|enough|idea|typical|the (?:typical|usual))\b)(?: (?!(?:and|with|where|when|who|just|more|only)\b)\w+){0,5} ?$/;
 const TRAILING_NEGATION =
   /^ ?(?:free\b|(?:\w+ )?(?:(?:is|are) not|isnt|arent) (?:really )?(?:my|for me|our))/;
 
@@ -18,4 +21,9 @@ export function isNegatedPhrase(textBefore: string, textAfter = ''): boolean {
     '',
   );
   return NEGATION.test(scope) || TRAILING_NEGATION.test(textAfter);
+}
+
+/** Whether a phrase after `textBefore` may be ruled out, though not clearly enough to filter by it. */
+export function isDoubtfulPhrase(textBefore: string): boolean {
+  return LOOSE_NEGATION.test(textBefore);
 }

@@ -5,7 +5,7 @@ import {REQUEST_WORDS} from '../lexicon/requestWords.js';
 import {matchTopics} from '../lexicon/topicLookup.js';
 import {PERSON_MARKER, TITLE_MARKER, type Clause} from './clauses.js';
 import {CONSUMED_MARKER, extractFilters} from './filterRules.js';
-import {isNegatedPhrase, NEGATED_MARKER} from './negation.js';
+import {isDoubtfulPhrase, isNegatedPhrase, NEGATED_MARKER} from './negation.js';
 
 export interface ParsedClause {
   filters: Constraint[];
@@ -14,6 +14,7 @@ export interface ParsedClause {
   /** The remaining words that may describe a plot. */
   words: string[];
   weight: number;
+  clause: Clause;
 }
 
 const BODY_WEIGHT = 0.7;
@@ -33,9 +34,8 @@ const STYLE_CUE_AFTER = /^(?:s )?(?:style|esque|ish|like|vibes?|type)\b/;
 
 function getClauseWeight({role, isHeadline, text}: Clause): number {
   // "I just watched a great heist movie" does describe what is wanted.
-  const isAboutViewing =
-    role === 'anecdote' && /\b(?:saw|seen|watched|finished|binged)\b/.test(text);
-  if (role !== 'request' && !isAboutViewing) return ASIDE_WEIGHT;
+  const isAboutViewing = role === 'aside' && /\b(?:saw|seen|watched|finished|binged)\b/.test(text);
+  if (role === 'aside' && !isAboutViewing) return ASIDE_WEIGHT;
   return isHeadline ? 1 : BODY_WEIGHT;
 }
 
@@ -45,8 +45,6 @@ function extractSubjects(
   clause: Clause,
   mentions: PersonMention[],
 ): Pick<ParsedClause, 'topics' | 'people'> {
-  const weight = getClauseWeight(clause);
-  const isRequest = clause.role === 'request';
   const topicMatches = new Map(matchTopics(words).map(match => [match.start, match]));
   const topics: TopicConstraint[] = [];
   const people: PersonConstraint[] = [];
@@ -62,7 +60,9 @@ function extractSubjects(
     const textAfter = words.slice(end).join(' ');
     const isNegated = isNegatedPhrase(textBefore, textAfter);
     words.fill(isNegated ? NEGATED_MARKER : CONSUMED_MARKER, start, end);
-    if (isNegated && clause.role === 'concession') continue;
+    const isDoubtful = !isNegated && isDoubtfulPhrase(textBefore);
+    const weight = isDoubtful ? ASIDE_WEIGHT : getClauseWeight(clause);
+    const isRequest = clause.role === 'request' && !isDoubtful;
 
     if (match) {
       topics.push({type: 'topic', topic: match.topic, weight, isNegated, isRequired: isRequest});
@@ -105,6 +105,8 @@ export function parseClause(
   mentions: PersonMention[],
   latestYear: number,
 ): ParsedClause {
+  if (clause.role === 'concession')
+    return {filters: [], topics: [], people: [], words: [], weight: 0, clause};
   const {filters, remainingText} = extractFilters(clause.text, latestYear);
   const words = remainingText.replace(COMPANION, CONSUMED_MARKER).split(' ');
   return {
@@ -112,5 +114,6 @@ export function parseClause(
     ...extractSubjects(words, clause, mentions),
     words: listPlotWords(words),
     weight: getClauseWeight(clause),
+    clause,
   };
 }

@@ -2,9 +2,10 @@ import type {Catalog} from '../../../catalog/catalog.js';
 import {getWordRarity} from '../../../catalog/names/wordRarity.js';
 import {extractTerms} from '../../../ranking/indexing/termIndex.js';
 import {getChatIndex} from '../chatIndex.js';
-import {filterConstraints, type Constraint, type TopicConstraint} from '../constraints.js';
+import {type Constraint, type TopicConstraint} from '../constraints.js';
 import type {Topic} from '../lexicon/topic.js';
-import {splitClauses, type Clause} from './clauses.js';
+import {splitClauses, stripMarkup} from './clauses.js';
+import {mergeFilters, mergeRegions} from './mergeFilters.js';
 import {parseClause, type ParsedClause} from './parseClause.js';
 import {findReferences} from './references.js';
 
@@ -30,8 +31,6 @@ const MAX_REQUIRED_TOPIC_COUNT = 2;
 const MAX_WORD_COUNT = 12;
 const REPETITION_WEIGHT = 0.4;
 const MAX_TOPIC_WEIGHT = 1.6;
-const SERIES_TOPICS = ['sitcoms', 'reality TV'];
-const FAMILY_TOPIC = 'family viewing';
 
 /** Sums repeated topics. One that is both asked for and ruled out ("horror, but no cheap horror") is asked for. */
 function mergeTopics(topics: TopicConstraint[]): TopicConstraint[] {
@@ -80,54 +79,6 @@ function selectTopics(
   ];
 }
 
-/** Combines the filters of one type: services add up, bounds intersect, and two kinds cancel out. */
-function mergeFilters(filters: Constraint[]): Constraint[] {
-  const merged = filters.filter(({type}) => type === 'audience' || type === 'rating');
-  const services = filterConstraints(filters, 'services').flatMap(filter => filter.services);
-  if (services.length > 0) merged.push({type: 'services', services: [...new Set(services)]});
-  const kinds = filterConstraints(filters, 'kind');
-  if (new Set(kinds.map(({kind}) => kind)).size === 1) merged.push(kinds[0]);
-
-  for (const type of ['years', 'runtime'] as const) {
-    const ranges = filterConstraints(filters, type);
-    const min = ranges.find(range => range.min !== null)?.min ?? null;
-    const max = ranges.findLast(range => range.max !== null)?.max ?? null;
-    const isContradictory = min !== null && max !== null && min > max;
-    if (ranges.length > 0 && !isContradictory) merged.push({type, min, max});
-  }
-  return merged;
-}
-
-/** Several regions are alternatives. In a long post, only those of the headline are required. */
-function mergeRegions(clauses: ParsedClause[], isLongPost: boolean): Constraint[] {
-  const regions = clauses.flatMap(({filters, weight}) =>
-    filterConstraints(filters, 'region').map(region => ({...region, weight})),
-  );
-  const requested = [
-    ...new Set(regions.filter(({isNegated}) => !isNegated).map(({region}) => region)),
-  ];
-  const merged: Constraint[] = regions.filter(({isNegated}) => isNegated);
-  if (requested.length > 0) {
-    const weight = Math.max(...regions.map(region => region.weight));
-    const region =
-      requested.length === 1
-        ? requested[0]
-        : {
-            label: requested.map(({label}) => label).join(' or '),
-            pattern: '',
-            countries: requested.flatMap(({countries}) => countries),
-          };
-    merged.push({
-      type: 'region',
-      region,
-      weight,
-      isNegated: false,
-      isRequired: !isLongPost || weight === 1,
-    });
-  }
-  return merged;
-}
-
 function collectWords(catalog: Catalog, clauses: ParsedClause[]): Map<string, number> {
   const weightByWord = new Map<string, number>();
   for (const {words, weight} of clauses) {
@@ -145,33 +96,17 @@ function collectWords(catalog: Catalog, clauses: ParsedClause[]): Map<string, nu
   );
 }
 
-/** Adds the filters that a topic implies, unless the message states its own. */
-function listImpliedFilters(topics: TopicConstraint[], filters: Constraint[]): Constraint[] {
-  const names = topics
-    .filter(({isNegated, weight}) => !isNegated && weight >= 1)
-    .map(({topic}) => topic.name);
-  const implied: Constraint[] = [];
-  if (names.includes(FAMILY_TOPIC)) implied.push({type: 'audience', maxContentRating: 'PG'});
-  if (names.some(name => SERIES_TOPICS.includes(name)))
-    implied.push({type: 'kind', kind: 'series'});
-  return implied.filter(({type}) => !filters.some(filter => filter.type === type));
-}
-
-function measureShape(
-  message: string,
-  clauses: Clause[],
-  parsedClauses: ParsedClause[],
-): MessageShape {
-  const wordCount = clauses.reduce((sum, {text}) => sum + text.split(' ').length, 0);
+function measureShape(message: string, clauses: ParsedClause[]): MessageShape {
+  const wordCount = clauses.reduce((sum, {clause}) => sum + clause.text.split(' ').length, 0);
   const isLongPost =
     wordCount > MAX_SHORT_MESSAGE_WORD_COUNT || (message.includes('\n') && clauses.length > 2);
   return {
     isTerse: !isLongPost && wordCount <= MAX_TERSE_MESSAGE_WORD_COUNT,
     isLongPost,
-    hasAlternatives: parsedClauses.some(
-      ({topics, people}, index) =>
+    hasAlternatives: clauses.some(
+      ({topics, people, clause}) =>
         [...topics, ...people].filter(({isNegated}) => !isNegated).length > 1 &&
-        / or /.test(clauses[index].text),
+        clause.text.includes(' or '),
     ),
   };
 }
@@ -187,16 +122,17 @@ function isSubjectStated(text: string, weightByWord: Map<string, number>): boole
 /** Reads one message on its own. With `isTitleList`, a bare word may be a title. */
 export function parseMessage(
   catalog: Catalog,
-  message: string,
+  rawMessage: string,
   isTitleList = false,
 ): ParsedMessage {
+  const message = stripMarkup(rawMessage);
   const references = findReferences(catalog, message, isTitleList);
-  const rawClauses = splitClauses(message, references);
-  const clauses = rawClauses.map(clause =>
+
+  const clauses = splitClauses(message, references).map(clause =>
     parseClause(clause, references.people, getChatIndex(catalog).latestYear),
   );
-  const text = rawClauses.map(clause => clause.text).join(' ');
-  const shape = measureShape(message, rawClauses, clauses);
+  const text = clauses.map(({clause}) => clause.text).join(' ');
+  const shape = measureShape(message, clauses);
   const {isLongPost, hasAlternatives} = shape;
 
   const examples = references.examples.map(({constraint}) => constraint);
@@ -210,7 +146,7 @@ export function parseMessage(
         !hasAlternatives &&
         (!isLongPost || (person.weight === 1 && examples.length === 0)),
     }));
-  const filters = mergeFilters(clauses.flatMap(clause => clause.filters));
+
   const constraints: Constraint[] = [
     ...examples,
     ...people,
@@ -229,7 +165,7 @@ export function parseMessage(
     });
   }
   return {
-    constraints: [...constraints, ...filters, ...listImpliedFilters(topics, filters)],
+    constraints: [...constraints, ...mergeFilters(clauses, topics, isLongPost)],
     text,
     isLongPost,
   };

@@ -119,8 +119,9 @@ export const YEAR_RULES: FilterRule[] = [
       return isNegated ? null : createYears(first, last);
     },
   ),
-  defineRule(`(?:last|past) (?:${NUMBER} years|decade)`, ({groups: [count], latestYear}) =>
-    createYears(latestYear - parseNumber(count ?? '10'), null),
+  defineRule(
+    `(?:last|past) (?:${NUMBER} years|decade)(?! (?:i|ive|we|weve)\\b)`,
+    ({groups: [count], latestYear}) => createYears(latestYear - parseNumber(count ?? '10'), null),
   ),
   defineRule('(?:from|of) (?:this|last) year', ({latestYear}) => createYears(latestYear - 1, null)),
   defineRule(

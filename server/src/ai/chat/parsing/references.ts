@@ -7,7 +7,8 @@ import {
   type TitleMention,
 } from '../../../catalog/names/mentions.js';
 import {buildNameIndex, type NamedCatalog} from '../../../catalog/names/nameIndex.js';
-import {getNameKey} from '../../../catalog/names/normalize.js';
+import {getNameKey, splitWords} from '../../../catalog/names/normalize.js';
+import {getWordRarity} from '../../../catalog/names/wordRarity.js';
 import {
   loadEditorialLabels,
   type EditorialLabel,
@@ -32,7 +33,11 @@ export interface References {
 
 /** A title that is listed as merely seen still shows the kind of thing that is wanted. */
 const SENTIMENT_WEIGHTS = {liked: 1, neutral: 0.8, disliked: -1};
-const EXAMPLE_CUE = /\b(?:like|to|loved?|liked|enjoyed|seen|saw|watched|as|than)\W+$/i;
+const MAX_PROSE_WORD_RARITY = 3.5;
+const MAX_FAMILIAR_RANK = 6000;
+const MAX_SHORT_TEXT_LENGTH = 60;
+const SHORT_NAME = /^(?:the )?\S+$/i;
+const EXAMPLE_CUE = /\b(?:like|to|loved?|liked|enjoyed|hated?|not|seen|saw|watched|as|than)\W+$/i;
 
 function convertLabelToTitle({kind, name, year}: EditorialLabel): CatalogTitle {
   return {
@@ -78,10 +83,30 @@ function isOverlapping(left: TextSpan, right: TextSpan): boolean {
   return left.start < right.end && right.start < left.end;
 }
 
-/** "Aliens" and "Road Trip" are titles, but are topics unless a capital, a list or a cue says otherwise. */
-function isTopicPhrase(text: string, mention: TextSpan, mentions: TextSpan[]): boolean {
+/** Whether the phrase is likelier a topic ("aliens", "Road Trip") or plain prose ("the thing") than a title. */
+function isEverydayPhrase(phrase: string): boolean {
+  const isProse =
+    phrase === phrase.toLowerCase() &&
+    splitWords(phrase).length <= 2 &&
+    splitWords(phrase).every(word => getWordRarity(word) < MAX_PROSE_WORD_RARITY);
+  return isProse || findTopic(phrase) !== undefined;
+}
+
+/** An everyday phrase needs a cue or a list to be a title. */
+function isDoubtfulMention(
+  catalog: Catalog,
+  text: string,
+  mention: ExampleMention,
+  mentions: TextSpan[],
+): boolean {
+  const {constraint} = mention;
   const phrase = text.slice(mention.start, mention.end);
-  if (!findTopic(phrase)) return false;
+  const isObscure =
+    constraint.type === 'title' && catalog.names.ranks[constraint.titleIndex] > MAX_FAMILIAR_RANK;
+  // Amid other text, a short name more often means a famous namesake that the catalog lacks.
+  if (isObscure && SHORT_NAME.test(phrase) && text.length > MAX_SHORT_TEXT_LENGTH) return true;
+  if (phrase === text.trim()) return findTopic(phrase) !== undefined;
+  if (!isEverydayPhrase(phrase)) return false;
   const isListed = mentions.some(
     other =>
       !isOverlapping(other, mention) &&
@@ -150,7 +175,8 @@ function findExamples(catalog: Catalog, text: string, isTitleList: boolean): Exa
 export function findReferences(catalog: Catalog, text: string, isTitleList = false): References {
   const mentions = findExamples(catalog, text, isTitleList);
   const examples = mentions.filter(
-    mention => !isTopicPhrase(text, mention, mentions) && !isFranchiseRequest(text, mention),
+    mention =>
+      !isDoubtfulMention(catalog, text, mention, mentions) && !isFranchiseRequest(text, mention),
   );
   const people = findPersonMentions(catalog, text).filter(
     person =>

@@ -26,6 +26,8 @@ const PREVIOUS_PICK_WEIGHT = 0.6;
 /** "Like Tarantino" is read as his best-known titles. */
 const TITLES_PER_DIRECTOR = 3;
 const DIRECTOR_TITLE_WEIGHT = 0.35;
+/** An unlabelled title's tags and moods are inferred from its synopsis. */
+const UNLABELLED_RELIABILITY = 0.6;
 const TAG_POSITION_DECAY = 0.05;
 /** The weight of alike moods, relative to that of alike tags. */
 const MOOD_WEIGHT = 0.45;
@@ -41,7 +43,8 @@ function createListedExample(
     titleIndex * MOODS.length,
     (titleIndex + 1) * MOODS.length,
   );
-  return {titleIndex, kind: titles[titleIndex].kind, weight, tags, moods};
+  const reliability = ranking.labels[titleIndex] ? 1 : UNLABELLED_RELIABILITY;
+  return {titleIndex, kind: titles[titleIndex].kind, weight: weight * reliability, tags, moods};
 }
 
 function createUnlistedExample(

@@ -13,11 +13,12 @@ export type ScoreTerm = [weight: number, getValue: TitleScorer];
 
 const WEIGHTS = {
   topics: 0.8,
-  words: 0.45,
+  words: 0.5,
   requiredWords: 0.9,
   person: 0.25,
   region: 0.3,
   childAudience: 0.4,
+  fame: -1.5,
 };
 const CATEGORY_WEIGHTS: Record<TopicCategory, number> = {
   genre: 0.8,
@@ -29,6 +30,9 @@ const CATEGORY_WEIGHTS: Record<TopicCategory, number> = {
 const REQUIRED_TOPIC_FACTOR = 1.6;
 /** The share of its weight that a topic gains if all examples have it, or loses if none does. */
 const EXAMPLE_SUPPORT_SHARE = 0.5;
+const LESSER_KNOWN_TOPIC = 'lesser-known';
+/** About 100,000 votes. */
+const MAX_LESSER_KNOWN_RENOWN = 0.65;
 const KIND_WEIGHTS = {weak: 0.2, strong: 0.6};
 /** A limit from here up is meant for movies: nearly every episode is within it. */
 const MIN_MOVIE_RUNTIME_LIMIT = 65;
@@ -75,17 +79,24 @@ export function listCriterionTerms(
   liked: Example[],
 ): ScoreTerm[] {
   const terms = listTopicTerms(criteria, liked);
-  const hasOnlyWords = terms.length === 0 && liked.length === 0;
+
   for (const {constraint, getStrength} of criteria) {
-    if (isForYoungAudience(constraint)) {
+    if (
+      constraint.type === 'topic' &&
+      constraint.topic.name === LESSER_KNOWN_TOPIC &&
+      !constraint.isNegated
+    ) {
+      terms.push([
+        WEIGHTS.fame * constraint.weight,
+        titleIndex =>
+          Math.max(0, catalog.ranking.quality.renown[titleIndex] - MAX_LESSER_KNOWN_RENOWN),
+      ]);
+    } else if (isForYoungAudience(constraint)) {
       terms.push([WEIGHTS.childAudience, titleIndex => Number(isForChildren(catalog, titleIndex))]);
     } else if (getStrength && (constraint.type === 'person' || constraint.type === 'region')) {
       terms.push([WEIGHTS[constraint.type] * constraint.weight, getStrength]);
     } else if (getStrength && constraint.type === 'words') {
-      terms.push([
-        hasOnlyWords || constraint.isRequired ? WEIGHTS.requiredWords : WEIGHTS.words,
-        getStrength,
-      ]);
+      terms.push([constraint.isRequired ? WEIGHTS.requiredWords : WEIGHTS.words, getStrength]);
     }
   }
   return terms;

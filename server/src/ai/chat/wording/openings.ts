@@ -95,6 +95,6 @@ export function listLeads(name: string, premise: string, isOnlyCard: boolean): s
     `Start with ${subject}.`,
     `I’d put on ${name} first: ${clause}.`,
     `My pick is ${subject}.`,
-    `Try ${name} first: ${clause}.`,
+    `Don’t miss ${subject}.`,
   ];
 }
