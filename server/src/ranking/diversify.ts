@@ -2,7 +2,7 @@ import type {Catalog} from '../catalog/catalog.js';
 import type {ScoredTitle} from './candidates.js';
 import {addRow, multiplyRow} from './indexing/sparseMatrix.js';
 
-export interface DiversityOptions {
+interface DiversityOptions {
   /** The request is for children or their genres, so children's titles may fill the result. */
   isChildFriendly?: boolean;
   /** Titles that are already in the result. They are not returned. */

@@ -3,7 +3,7 @@ import {CONTENT_RATINGS, GENRES, KINDS, SERVICES} from '../catalog/vocabulary.js
 import type {Preferences} from '../routes/schemas.js';
 import {createMask, UNRATED_LEVEL} from './indexing/titleAttributes.js';
 
-export type TitleFilters = Omit<Preferences, 'tasteProfile'>;
+type TitleFilters = Omit<Preferences, 'tasteProfile'>;
 export type TitlePredicate = (titleIndex: number) => boolean;
 
 /** Maps `titleIds` to title indexes, in order. Unknown ids are skipped. */

@@ -14,7 +14,7 @@ import type {RankingIndex} from './rankingIndex.js';
 import {scoreTitlesByTerms} from './textMatch.js';
 import type {TitleScorer} from './vibeScore.js';
 
-export interface Similarity {
+interface Similarity {
   /** Allowed titles that share a tag or a rare word with a source, without the sources. */
   candidates: number[];
   /** Any title's mean similarity to the sources: about 0.3 if unrelated, over 0.6 if close. */
