@@ -4,7 +4,7 @@ import {SmartphoneIcon} from '@solar-icons/react-native/linear/smartphone';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {version} from '../../../package.json';
+import {version} from '../../../app.json';
 import {InfoCard} from '../../components/InfoCard';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
