@@ -1,6 +1,6 @@
 import {MoonStarsIcon} from '@solar-icons/react-native/bold/moon-stars';
 import type {ReactElement} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 
 import {Button} from '../../components/Button';
 import {FadeIn} from '../../components/FadeIn';
