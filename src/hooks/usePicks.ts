@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {
   type InfiniteData,
   useInfiniteQuery,
@@ -13,10 +14,15 @@ import {useSettings} from './useUserData';
 
 export type PicksQuery = UseInfiniteQueryResult<InfiniteData<RankedTitle[]>>;
 
-/** Loads a deck, and loads it again when a filter in the settings changes. */
+/** Loads a deck, and loads it again on return from changing a filter in the settings. */
 export function usePicks(request: DeckRequest): PicksQuery {
   useSettings();
-  return useInfiniteQuery(createPicksQuery(useServices(), request));
+  const isFocused = useIsFocused();
+  return useInfiniteQuery({
+    ...createPicksQuery(useServices(), request),
+    // A refetch would replace the cards in the middle of a deck.
+    enabled: query => isFocused && query.state.data === undefined,
+  });
 }
 
 /** Requests a deck from a form, which shows a failure beside its input. `usePicks` then finds it. */

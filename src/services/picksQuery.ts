@@ -72,9 +72,5 @@ export function createPicksQuery(services: AppServices, request: DeckRequest): P
     initialPageParam: request.dealtIds,
     getNextPageParam: (page, _pages, dealtIds) =>
       page.length === DECK_SIZE ? addDealtIds(dealtIds, page) : undefined,
-    // A refetch would replace the cards in the middle of a deck.
-    staleTime: Infinity,
-    refetchOnWindowFocus: false,
-    refetchOnReconnect: query => query.state.data === undefined,
   };
 }

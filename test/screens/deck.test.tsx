@@ -1,5 +1,6 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
+import {createGestureController} from 'react-native-gesture-handler/jest-utils';
 
 import {MainScreen} from '../../src/navigation/MainScreen';
 import {VibeCheckScreen} from '../../src/screens/vibeCheck/VibeCheckScreen';
@@ -75,6 +76,23 @@ describe('swiping', () => {
     await pressControl('Save');
 
     expect((await readStoredData()).swipes).toHaveLength(1);
+  });
+
+  test('a button pressed during a drag makes the only record', async () => {
+    const {readStoredData} = await openDeck();
+    const gesture = createGestureController(`pan-${paddington.id}`);
+    await act(async () => {
+      gesture.begin();
+      gesture.activate();
+    });
+
+    await act(async () => {
+      fireEvent.press(screen.getByRole('button', {name: 'Pass'}));
+      gesture.end({translationX: 140, velocityX: 0});
+    });
+    await advanceTime(SETTLE_MS);
+
+    expect((await readStoredData()).swipes).toMatchObject([{direction: 'left'}]);
   });
 
   test('a swipe re-renders no screen behind the deck', async () => {

@@ -118,6 +118,17 @@ describe('a short deck', () => {
     expect(await screen.findByRole('button', {name: 'Change services'})).toBeOnTheScreen();
   });
 
+  test('loads again after a service is added in Settings', async () => {
+    await renderApp({data: createUserData({}, {services: ['starz']})});
+    await submitVibeCheck();
+
+    await pressButtons('Change services', /^Your services/);
+    await pressControl('Apple TV', 'checkbox');
+    await pressButtons('Done', 'Back');
+
+    expect(screen.getByText('Cozy · 1 of 2')).toBeOnTheScreen();
+  });
+
   test('drops the length limit in one tap when it is empty', async () => {
     const {backend} = await renderApp();
     backend.setHandler('/ai/picks', request =>

@@ -22,8 +22,8 @@ export const OUTCOME_LABELS: Record<CardOutcome, string> = {
 interface SwipeCardProps {
   card: DeckCard;
   width: number;
-  index: number;
-  topIndex: SharedValue<number>;
+  depth: number;
+  lift: SharedValue<number>;
   isTop: boolean;
   revealsOnSave: boolean;
   /** The outcomes offered to a screen reader. */

@@ -1,13 +1,13 @@
-import {type ReactElement, type ReactNode, useEffect, useEffectEvent} from 'react';
+import {type ReactElement, type ReactNode, useEffect, useEffectEvent, useRef} from 'react';
 import {AccessibilityInfo, ScrollView, StyleSheet, View} from 'react-native';
-import {useSharedValue, withTiming} from 'react-native-reanimated';
+import {useSharedValue} from 'react-native-reanimated';
 
 import type {CardOutcome, Deck, DeckCard} from '../../domain/deck';
 import {getServiceNote} from '../../domain/exclusions';
 import type {Title} from '../../domain/title';
 import {useSettings} from '../../hooks/useUserData';
 import {useTransientValue} from '../../hooks/useTransientValue';
-import {colors} from '../../styles/theme';
+import {colors, typography} from '../../styles/theme';
 import {Text} from '../Text';
 import {Watermark} from '../Watermark';
 import {CardDetails} from './CardDetails';
@@ -53,17 +53,20 @@ export function SwipeDeck({
   const serviceNote = getServiceNote(pickCount, useSettings().services);
   const [leavingId, setLeavingId] = useTransientValue<string>();
   const decidedCards = deck.cards.filter(card => card.outcome);
-  const orderedCards = [...decidedCards, ...deck.cards.filter(card => !card.outcome)];
+  const undecidedCards = deck.cards.filter(card => !card.outcome);
   const leavingCard = decidedCards.find(card => card.title.id === leavingId);
   const isRevealing = revealsOnSave && leavingCard?.outcome === 'right';
   const topCard = isRevealing ? undefined : deck.topCard;
   const describedCard = topCard ?? leavingCard;
   const readDecisionMs = useDecisionTimer(topCard?.title.id, isCovered);
 
-  const topIndex = useSharedValue(decidedCards.length);
+  const lift = useSharedValue(0);
+
+  // A swipe arrives from the UI thread, and can race a button press for the same card.
+  const decidedIds = useRef(new Set<string>());
   useEffect(() => {
-    topIndex.set(withTiming(decidedCards.length, {duration: EXIT_DURATION_MS}));
-  }, [topIndex, decidedCards.length]);
+    decidedIds.current = new Set(decidedCards.map(card => card.title.id));
+  }, [decidedCards]);
 
   const announceCards = useEffectEvent(() => {
     const sentences = [
@@ -75,6 +78,10 @@ export function SwipeDeck({
   useEffect(() => announceCards(), [topCard?.title.id]);
 
   function decideCard({title}: DeckCard, outcome: CardOutcome): void {
+    if (decidedIds.current.has(title.id)) {
+      return;
+    }
+    decidedIds.current.add(title.id);
     const holdMs = revealsOnSave && outcome === 'right' ? REVEAL_DURATION_MS : 0;
     setLeavingId(title.id, holdMs + EXIT_DURATION_MS);
     onDecide(title, outcome, readDecisionMs());
@@ -104,8 +111,8 @@ export function SwipeDeck({
               key={card.title.id}
               card={card}
               width={cardWidth}
-              index={orderedCards.indexOf(card)}
-              topIndex={topIndex}
+              depth={Math.max(0, undecidedCards.indexOf(card))}
+              lift={lift}
               isTop={card === topCard}
               revealsOnSave={revealsOnSave}
               outcomes={outcomes}
@@ -114,7 +121,7 @@ export function SwipeDeck({
             />
           ))}
         </View>
-        <View style={{minHeight: detailsHeight - (serviceNote ? 18 : 0)}}>
+        <View style={{minHeight: detailsHeight - (serviceNote ? typography.label.lineHeight : 0)}}>
           <CardDetails card={describedCard} />
         </View>
       </ScrollView>

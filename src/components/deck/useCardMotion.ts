@@ -43,14 +43,14 @@ const DEPTH_POSES = {
   shade: [0, 0.45, 0.6, 1],
 };
 
-export interface CardMotionOptions {
+interface CardMotionOptions {
   titleId: string;
   width: number;
   outcome: CardOutcome | null;
-  /** The card's index in the order of play. */
-  index: number;
-  /** The index of the top card, with a fraction while that card moves away. */
-  topIndex: SharedValue<number>;
+  /** The number of undecided cards above this one. */
+  depth: number;
+  /** Shared by all cards: how far the drag of the top card has raised the others, in depths. */
+  lift: SharedValue<number>;
   isTop: boolean;
   revealsOnSave: boolean;
   onSwipe: (direction: Swipe['direction']) => void;
@@ -82,8 +82,8 @@ export function useCardMotion({
   titleId,
   width,
   outcome,
-  index,
-  topIndex,
+  depth,
+  lift,
   isTop,
   revealsOnSave,
   onSwipe,
@@ -94,10 +94,15 @@ export function useCardMotion({
   const offsetY = useSharedValue(0);
   const opacity = useSharedValue(outcome ? 0 : 1);
   const isDragged = useSharedValue(false);
+  // A button can decide the card under a finger, whose drag must then no longer move it.
+  const isLeaving = useSharedValue(outcome !== null);
+  const animatedDepth = useSharedValue(depth);
+  useEffect(() => animatedDepth.set(withTiming(depth, EXIT_TIMING)), [animatedDepth, depth]);
 
   const animateTo = useCallback(
     (target: CardOutcome | null): void => {
       'worklet';
+      isLeaving.set(target !== null);
       if (target === null) {
         offsetX.set(withSpring(0, RETURN_SPRING));
         offsetY.set(withSpring(0, RETURN_SPRING));
@@ -116,7 +121,7 @@ export function useCardMotion({
         offsetY.set(withTiming(y, EXIT_TIMING));
       }
     },
-    [isMotionReduced, offsetX, offsetY, opacity, revealsOnSave],
+    [isLeaving, isMotionReduced, offsetX, offsetY, opacity, revealsOnSave],
   );
   useEffect(() => animateTo(outcome), [animateTo, outcome]);
 
@@ -131,30 +136,33 @@ export function useCardMotion({
       isDragged.set(true);
     },
     onUpdate: ({translationX, translationY}) => {
+      if (isLeaving.get()) {
+        return;
+      }
       const progress = Math.min(1, Math.abs(translationX) / SWIPE_THRESHOLD);
       if (progress === 1 && Math.abs(offsetX.get()) < SWIPE_THRESHOLD) {
         scheduleOnRN(playHapticTick);
       }
       offsetX.set(translationX);
       offsetY.set(translationY);
-      if (!isMotionReduced) {
-        topIndex.set(index + progress / 2);
-      }
+      lift.set(isMotionReduced ? 0 : progress / 2);
     },
     onDeactivate: ({translationX, velocityX, canceled}) => {
+      lift.set(withTiming(0, EXIT_TIMING));
+      if (isLeaving.get()) {
+        return;
+      }
       const direction = canceled ? null : getSwipeDirection(translationX, velocityX);
       animateTo(direction);
       if (direction) {
         scheduleOnRN(onSwipe, direction);
-      } else {
-        topIndex.set(withTiming(index, EXIT_TIMING));
       }
     },
   });
 
   const cardStyle = useAnimatedStyle<ViewStyle>(() => {
     const getPose = (values: number[]): number =>
-      interpolate(index - topIndex.get(), DEPTHS, values, 'clamp');
+      interpolate(animatedDepth.get() - lift.get(), DEPTHS, values, 'clamp');
     const tilt = interpolate(
       offsetX.get(),
       [-width, width],
@@ -172,7 +180,7 @@ export function useCardMotion({
     };
   });
   const shadeStyle = useAnimatedStyle<ViewStyle>(() => ({
-    opacity: interpolate(index - topIndex.get(), DEPTHS, DEPTH_POSES.shade, 'clamp'),
+    opacity: interpolate(animatedDepth.get() - lift.get(), DEPTHS, DEPTH_POSES.shade, 'clamp'),
   }));
 
   return {gesture, offsetX, isDragged, cardStyle, shadeStyle};
