@@ -30,6 +30,13 @@ describe('editorial labels', () => {
     expect(getHook(catalog, 0) !== null).toBe(isLabelled);
   });
 
+  it.each([
+    {name: 'I.T.', year: 2016},
+    {name: 'It', year: 2016, voteCount: 30},
+  ])('do not apply to a lookalike from an adjacent year: %j', async title => {
+    expect(getHook(await createCatalog([title]), 0)).toBeNull();
+  });
+
   it('do not apply to another kind', async () => {
     expect(getHook(await createCatalog([{...amelie, kind: 'series'}]), 0)).toBeNull();
   });

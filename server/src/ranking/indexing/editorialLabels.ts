@@ -4,13 +4,14 @@ import {parse} from 'csv-parse/sync';
 import {z} from 'zod';
 
 import type {CatalogTitle} from '../../catalog/catalogTitle.js';
-import {getNameKey} from '../../catalog/names/normalize.js';
+import {getNameKey, normalizeName} from '../../catalog/names/normalize.js';
 import {KINDS, MOODS} from '../../catalog/vocabulary.js';
 import {forEachYielding} from './forEachYielding.js';
 import {getOrInsert} from './getOrInsert.js';
 
 const LABELS_URL = new URL('../../../data/editorial-labels.tsv', import.meta.url);
 const MAX_MOOD_GRADE = 9;
+const MIN_WELL_KNOWN_VOTE_COUNT = 1000;
 
 /** Converts `cozy:9 funny:7` to scores from 0 to 1, in the order of `MOODS`. */
 function parseMoodScores(text: string): number[] {
@@ -43,6 +44,15 @@ export function loadEditorialLabels(): EditorialLabel[] {
   return shippedLabels;
 }
 
+/** Sources differ on a release year, but so do namesakes: "I.T." (2016) is not "It" (2017). */
+function isMatch(label: EditorialLabel, title: CatalogTitle): boolean {
+  const isSameTitleInAdjacentYear =
+    Math.abs(label.year - title.year) === 1 &&
+    normalizeName(label.name) === normalizeName(title.name) &&
+    (title.voteCount ?? Infinity) >= MIN_WELL_KNOWN_VOTE_COUNT;
+  return label.kind === title.kind && (label.year === title.year || isSameTitleInAdjacentYear);
+}
+
 /**
  * Returns each title's label, by kind, normalized name and a year that may be off by one. Of several
  * titles that match a label only the most voted gets it, since labels describe well-known titles.
@@ -59,10 +69,11 @@ export async function matchEditorialLabels(
   await forEachYielding(titles, (title, titleIndex) => {
     const label = labelsByNameKey
       .get(getNameKey(title.name))
-      ?.find(({kind, year}) => kind === title.kind && Math.abs(year - title.year) <= 1);
+      ?.find(option => isMatch(option, title));
     if (label) {
       const rival = titles[titleIndexByLabel.get(label) ?? titleIndex];
-      if (rival === title || (title.voteCount ?? 0) > (rival.voteCount ?? 0)) {
+      const voteLead = (title.voteCount ?? 0) - (rival.voteCount ?? 0);
+      if (rival === title || voteLead > 0 || (voteLead === 0 && title.year === label.year)) {
         titleIndexByLabel.set(label, titleIndex);
       }
     }

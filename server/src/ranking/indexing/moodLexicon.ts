@@ -78,7 +78,7 @@ export const MOOD_LEXICON: Record<Mood, MoodLexiconEntry> = {
       Family: -3,
       Romance: -0.5,
     },
-    tags: 'bleak,disturbing,gritty,violent,noir,serial killer,addiction,dystopia,psychological',
+    tags: 'bleak,disturbing,gritty,noir',
     words:
       'bleak grim disturbing brutal violence murder killer psychopath sadistic torture abuse rape suicide addiction heroin despair depraved noir corrupt revenge vengeance massacre genocide holocaust dystopia underworld gritty harrowing trauma obsession descent trafficking',
   },
