@@ -28,7 +28,7 @@ export const chatStates: ScreenState[] = [
   {name: 'chat-blind', open: device => openConversation(device, {blindMode: true})},
   {
     name: 'chat-few-on-services',
-    open: device => openConversation(device, {services: ['starz']}, 'A horror movie'),
+    open: device => openConversation(device, {services: ['apple']}, 'A western'),
   },
   {name: 'chat-long-text', open: device => openConversation(device, {}, LONG_REQUEST)},
   {

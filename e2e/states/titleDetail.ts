@@ -5,7 +5,8 @@ import {openDetail} from '../support/detailFlows';
 import type {Device} from '../support/device';
 import type {ScreenState} from '../support/screenState';
 
-const TITLE_PATH = /^\/titles\/movie/;
+/** Includes the lists: Home loads behind the detail, and would put the title in the cache. */
+const TITLE_PATH = /^\/titles/;
 
 async function openSampleDetail(device: Device, data = createUserData()) {
   await openDetail(device, await device.findTitle('Interstellar'), data);
@@ -14,7 +15,7 @@ async function openSampleDetail(device: Device, data = createUserData()) {
 /** The server's copy stays unanswered, so the screen shows the cached one with `overrides`. */
 async function openCachedDetail(device: Device, overrides: Partial<Title>) {
   const title = {...(await device.findTitle('Interstellar')), ...overrides};
-  await device.stallRequests(/^\/titles\/movie\/[^/]+$/);
+  await device.stallRequests(TITLE_PATH);
   await device.launchApp({cachedTitles: [title], path: `/title/movie/${title.id}`});
 }
 

@@ -63,10 +63,11 @@ export function PromptField({
         onSubmitEditing={sendDraft}
         style={isFloating && styles.floatingField}
         trailing={
-          <>
+          <View style={styles.trailing}>
             {draft.length >= maxLength * COUNTER_THRESHOLD && (
               <Text
-                variant="caption"
+                variant="tab"
+                maxFontSizeMultiplier={1.4}
                 color={
                   draft.length < maxLength ? colors.textSupporting : colors.warning
                 }>{`${draft.length}/${maxLength}`}</Text>
@@ -78,7 +79,7 @@ export function PromptField({
               disabled={!text || prompt.pendingPrompt !== null}
               onPress={sendDraft}
             />
-          </>
+          </View>
         }
       />
     </View>
@@ -87,6 +88,12 @@ export function PromptField({
 
 const styles = StyleSheet.create({
   container: {gap: spacing.sm},
+  trailing: {
+    alignSelf: 'flex-end',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.xs,
+  },
   floatingField: {backgroundColor: '#281A2D'},
   floatingMessage: {backgroundColor: '#33191D'},
 });

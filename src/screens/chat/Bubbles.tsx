@@ -6,7 +6,11 @@ import {colors, glassSurface, radii, spacing} from '../../styles/theme';
 
 export function RequestBubble({text}: {text: string}): ReactElement {
   return (
-    <View style={[styles.bubble, styles.request]}>
+    <View
+      accessible
+      role="group"
+      aria-label={`You: ${text}`}
+      style={[styles.bubble, styles.request]}>
       <Text selectable color={colors.textOnLight}>
         {text}
       </Text>

@@ -24,7 +24,7 @@ const INITIAL_COMPOSER_HEIGHT = 52;
 /** The colour of the tinted page below the header. */
 const HEADER_EDGE_COLOR = '#250425';
 const TOP_FADE_COLORS = [1, 0].map(opacity => withOpacity(HEADER_EDGE_COLOR, opacity));
-const BOTTOM_FADE_COLORS = [0, 0.85, 1].map(opacity => withOpacity(colors.chatPage, opacity));
+const BOTTOM_FADE_COLORS = [0, 0.92, 1].map(opacity => withOpacity(colors.chatPage, opacity));
 
 export function ChatScreen(): ReactElement {
   const {Gradient} = useAdapters();
@@ -97,7 +97,7 @@ export function ChatScreen(): ReactElement {
           <Gradient colors={TOP_FADE_COLORS} style={[styles.fade, styles.topFade]} />
           <Gradient
             colors={BOTTOM_FADE_COLORS}
-            locations={[0, spacing.lg / bottomClearance, 1]}
+            locations={[0, spacing.md / bottomClearance, 1]}
             style={[styles.fade, styles.bottomFade, {height: bottomClearance}]}
           />
           <View

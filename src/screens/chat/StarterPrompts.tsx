@@ -17,7 +17,7 @@ import {colors, glassSurface, moodColors, radii, spacing} from '../../styles/the
 
 const MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION = 800;
 const STARTERS = [
-  {text: 'Something funny, under 100 minutes', icon: EmojiFunnyCircleIcon, color: moodColors.funny},
+  {text: 'Funny, under 100 minutes', icon: EmojiFunnyCircleIcon, color: moodColors.funny},
   {text: 'Like Inception, but a series', icon: BlackHole3Icon, color: moodColors['mind-bending']},
   {text: 'A heist movie with a twist', icon: BoltIcon, color: moodColors.thrilling},
   {text: 'Something to make me cry', icon: WaterdropIcon, color: moodColors.emotional},
@@ -37,12 +37,8 @@ export function StarterPrompts({bottomClearance, onSelect}: StarterPromptsProps)
       showsVerticalScrollIndicator={false}
       contentContainerStyle={[styles.content, {paddingBottom: bottomClearance}]}>
       <FadeIn style={styles.introduction}>
-        {height >= MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION && (
-          <>
-            <Watermark text="Ask away" style={styles.watermark} />
-            <Illustration icon={StarsIcon} />
-          </>
-        )}
+        <Watermark text="Ask away" style={styles.watermark} />
+        {height >= MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION && <Illustration icon={StarsIcon} />}
         <Text color={colors.textSupporting} centered style={styles.hint}>
           Name a feeling, a film you loved, an actor or how long you have.
         </Text>
@@ -67,8 +63,8 @@ export function StarterPrompts({bottomClearance, onSelect}: StarterPromptsProps)
 const styles = StyleSheet.create({
   content: {flexGrow: 1, gap: spacing.md},
   introduction: {flexGrow: 1, alignItems: 'center', justifyContent: 'center'},
-  watermark: {marginBottom: -spacing.md},
-  hint: {maxWidth: 300},
+  watermark: {marginBottom: -12},
+  hint: {maxWidth: 300, marginTop: spacing.sm},
   starters: {gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.sm},
   starter: {
     ...glassSurface,

@@ -1,6 +1,6 @@
 import {ShareIcon} from '@solar-icons/react-native/linear/share';
 import {type ReactElement, useMemo, useState} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 
 import {Button} from '../../components/Button';
 import {FadeIn} from '../../components/FadeIn';
@@ -21,9 +21,12 @@ import {TasteArtwork} from './TasteArtwork';
 import {UnlockProgress} from './UnlockProgress';
 
 const FANNED_POSTER_COUNT = 3;
+/** On a shorter window the artwork would push the way to unlock the rings under the tab bar. */
+const MIN_WINDOW_HEIGHT_FOR_LOCKED_ARTWORK = 760;
 
 export function TasteScreen(): ReactElement {
   const paddingBottom = useTabBarClearance();
+  const windowHeight = useWindowDimensions().height;
   const swipes = useUserData(data => data.swipes);
   const {archetype, persona, archetypeMatch, genreWeights} = useUserData(data => data.tasteProfile);
   const likedIds = useUserData(getLikedTitleIds);
@@ -32,6 +35,7 @@ export function TasteScreen(): ReactElement {
   const [isSharing, setIsSharing] = useState(false);
 
   const isUnlocked = swipes.length >= SWIPES_PER_PERSONA;
+  const hasRoomForArtwork = isUnlocked || windowHeight >= MIN_WINDOW_HEIGHT_FOR_LOCKED_ARTWORK;
   const hasPersona = isUnlocked && archetype !== '';
   const ringValues = {
     exploration: stats.exploration,
@@ -41,7 +45,10 @@ export function TasteScreen(): ReactElement {
 
   return (
     <Screen tint={tints.plum}>
-      <ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={{paddingBottom}}>
+      <ScrollView
+        tabIndex={0}
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={{paddingBottom}}>
         <TabHeader
           overline={
             swipes.length > 0
@@ -63,10 +70,10 @@ export function TasteScreen(): ReactElement {
         />
         {!liked.isLoading && (
           <FadeIn style={styles.content}>
-            <View style={styles.identity}>
+            {hasRoomForArtwork && (
               <TasteArtwork archetype={hasPersona ? archetype : ''} likedTitles={liked.titles} />
-              {isUnlocked && <PersonaSection />}
-            </View>
+            )}
+            {isUnlocked && <PersonaSection />}
             <RingRow values={isUnlocked ? ringValues : {}} />
             {!isUnlocked && <UnlockProgress swipeCount={swipes.length} />}
             <Insights stats={stats} genreWeights={genreWeights} />
@@ -84,6 +91,5 @@ export function TasteScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: {gap: 20, paddingHorizontal: spacing.md},
-  identity: {gap: spacing.md},
+  content: {gap: 18, paddingHorizontal: spacing.md},
 });
