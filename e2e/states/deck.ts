@@ -93,7 +93,10 @@ const vibeCheckStates: ScreenState[] = [
     async open(device) {
       await openVibeCheck(device);
       await device.openKeyboard();
-      await device.page.getByRole('textbox').fill(LONG_REASON.repeat(2).slice(0, 200));
+      const field = device.page.getByRole('textbox');
+      await field.fill(LONG_REASON.repeat(2).slice(0, 200));
+      // On a phone, KeyboardAwareScrollView does this.
+      await field.evaluate(input => input.scrollIntoView({block: 'center'}));
     },
   },
 ];

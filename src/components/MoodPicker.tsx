@@ -6,8 +6,8 @@ import {spacing} from '../styles/theme';
 import {MoodTile} from './MoodTile';
 import {Text} from './Text';
 
-/** Above this font scale, the longest mood name does not fit a third of the screen. */
-const MAX_THREE_COLUMN_FONT_SCALE = 1.1;
+/** The screen width, at font scale 1, in which the longest mood name fits one of three columns. */
+const MIN_THREE_COLUMN_WIDTH = 355;
 
 interface MoodPickerProps {
   mood: Mood | null;
@@ -15,7 +15,8 @@ interface MoodPickerProps {
 }
 
 export function MoodPicker({mood, onChange}: MoodPickerProps): ReactElement {
-  const hasLargeText = useWindowDimensions().fontScale > MAX_THREE_COLUMN_FONT_SCALE;
+  const {width, fontScale} = useWindowDimensions();
+  const hasThreeColumns = width >= MIN_THREE_COLUMN_WIDTH * fontScale;
   return (
     <View style={styles.section}>
       <Text role="heading" variant="section">
@@ -28,7 +29,7 @@ export function MoodPicker({mood, onChange}: MoodPickerProps): ReactElement {
             mood={option}
             selected={option === mood}
             onPress={() => onChange(option)}
-            style={hasLargeText ? styles.wideTile : styles.tile}
+            style={hasThreeColumns ? styles.tile : styles.wideTile}
           />
         ))}
       </View>
@@ -39,6 +40,6 @@ export function MoodPicker({mood, onChange}: MoodPickerProps): ReactElement {
 const styles = StyleSheet.create({
   section: {gap: 12},
   grid: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  tile: {flexGrow: 1, flexBasis: '30%'},
+  tile: {flexGrow: 1, flexBasis: '30%', paddingLeft: 10, paddingRight: 0},
   wideTile: {flexGrow: 1, flexBasis: '45%'},
 });

@@ -8,11 +8,18 @@ import {colors, spacing} from '../../styles/theme';
 import {FadeIn} from '../FadeIn';
 import {Text} from '../Text';
 
+/** A longer name is set smaller, which leaves the reason its three lines. */
+const MAX_LARGE_NAME_LENGTH = 26;
+
 export function CardDetails({card: {title, reason}}: {card: RankedTitle}): ReactElement {
   const {services} = useSettings();
   return (
     <FadeIn key={title.id} style={styles.details}>
-      <Text testID="card-name" variant="cardTitle" centered numberOfLines={2}>
+      <Text
+        testID="card-name"
+        variant={title.name.length > MAX_LARGE_NAME_LENGTH ? 'section' : 'cardTitle'}
+        centered
+        numberOfLines={2}>
         {title.name}
       </Text>
       <Text variant="caption" color={colors.textSupporting} centered>

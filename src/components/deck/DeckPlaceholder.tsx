@@ -32,7 +32,7 @@ function EmptyDeck({vibe, onRelaxVibe}: EmptyDeckProps): ReactElement {
       onPress: () => onRelaxVibe({...vibe, kind: null}),
     },
     services: {
-      detail: 'Nothing is left on your services. Try adding another.',
+      detail: 'Nothing that fits is left on your services. Adding another will bring in more.',
       label: 'Change services',
       onPress: openSettings,
     },

@@ -49,8 +49,9 @@ export function SwipeDeck({
   onOpen,
   children,
 }: SwipeDeckProps): ReactElement {
-  const {cardWidth, cardHeight, watermarkHeight, detailsHeight} = useDeckLayout();
   const serviceNote = getServiceNote(pickCount, useSettings().services);
+  const noteHeight = serviceNote ? typography.label.lineHeight : 0;
+  const {cardWidth, cardHeight, watermarkHeight, detailsHeight} = useDeckLayout(noteHeight);
   const [leavingId, setLeavingId] = useTransientValue<string>();
   const decidedCards = deck.cards.filter(card => card.outcome);
   const undecidedCards = deck.cards.filter(card => !card.outcome);
@@ -121,7 +122,7 @@ export function SwipeDeck({
             />
           ))}
         </View>
-        <View style={{minHeight: detailsHeight - (serviceNote ? typography.label.lineHeight : 0)}}>
+        <View style={{minHeight: detailsHeight}}>
           <CardDetails card={describedCard} />
         </View>
       </ScrollView>

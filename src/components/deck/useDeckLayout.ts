@@ -24,12 +24,13 @@ interface DeckLayout {
 }
 
 /** Sizes the card from the screen alone, so that it keeps its size from one title to the next. */
-export function useDeckLayout(): DeckLayout {
+export function useDeckLayout(noteHeight = 0): DeckLayout {
   const frame = useSafeAreaFrame();
   const detailsHeight = DETAILS_HEIGHT * useWindowDimensions().fontScale;
   const chromeHeight =
     useSafeAreaInsets().top + HEADER_HEIGHT + CONTROLS_HEIGHT + useBottomClearance();
-  const availableHeight = (frame.height - chromeHeight - detailsHeight) / (1 + WATERMARK_SHARE);
+  const availableHeight =
+    (frame.height - chromeHeight - noteHeight - detailsHeight) / (1 + WATERMARK_SHARE);
   const cardWidth = Math.floor(
     clamp(
       availableHeight * sizes.posterAspectRatio,

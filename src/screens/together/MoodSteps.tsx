@@ -1,22 +1,22 @@
 import {StarsIcon} from '@solar-icons/react-native/bold/stars';
 import {type ReactElement, useState} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {Text} from '../../components/Text';
 import {type MoodAndEnergy, VibeForm} from '../../components/VibeForm';
 import {useSubmitVibe} from '../../hooks/usePicks';
 import {createId} from '../../services/createId';
-import {colors} from '../../styles/theme';
+import {colors, spacing} from '../../styles/theme';
 import type {SharedDeckRequest} from './TogetherRound';
 
-function StepHeading({step, question}: {step: number; question: string}): ReactElement {
+function StepHeading({heading, description}: {heading: string; description: string}): ReactElement {
   return (
-    <View>
-      <Text variant="caption" color={colors.textSupporting}>{`Step ${step} of 2`}</Text>
+    <View style={styles.heading}>
       <Text role="heading" variant="screenTitle">
-        {question}
+        {heading}
       </Text>
+      <Text color={colors.textSupporting}>{description}</Text>
     </View>
   );
 }
@@ -50,7 +50,12 @@ export function MoodSteps({previousRequest, onDeckLoaded}: MoodStepsProps): Reac
         <VibeForm
           key="owner"
           initialValue={owner}
-          introduction={<StepHeading step={1} question="First, your mood" />}
+          introduction={
+            <StepHeading
+              heading="First, your mood"
+              description="You each give a mood, swipe the same five titles and see where you match."
+            />
+          }
           submitLabel="Next"
           onSubmit={submitOwner}
         />
@@ -70,7 +75,12 @@ export function MoodSteps({previousRequest, onDeckLoaded}: MoodStepsProps): Reac
       <VibeForm
         key="guest"
         initialValue={previousRequest?.guest}
-        introduction={<StepHeading step={2} question="Now, your guest's" />}
+        introduction={
+          <StepHeading
+            heading="Now, your guest's"
+            description="The five will suit you both. Their swipes never change your taste profile."
+          />
+        }
         submitLabel="Show our five"
         submitIcon={StarsIcon}
         isBusy={isPending}
@@ -80,3 +90,5 @@ export function MoodSteps({previousRequest, onDeckLoaded}: MoodStepsProps): Reac
     </>
   );
 }
+
+const styles = StyleSheet.create({heading: {gap: spacing.xs, marginBottom: spacing.sm}});
