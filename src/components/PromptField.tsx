@@ -61,7 +61,7 @@ export function PromptField({
         blurOnSubmit
         onChangeText={prompt.setDraft}
         onSubmitEditing={sendDraft}
-        style={isFloating && styles.floatingField}
+        style={[styles.field, isFloating && styles.floatingField]}
         trailing={
           <View style={styles.trailing}>
             {draft.length >= maxLength * COUNTER_THRESHOLD && (
@@ -88,6 +88,7 @@ export function PromptField({
 
 const styles = StyleSheet.create({
   container: {gap: spacing.sm},
+  field: {paddingVertical: spacing.xs},
   trailing: {
     alignSelf: 'flex-end',
     alignItems: 'center',

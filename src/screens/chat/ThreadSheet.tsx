@@ -6,20 +6,13 @@ import {Sheet} from '../../components/Sheet';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import type {ThreadSummary} from '../../domain/chat';
+import {formatDate} from '../../domain/format';
 import {colors, glassSurface, radii, spacing} from '../../styles/theme';
 
 interface ThreadSheetProps {
   threads: ThreadSummary[];
   onSelect: (thread: string) => void;
   onClose: () => void;
-}
-
-function formatDay(timestamp: number): string {
-  return new Date(timestamp).toLocaleDateString('en-US', {
-    weekday: 'short',
-    month: 'short',
-    day: 'numeric',
-  });
 }
 
 export function ThreadSheet({threads, onSelect, onClose}: ThreadSheetProps): ReactElement {
@@ -35,7 +28,7 @@ export function ThreadSheet({threads, onSelect, onClose}: ThreadSheetProps): Rea
               {firstRequest}
             </Text>
             <Text variant="caption" color={colors.textSupporting}>
-              {formatDay(updatedAt)}
+              {formatDate(new Date(updatedAt))}
             </Text>
           </Touchable>
         ))}
