@@ -112,7 +112,9 @@ export const test = base.extend<{device: Device}>({
     page.on('pageerror', error => problems.push(error.message));
     page.on('console', message => {
       const isNetworkLog = message.text().startsWith('Failed to load resource');
-      if (['warning', 'error'].includes(message.type()) && !isNetworkLog) {
+      // A development build of Reanimated always logs this notice when the setting is on.
+      const isMotionNotice = message.text().startsWith('[Reanimated] Reduced motion setting');
+      if (['warning', 'error'].includes(message.type()) && !isNetworkLog && !isMotionNotice) {
         problems.push(message.text());
       }
     });
