@@ -73,8 +73,8 @@ function createYears(min: number | null, max: number | null): RangeConstraint {
   return {type: 'years', min, max};
 }
 
-function createRuntime(min: number | null, max: number | null): RangeConstraint {
-  return {type: 'runtime', min, max};
+function createRuntime(min: number | null, max: number | null): RangeConstraint | null {
+  return max !== null && max < 1 ? null : {type: 'runtime', min, max};
 }
 
 export const YEAR_RULES: FilterRule[] = [

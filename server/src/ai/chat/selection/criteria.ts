@@ -4,6 +4,7 @@ import {isFamilySafe} from '../../../ranking/similar.js';
 import type {TitleScorer} from '../../../ranking/vibeScore.js';
 import type {Constraint, RangeConstraint, TopicConstraint} from '../constraints.js';
 import {ENGLISH_SPEAKING_REGION, type Region} from '../lexicon/regions.js';
+import {cacheStrengths} from './strengthCache.js';
 import {createTopicMatcher, TOPIC_THRESHOLD} from './topicMatcher.js';
 import {createWordMatcher} from './wordMatcher.js';
 
@@ -21,7 +22,7 @@ const MIN_WORD_STRENGTH = 0.25;
 const VIOLENCE_TAGS = ['violent', 'gory'];
 
 /** An American co-production is rarely what "French" means, though it often is what "British" means. */
-function createRegionMatcher({titles}: Catalog, region: Region): TitleScorer {
+function createRegionScorer({titles}: Catalog, region: Region): TitleScorer {
   const isEnglishSpeaking = region.countries.some(code =>
     ENGLISH_SPEAKING_REGION.countries.includes(code),
   );
@@ -73,8 +74,15 @@ export function createCriterion(catalog: Catalog, constraint: Constraint): Crite
   switch (constraint.type) {
     case 'topic':
       return createTopicCriterion(catalog, constraint);
-    case 'region':
-      return createMatchCriterion(constraint, createRegionMatcher(catalog, constraint.region));
+    case 'region': {
+      const {region} = constraint;
+      return createMatchCriterion(
+        constraint,
+        cacheStrengths(catalog, `region:${region.label}`, () =>
+          createRegionScorer(catalog, region),
+        ),
+      );
+    }
     case 'person': {
       const credits = new Set(constraint.titleIndexes);
       return createMatchCriterion(constraint, titleIndex => Number(credits.has(titleIndex)));

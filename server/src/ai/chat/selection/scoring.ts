@@ -1,5 +1,10 @@
 import type {Catalog} from '../../../catalog/catalog.js';
-import {sortByDescendingScore, takeAllowed, type ScoredTitle} from '../../../ranking/candidates.js';
+import {
+  sortByDescendingScore,
+  takeAllowed,
+  takeHighest,
+  type ScoredTitle,
+} from '../../../ranking/candidates.js';
 import type {TitlePredicate} from '../../../ranking/filters.js';
 import {createSimilarity} from '../../../ranking/similarity.js';
 import {createTaste} from '../../../ranking/taste.js';
@@ -17,8 +22,10 @@ export interface ScoringRequest {
   tasteProfile: TasteProfile | undefined;
 }
 
-/** This many of the best-known allowed titles are scored. A selective filter reaches the long tail. */
-const CANDIDATE_COUNT = 2500;
+/** Every allowed title among this many of the best known is scored. */
+const HEAD_LENGTH = 1900;
+/** Where filters leave fewer than this in the head, the long tail fills up. */
+const MIN_CANDIDATE_COUNT = 400;
 const SHORTLIST_SIZE = 120;
 const MAX_COMPARED_EXAMPLE_COUNT = 4;
 const WEIGHTS = {
@@ -29,16 +36,28 @@ const WEIGHTS = {
   namedFranchise: -0.6,
 };
 /** Taste breaks ties, and decides more when the request itself says nothing. */
-const TASTE_WEIGHTS = {specific: 0.12, open: 0.4};
+const TASTE_WEIGHTS = {specific: 0.12, open: 0.5};
 /** The best title's final score. `diversify` scales scores, so this sets how much variety costs. */
 const TOP_SCORE = 1.2;
 const MIN_SCORE = 0.001;
 
-function addTerms(titles: ScoredTitle[], terms: ScoreTerm[]): ScoredTitle[] {
-  for (const [weight, getValue] of terms) {
-    for (const title of titles) title.score += weight * getValue(title.titleIndex);
-  }
-  return sortByDescendingScore(titles);
+function collectCandidates(catalog: Catalog, isAllowed: TitlePredicate): number[] {
+  const {titlesByPrior} = getChatIndex(catalog);
+  const head = takeAllowed(titlesByPrior.subarray(0, HEAD_LENGTH), isAllowed, HEAD_LENGTH);
+  return head.concat(
+    takeAllowed(titlesByPrior.subarray(HEAD_LENGTH), isAllowed, MIN_CANDIDATE_COUNT - head.length),
+  );
+}
+
+function sumTerms(terms: ScoreTerm[]): TitleScorer {
+  const weights = terms.map(([weight]) => weight);
+  const scorers = terms.map(([, getValue]) => getValue);
+  return titleIndex => {
+    let sum = 0;
+    for (let index = 0; index < scorers.length; index++)
+      sum += weights[index] * scorers[index](titleIndex);
+    return sum;
+  };
 }
 
 /** Whoever names a title already knows of its sequels. */
@@ -53,24 +72,25 @@ function createFranchiseMatcher({ranking}: Catalog, examples: Example[]): TitleS
 /** Returns the best allowed titles, by descending score. Costly terms apply only to a shortlist. */
 export function scoreTitles(catalog: Catalog, request: ScoringRequest): ScoredTitle[] {
   const {criteria, isAllowed, isLongPost, tasteProfile} = request;
-  const {priors, titlesByPrior} = getChatIndex(catalog);
-  const candidates = new Set(takeAllowed(titlesByPrior, isAllowed, CANDIDATE_COUNT));
-  if (candidates.size === 0) return [];
+  const {priors} = getChatIndex(catalog);
+  let candidates = collectCandidates(catalog, isAllowed);
+  if (candidates.length === 0) return [];
 
   const constraints = criteria.map(({constraint}) => constraint);
   const examples = listExamples(catalog, constraints);
   const liked = examples.filter(({weight}) => weight > 0);
   const disliked = examples.filter(({weight}) => weight < 0);
   const terms = listCriterionTerms(catalog, criteria, liked);
-  const isOpenRequest = terms.length === 0 && liked.length === 0;
   const shortlistTerms: ScoreTerm[] = [
-    [
-      TASTE_WEIGHTS[isOpenRequest ? 'open' : 'specific'],
-      createTaste(catalog, tasteProfile).getAffinity,
-    ],
     [WEIGHTS.namedFranchise, createFranchiseMatcher(catalog, examples)],
   ];
-  terms.push(createKindTerm(catalog, constraints, liked, isLongPost));
+  const {getAffinity} = createTaste(catalog, tasteProfile);
+  if (terms.length === 0 && liked.length === 0) terms.push([TASTE_WEIGHTS.open, getAffinity]);
+  else shortlistTerms.push([TASTE_WEIGHTS.specific, getAffinity]);
+  terms.push(
+    [WEIGHTS.prior, titleIndex => priors[titleIndex]],
+    createKindTerm(catalog, constraints, liked, isLongPost),
+  );
   if (liked.length > 0) terms.push([WEIGHTS.likeness, createLikenessScorer(catalog, liked)]);
   if (disliked.length > 0)
     shortlistTerms.push([WEIGHTS.dislikedLikeness, createLikenessScorer(catalog, disliked)]);
@@ -79,22 +99,27 @@ export function scoreTitles(catalog: Catalog, request: ScoringRequest): ScoredTi
     .flatMap(({titleIndex}) => titleIndex ?? [])
     .slice(0, MAX_COMPARED_EXAMPLE_COUNT);
   if (sourceIndexes.length > 0) {
-    // A selective filter would make this read whole posting lists, and has left no title out anyway.
-    const isComplete = candidates.size < CANDIDATE_COUNT;
+    // With a selective filter, the search for similar titles would read whole posting lists.
+    const isSelective = candidates.length <= MIN_CANDIDATE_COUNT;
     const similarity = createSimilarity(
       catalog,
       sourceIndexes,
-      isComplete ? () => true : isAllowed,
+      isSelective ? () => true : isAllowed,
     );
-    if (!isComplete) similarity.candidates.forEach(titleIndex => candidates.add(titleIndex));
+    // A little-known example has its neighbours in the long tail.
+    if (!isSelective && sourceIndexes.some(titleIndex => !catalog.ranking.labels[titleIndex])) {
+      candidates = [...new Set([...candidates, ...similarity.candidates])];
+    }
     shortlistTerms.push([WEIGHTS.similarity, similarity.getScore]);
   }
 
-  const titles = Array.from(candidates, titleIndex => ({
-    titleIndex,
-    score: WEIGHTS.prior * priors[titleIndex],
-  }));
-  const shortlist = addTerms(addTerms(titles, terms).slice(0, SHORTLIST_SIZE), shortlistTerms);
+  const getScore = sumTerms([...terms, ...shortlistTerms]);
+  const shortlist = sortByDescendingScore(
+    takeHighest(candidates, sumTerms(terms), SHORTLIST_SIZE).map(titleIndex => ({
+      titleIndex,
+      score: getScore(titleIndex),
+    })),
+  );
   const offset = TOP_SCORE - shortlist[0].score;
   return shortlist.map(({titleIndex, score}) => ({
     titleIndex,

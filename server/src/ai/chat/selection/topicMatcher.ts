@@ -5,13 +5,13 @@ import {getPhraseTerm} from '../../../ranking/indexing/termIndex.js';
 import {createMask} from '../../../ranking/indexing/titleAttributes.js';
 import type {TitleScorer} from '../../../ranking/vibeScore.js';
 import type {Topic} from '../lexicon/topic.js';
+import {cacheStrengths, STRENGTH_SCALE} from './strengthCache.js';
 
 /** The strength from which a title counts as having a topic. */
 export const TOPIC_THRESHOLD = 0.4;
 
 /** Related tags count for more where a topic has no tag of its own. */
 const TAG_STRENGTHS = {own: 0.85, related: 0.2, onlyRelated: 0.35};
-const EVIDENCE_SCALE = 255;
 /** The weights in a unit-length row from which a tag or a term is central to a title. */
 const CENTRAL_TAG_WEIGHT = 0.36;
 const CENTRAL_TERM_WEIGHT = 0.25;
@@ -19,12 +19,12 @@ const CENTRAL_TERM_WEIGHT = 0.25;
 const LABELLED_EVIDENCE = {tag: 1, term: 0.36};
 const UNLABELLED_EVIDENCE = {tag: 0.55, term: 0.7};
 
-/** By `titleIndex`, from 0 to `EVIDENCE_SCALE`: how clearly tags and terms show the topic. */
+/** By `titleIndex`, from 0 to `STRENGTH_SCALE`: how clearly tags and terms show the topic. */
 function collectEvidence({ranking}: Catalog, topic: Topic): Uint8Array {
   const {tags, terms, labels} = ranking;
   const evidence = new Uint8Array(labels.length);
   const addEvidence = (titleIndex: number, strength: number): void => {
-    evidence[titleIndex] += (EVIDENCE_SCALE - evidence[titleIndex]) * strength;
+    evidence[titleIndex] += (STRENGTH_SCALE - evidence[titleIndex]) * strength;
   };
   const addTag = (tag: string, weight: number): void => {
     const tagId = tags.idByTag.get(tag);
@@ -54,8 +54,7 @@ function collectEvidence({ranking}: Catalog, topic: Topic): Uint8Array {
   return evidence;
 }
 
-/** Returns how strongly each title has `topic`, from 0 to 1. */
-export function createTopicMatcher(catalog: Catalog, topic: Topic): TitleScorer {
+function createTopicScorer(catalog: Catalog, topic: Topic): TitleScorer {
   const {genreMasks} = catalog.ranking.attributes;
   const moodScores = catalog.ranking.moods.scores;
   const evidence = collectEvidence(catalog, topic);
@@ -66,7 +65,7 @@ export function createTopicMatcher(catalog: Catalog, topic: Topic): TitleScorer 
   const moodShare = topic.tags.length > 0 ? 0.5 : 1;
 
   return titleIndex => {
-    const shown = evidence[titleIndex] / EVIDENCE_SCALE;
+    const shown = evidence[titleIndex] / STRENGTH_SCALE;
     const mood = moodIndex < 0 ? 0 : moodScores[titleIndex * MOODS.length + moodIndex];
     const sharedGenres = genreMasks[titleIndex] & genreMask;
     if (category === 'genre') {
@@ -82,4 +81,9 @@ export function createTopicMatcher(catalog: Catalog, topic: Topic): TitleScorer 
     if (category === 'mood') return Math.max(0.8 * trait + 0.2 * shown, 0.7 * shown);
     return hasTrait ? shown * (0.8 + 0.05 * trait) + 0.15 * trait : shown;
   };
+}
+
+/** Returns how strongly each title has `topic`, from 0 to 1. */
+export function createTopicMatcher(catalog: Catalog, topic: Topic): TitleScorer {
+  return cacheStrengths(catalog, `topic:${topic.name}`, () => createTopicScorer(catalog, topic));
 }

@@ -3,8 +3,8 @@ import {forEachRowEntry} from '../../../ranking/indexing/sparseMatrix.js';
 import {extractTerms} from '../../../ranking/indexing/termIndex.js';
 import type {TitleScorer} from '../../../ranking/vibeScore.js';
 import type {WordsConstraint} from '../constraints.js';
+import {createStrengthReader, STRENGTH_SCALE} from './strengthCache.js';
 
-const STRENGTH_SCALE = 255;
 /** The weight in a unit-length row from which a term is central to a title. */
 const CENTRAL_TERM_WEIGHT = 0.25;
 /** No synopsis repeats a whole post, so matching this many words counts as a full match. */
@@ -36,5 +36,5 @@ export function createWordMatcher(
       strengths[titleIndex] += (STRENGTH_SCALE * centrality * weight) / fullWeight;
     });
   }
-  return titleIndex => strengths[titleIndex] / STRENGTH_SCALE;
+  return createStrengthReader(strengths);
 }
