@@ -56,6 +56,17 @@ test('keeps the previous results until the next ones arrive', async () => {
   expect(getListedNames(RESULTS)).toEqual(['Chef']);
 });
 
+test('a new search does not show the results of a cleared one', async () => {
+  const {backend} = await openSearch();
+  await searchFor('chef');
+  await pressAndSettle('Clear search');
+  backend.setHandler(SEARCH_PATH, () => new Promise(() => undefined));
+
+  await searchFor('rocky');
+
+  expect(getListedNames(RESULTS)).toEqual([]);
+});
+
 test('"Series" leaves out movies', async () => {
   await openSearch();
   await searchFor('ar');

@@ -83,6 +83,8 @@ export function useSearch(request: SearchRequest): SearchResults {
     getNextPageParam: list => list.nextPage,
     enabled: hasQuery && isOnline,
     placeholderData: keepPreviousData,
+    // An empty query has no results, so a new search never starts with those of the last one.
+    initialData: hasQuery ? undefined : {pages: [], pageParams: []},
   });
   const serverErrorReason = isLoadingError ? 'serverError' : null;
   const cacheReason = isOnline ? serverErrorReason : 'offline';
