@@ -93,7 +93,6 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-end',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingVertical: spacing.xs,
   },
   floatingField: {backgroundColor: '#281A2D'},
   floatingMessage: {backgroundColor: '#33191D'},
