@@ -60,6 +60,8 @@ describe('other filters', () => {
     ['for my 14 year old', ['PG-13 or milder']],
     ['kids are 4 and 11', ['Rated G']],
     ['rated above 8', ['Rated 8+']],
+    ['animation for adults', ['Animation', 'No family films']],
+    ['short episodes', ['Series', 'Up to 35 min']],
     ['a kdrama', ['Korean', 'Series']],
     ['french or italian', ['French or Italian']],
     ['no subtitles', ['In English']],
@@ -120,6 +122,7 @@ describe('titles', () => {
     ['a comedy to cheer her up', ['Comedy', 'Feel-good']],
     ['loved memento, hated notting hill', ['Like Memento', 'Not like Notting Hill']],
     ['like [Inception](https://example.com/horror/1999)', ['Like Inception']],
+    ['like Memento but not Memento', ['Like Memento']],
     ['like fight club', ['Like Fight Club']],
   ])('%s', (message, labels) => {
     expect(parseLabels(message)).toEqual(labels);

@@ -83,6 +83,13 @@ describe('a refinement', () => {
     expect(sendThread(catalog, ['comedy', message])[1].labels).toEqual(['Comedy', label]);
   });
 
+  it('that reverses the mood keeps the last cards as examples', () => {
+    expect(sendThread(catalog, ['scary', 'less scary'])[1].labels).toEqual([
+      'Not scary',
+      'Like the last picks',
+    ]);
+  });
+
   it('survives an unclear message in between', () => {
     expect(sendThread(catalog, ['comedy', 'asdfgh', 'Only series'])[2].labels).toEqual([
       'Comedy',

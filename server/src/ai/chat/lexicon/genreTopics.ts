@@ -1,5 +1,10 @@
 import {parseTopicTable} from './topic.js';
 
+export const [FAMILY_TOPIC] = parseTopicTable(
+  'genre',
+  'family viewing / No family films | Family, cozy | ; kids, pixar | | family movie, family film, family friendly, whole family, family night, kid friendly, kids movie, kids film, kids show, childrens',
+);
+
 export const GENRE_TOPICS = parseTopicTable(
   'genre',
   `
@@ -8,9 +13,8 @@ animation | Animation | | | animated, cartoon
 anime | Animation, JP | anime; studio ghibli, japan | manga | shonen
 comedy | Comedy, funny | | | comedic
 crime | Crime | ; gangsters, noir, gritty, heist, detective | | criminal, underworld
-documentaries | Documentary | documentary | | documentary, doc, docu, docuseries, non fiction
+documentaries | Documentary | documentary | | documentary, doc, docu, non fiction
 drama | Drama | ; character study | | dramatic
-family viewing / No family films | Family, cozy | ; kids, pixar | | family movie, family film, family friendly, whole family, family night, kid friendly, kids movie, kids film, kids show, childrens
 fantasy | Fantasy | high fantasy; magic, quest, fairy tale, swords | | fantastical
 horror | Horror, scary | | | horror flick
 reality TV | Reality | unscripted | | reality show, reality series, trash tv, dating show, game show

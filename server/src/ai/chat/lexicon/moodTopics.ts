@@ -39,7 +39,7 @@ atmospheric | | atmospheric; slow burn, visually stunning, melancholy | | atmosp
 slow-burning / Nothing slow | thoughtful | slow burn; atmospheric, arthouse | | slow burn, slow burner, slow, slower, slow paced, slow moving, builds slowly, slow build, meditative, contemplative
 quiet | thoughtful | slice of life; melancholy, character study, slow burn, indie | | slice of life, calm, calmer, calming, peaceful, understated, subtle, low key, mellow, everyday life, ordinary people, ordinary life, daily life, nothing happens, nothing really happens, not much happens, no plot, mundane, mumblecore, minimalist, minimal dialogue, little dialogue
 fast-paced | thrilling | fast-paced; action-packed, chase | | fast, faster, non stop, relentless, adrenaline, high octane, high energy, never lets up, energetic, frantic, wild ride, keep me awake, short attention span
-mindless | | ; action-packed, blockbuster, silly, campy | | popcorn, brainless, turn my brain off, turn off my brain, brain off, switch off, dumb fun, over the top, blockbuster, guilty pleasure
+mindless | | ; action-packed, blockbuster, silly, campy | | popcorn, brainless, dont want to think, no thinking, dont have to think, turn my brain off, turn off my brain, brain off, switch off, dumb fun, over the top, blockbuster, guilty pleasure
 fun | funny | ; feel-good, witty, action-packed, fast-paced | | entertaining, crowd pleaser, good time, playful
 epic | adventurous | epic; visually stunning, ancient world | | grand scale, large scale, sweeping, sprawling, saga, huge battles, big battles, battle scene
 stylish | | stylish; noir, visually stunning | neon | stylized, stylised, slick, cool, sleek, synth, synthwave, aesthetic

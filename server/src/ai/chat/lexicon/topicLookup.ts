@@ -5,7 +5,7 @@ import {splitWords} from '../../../catalog/names/normalize.js';
 import {findTypoMatches} from '../../../catalog/names/typos.js';
 import {getWordRarity, isEnglishWord} from '../../../catalog/names/wordRarity.js';
 import {CONFLICT_TOPICS} from './conflictTopics.js';
-import {GENRE_TOPICS, LOOSE_GENRE_TOPICS} from './genreTopics.js';
+import {FAMILY_TOPIC, GENRE_TOPICS, LOOSE_GENRE_TOPICS} from './genreTopics.js';
 import {LIFE_TOPICS} from './lifeTopics.js';
 import {MOOD_TOPICS, TONE_TOPICS} from './moodTopics.js';
 import {SPECULATIVE_TOPICS} from './speculativeTopics.js';
@@ -19,6 +19,7 @@ export interface TopicMatch {
 }
 
 export const TOPICS: readonly Topic[] = [
+  FAMILY_TOPIC,
   ...GENRE_TOPICS,
   ...LOOSE_GENRE_TOPICS,
   ...MOOD_TOPICS,

@@ -75,6 +75,8 @@ export function stripMarkup(message: string): string {
 function expandSymbols(text: string): string {
   return text
     .replace(/\bk[ -]?dramas?\b/gi, 'korean series')
+    .replace(/\bdocu-?series\b/gi, 'documentary series')
+    .replace(/\bshort episodes\b/gi, 'series up to 35 minutes')
     .replace(/\b(?:e\.g|i\.e)\.?/gi, 'like')
     .replace(/<=? ?(?=\d)(?!3\b)/g, ' under ')
     .replace(/>=? ?(?=\d)/g, ' over ')

@@ -1,5 +1,6 @@
 import type {ContentRating, Service} from '../../../catalog/vocabulary.js';
 import type {Constraint} from '../constraints.js';
+import {FAMILY_TOPIC} from '../lexicon/genreTopics.js';
 import {ENGLISH_SPEAKING_REGION, REGIONS, type Region} from '../lexicon/regions.js';
 import {TITLE_MARKER} from './clauses.js';
 import {defineRule, type FilterRule} from './filterRule.js';
@@ -50,6 +51,13 @@ const AUDIENCE_RULES: FilterRule[] = [
     'pg ?13|(?:for|with) (?:my |our |a |the )?(?:teens?|teenagers?|tweens?)',
     ({isNegated}) => (isNegated ? null : createAudience('PG-13')),
   ),
+  defineRule('for (?:adults|grown ?ups)(?! (?:and|too|as well))', () => ({
+    type: 'topic',
+    topic: FAMILY_TOPIC,
+    weight: 1,
+    isNegated: true,
+    isRequired: true,
+  })),
   defineRule('r rated|rated r', ({isNegated}) => (isNegated ? createAudience('PG-13') : null)),
   defineRule('g rated|rated g|toddlers?|preschoolers?', () => createAudience('G')),
   defineRule(
@@ -65,7 +73,7 @@ const KIND_RULES: FilterRule[] = [
     () => null,
   ),
   defineRule(
-    '(?:tv |mini ?|limited |docu)?series|tv shows?|(?<!(?:that|which|it|to|and|really|who) )shows(?! (?:how|the|what|us|a)\\b)|(?<!^|(?:that|to|you|please|which|can|and|just|only|now|really|but|movies|films|the) )show(?! (?:me|us|my|how)\\b)|to binge|binge ?worthy|bingeable|(?<=(?:only|just|no|not) )tv',
+    '(?:tv |mini ?|limited )?series|tv shows?|(?<!(?:that|which|it|to|and|really|who) )shows(?! (?:how|the|what|us|a)\\b)|(?<!^|(?:that|to|you|please|which|can|and|just|only|now|really|but|movies|films|the) )show(?! (?:me|us|my|how)\\b)|to binge|binge ?worthy|bingeable|(?<=(?:only|just|no|not) )tv',
     ({isNegated}) => ({type: 'kind', kind: isNegated ? 'movie' : 'series'}),
   ),
   defineRule('(?<=\b(?:no|not) (?:an? )?)(?:movies?|films?)$', () => ({
@@ -94,10 +102,13 @@ const RULES: FilterRule[] = [
     '(?:rated|rating|imdb|score)(?: (?:of|over|above|at least|rating|score))* ([5-9](?: point \\d)?)|([5-9](?: point \\d)?) or more (?:on )?(?:imdb|rating)',
     ({groups}) => ({type: 'rating', min: parseNumber(groups[0] ?? groups[1])}),
   ),
-  defineRule('(?:highly|top|best|well) (?:rated|reviewed)|critically acclaimed', () => ({
-    type: 'rating',
-    min: HIGH_RATING,
-  })),
+  defineRule(
+    '(?:highly|top|best|well) (?:rated|reviewed)|critically acclaimed|(?:oscar|award) (?:winners?|winning)',
+    () => ({
+      type: 'rating',
+      min: HIGH_RATING,
+    }),
+  ),
   ...YEAR_RULES,
   ...SERVICE_PATTERNS.map(([service, pattern]) =>
     defineRule(pattern, ({isNegated}) =>

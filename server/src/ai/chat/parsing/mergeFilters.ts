@@ -5,10 +5,10 @@ import {
   type Constraint,
   type TopicConstraint,
 } from '../constraints.js';
+import {FAMILY_TOPIC} from '../lexicon/genreTopics.js';
 import type {ParsedClause} from './parseClause.js';
 
 const SERIES_TOPICS = ['sitcoms', 'reality TV'];
-const FAMILY_TOPIC = 'family viewing';
 /** In the body of a long post, a service is a filter only when it is asked for in such words. */
 const SERVICE_DEMAND =
   /\b(?:only|must|has to|have to|needs? to|should be|available|(?:something|anything|preferably) on)\b|^on\b/;
@@ -54,7 +54,7 @@ function listImpliedFilters(topics: TopicConstraint[]): Constraint[] {
     .filter(({isNegated, weight}) => !isNegated && weight >= 1)
     .map(({topic}) => topic.name);
   const implied: Constraint[] = [];
-  if (names.includes(FAMILY_TOPIC)) implied.push({type: 'audience', maxContentRating: 'PG'});
+  if (names.includes(FAMILY_TOPIC.name)) implied.push({type: 'audience', maxContentRating: 'PG'});
   if (names.some(name => SERIES_TOPICS.includes(name)))
     implied.push({type: 'kind', kind: 'series'});
   return implied;
@@ -81,6 +81,7 @@ export function mergeFilters(
     ...mergeServices(clauses, isLongPost),
     ...mergeAudiences(filters),
     ...filterConstraints(filters, 'rating').slice(0, 1),
+    ...filterConstraints(filters, 'topic').slice(0, 1),
   ];
   return [
     ...stated,

@@ -2,12 +2,12 @@ import type {Catalog} from '../../../catalog/catalog.js';
 import {getWordRarity} from '../../../catalog/names/wordRarity.js';
 import {extractTerms} from '../../../ranking/indexing/termIndex.js';
 import {getChatIndex} from '../chatIndex.js';
-import {type Constraint, type TopicConstraint} from '../constraints.js';
+import {getConstraintId, type Constraint, type TopicConstraint} from '../constraints.js';
 import type {Topic} from '../lexicon/topic.js';
 import {splitClauses, stripMarkup} from './clauses.js';
 import {mergeFilters, mergeRegions} from './mergeFilters.js';
 import {parseClause, type ParsedClause} from './parseClause.js';
-import {findReferences} from './references.js';
+import {findReferences, type ExampleMention} from './references.js';
 
 export interface ParsedMessage {
   constraints: Constraint[];
@@ -79,6 +79,16 @@ function selectTopics(
   ];
 }
 
+/** A title that is both liked and ruled out ("like Dune, but not Dune") is liked. */
+function mergeExamples(catalog: Catalog, mentions: ExampleMention[]): Constraint[] {
+  const examplesById = new Map<string, ExampleMention['constraint']>();
+  for (const {constraint} of mentions) {
+    const id = getConstraintId(catalog, constraint);
+    if (examplesById.get(id)?.weight !== 1) examplesById.set(id, constraint);
+  }
+  return [...examplesById.values()];
+}
+
 function collectWords(catalog: Catalog, clauses: ParsedClause[]): Map<string, number> {
   const weightByWord = new Map<string, number>();
   for (const {words, weight} of clauses) {
@@ -135,7 +145,7 @@ export function parseMessage(
   const shape = measureShape(message, clauses);
   const {isLongPost, hasAlternatives} = shape;
 
-  const examples = references.examples.map(({constraint}) => constraint);
+  const examples = mergeExamples(catalog, references.examples);
   const topics = selectTopics(clauses, shape);
   const people = clauses
     .flatMap(clause => clause.people)

@@ -66,18 +66,25 @@ function addConstraints(catalog: Catalog, state: ThreadState, added: Constraint[
   };
 }
 
+/** Whether the turn rules out a mood that the request asked for. */
+function isReversal(state: ThreadState, turn: Turn): boolean {
+  const requested = filterConstraints(state.constraints, 'topic').filter(
+    ({isNegated}) => !isNegated,
+  );
+  return filterConstraints(turn.constraints, 'topic').some(
+    ({topic, isNegated}) =>
+      isNegated && topic.category === 'mood' && requested.some(other => other.topic === topic),
+  );
+}
+
 function applyRefinement(
   catalog: Catalog,
   state: ThreadState,
   {text, replyIndexes}: UserTurn,
   turn: Turn,
 ): ThreadState {
-  const followUp = parseFollowUp(
-    catalog,
-    normalizeName(text),
-    state.constraints,
-    replyIndexes.at(-1) ?? [],
-  );
+  const shownIndexes = replyIndexes.at(-1) ?? [];
+  const followUp = parseFollowUp(catalog, normalizeName(text), state.constraints, shownIndexes);
   const isFirstRequest = state.constraints.length === 0 && replyIndexes.length === 0;
   const base: ThreadState = followUp.isAskingForMore
     ? {
@@ -90,7 +97,16 @@ function applyRefinement(
         ],
       }
     : {...state, intent: 'refinement'};
-  const refined = addConstraints(catalog, base, [...turn.constraints, ...followUp.constraints]);
+  // After "less scary", only the last cards still say what was wanted.
+  const anchors: Constraint[] =
+    isReversal(state, turn) && shownIndexes.length > 0
+      ? [{type: 'previousPicks', titleIndexes: shownIndexes}]
+      : [];
+  const refined = addConstraints(catalog, base, [
+    ...turn.constraints,
+    ...followUp.constraints,
+    ...anchors,
+  ]);
   return {
     ...refined,
     intent: isFirstRequest ? 'request' : base.intent,

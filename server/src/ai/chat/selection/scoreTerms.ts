@@ -1,7 +1,7 @@
 import type {Catalog} from '../../../catalog/catalog.js';
-import {KINDS} from '../../../catalog/vocabulary.js';
+import {KINDS, type Mood} from '../../../catalog/vocabulary.js';
 import {createMask} from '../../../ranking/indexing/titleAttributes.js';
-import {isForChildren} from '../../../ranking/titleTraits.js';
+import {getMoodScore, isForChildren} from '../../../ranking/titleTraits.js';
 import type {TitleScorer} from '../../../ranking/vibeScore.js';
 import {filterConstraints, type Constraint, type TopicConstraint} from '../constraints.js';
 import type {TopicCategory} from '../lexicon/topic.js';
@@ -19,6 +19,7 @@ const WEIGHTS = {
   region: 0.3,
   childAudience: 0.4,
   fame: -1.5,
+  lightness: 0.5,
 };
 const CATEGORY_WEIGHTS: Record<TopicCategory, number> = {
   genre: 0.8,
@@ -30,6 +31,7 @@ const CATEGORY_WEIGHTS: Record<TopicCategory, number> = {
 const REQUIRED_TOPIC_FACTOR = 1.6;
 /** The share of its weight that a topic gains if all examples have it, or loses if none does. */
 const EXAMPLE_SUPPORT_SHARE = 0.5;
+const HEAVY_MOODS = new Set<Mood | undefined>(['scary', 'dark', 'emotional']);
 const LESSER_KNOWN_TOPIC = 'lesser-known';
 /** About 100,000 votes. */
 const MAX_LESSER_KNOWN_RENOWN = 0.65;
@@ -73,31 +75,52 @@ export function isForYoungAudience(constraint: Constraint): boolean {
   );
 }
 
+function createCriterionTerm(
+  catalog: Catalog,
+  {constraint, getStrength}: Criterion,
+): ScoreTerm | null {
+  switch (constraint.type) {
+    case 'audience':
+      return isForYoungAudience(constraint)
+        ? [WEIGHTS.childAudience, titleIndex => Number(isForChildren(catalog, titleIndex))]
+        : null;
+    case 'person':
+    case 'region':
+      return getStrength ? [WEIGHTS[constraint.type] * constraint.weight, getStrength] : null;
+    case 'words':
+      return getStrength
+        ? [constraint.isRequired ? WEIGHTS.requiredWords : WEIGHTS.words, getStrength]
+        : null;
+    case 'topic':
+      return constraint.topic.name === LESSER_KNOWN_TOPIC && getStrength
+        ? [
+            WEIGHTS.fame * constraint.weight,
+            titleIndex =>
+              Math.max(0, catalog.ranking.quality.renown[titleIndex] - MAX_LESSER_KNOWN_RENOWN),
+          ]
+        : null;
+    default:
+      return null;
+  }
+}
+
 export function listCriterionTerms(
   catalog: Catalog,
   criteria: Criterion[],
   liked: Example[],
 ): ScoreTerm[] {
   const terms = listTopicTerms(criteria, liked);
-
-  for (const {constraint, getStrength} of criteria) {
-    if (
-      constraint.type === 'topic' &&
-      constraint.topic.name === LESSER_KNOWN_TOPIC &&
-      !constraint.isNegated
-    ) {
-      terms.push([
-        WEIGHTS.fame * constraint.weight,
-        titleIndex =>
-          Math.max(0, catalog.ranking.quality.renown[titleIndex] - MAX_LESSER_KNOWN_RENOWN),
-      ]);
-    } else if (isForYoungAudience(constraint)) {
-      terms.push([WEIGHTS.childAudience, titleIndex => Number(isForChildren(catalog, titleIndex))]);
-    } else if (getStrength && (constraint.type === 'person' || constraint.type === 'region')) {
-      terms.push([WEIGHTS[constraint.type] * constraint.weight, getStrength]);
-    } else if (getStrength && constraint.type === 'words') {
-      terms.push([constraint.isRequired ? WEIGHTS.requiredWords : WEIGHTS.words, getStrength]);
-    }
+  const isAvoidingHeaviness = criteria.some(
+    ({constraint}) =>
+      constraint.type === 'topic' && constraint.isNegated && HEAVY_MOODS.has(constraint.topic.mood),
+  );
+  // "Nothing sad" with no other wish asks for something light.
+  if (isAvoidingHeaviness && terms.length === 0 && liked.length === 0) {
+    terms.push([WEIGHTS.lightness, titleIndex => getMoodScore(catalog, titleIndex, 'cozy')]);
+  }
+  for (const criterion of criteria) {
+    const term = createCriterionTerm(catalog, criterion);
+    if (term) terms.push(term);
   }
   return terms;
 }

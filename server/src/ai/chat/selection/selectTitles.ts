@@ -1,7 +1,7 @@
 import type {Catalog} from '../../../catalog/catalog.js';
 import {takeAllowed, type ScoredTitle} from '../../../ranking/candidates.js';
 import {diversify} from '../../../ranking/diversify.js';
-import {createTitleFilter, type TitlePredicate} from '../../../ranking/filters.js';
+import {createTitleFilter, resolveTitleIds, type TitlePredicate} from '../../../ranking/filters.js';
 import {isFamilySafe} from '../../../ranking/similar.js';
 import {isForChildren} from '../../../ranking/titleTraits.js';
 import type {Preferences} from '../../../routes/schemas.js';
@@ -102,13 +102,16 @@ function isChildFriendlyRequest(
   );
 }
 
-/** The filter that no constraint and no relaxation can lift. */
+/** The filter that no constraint and no relaxation can lift. A title already liked is no discovery. */
 function createBaseFilter(
   catalog: Catalog,
   query: ChatQuery,
   preferences: Preferences,
 ): TitlePredicate {
-  const skippedIndexes = new Set(query.skippedIndexes);
+  const skippedIndexes = new Set([
+    ...query.skippedIndexes,
+    ...resolveTitleIds(catalog, preferences.tasteProfile?.likedTitleIds),
+  ]);
   const isSuggestible = createTitleFilter(catalog, preferences);
   const isForFamily = isLikeChildrensTitles(catalog, query.constraints);
   return titleIndex =>

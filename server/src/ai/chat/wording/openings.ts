@@ -23,7 +23,7 @@ function listRequestOpenings({
   if (examples) {
     return [
       `If you liked ${examples}, try these ${cards}.`,
-      `For a fan of ${examples}, I’d pick these ${cards}.`,
+      `For a fan of ${examples}, I’d suggest these ${cards}.`,
       `${capitalize(cards)} in the spirit of ${examples}.`,
       `Going by ${examples}, I’d line up these ${cards}.`,
     ];
