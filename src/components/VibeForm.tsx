@@ -82,7 +82,7 @@ export function VibeForm({
 }
 
 const styles = StyleSheet.create({
-  content: {gap: spacing.md, padding: spacing.md},
+  content: {gap: spacing.md, padding: spacing.md, paddingTop: spacing.sm},
   fadeAnchor: {height: 0},
   footer: {
     gap: spacing.sm,

@@ -90,7 +90,11 @@ export function SwipeCard({
 }
 
 const styles = StyleSheet.create({
-  card: {position: 'absolute', borderRadius: radii.xl, boxShadow: '0 12px 32px rgba(0, 0, 0, 0.5)'},
+  card: {
+    position: 'absolute',
+    borderRadius: radii.xl,
+    boxShadow: `0 0 0 1px ${colors.border}, 0 12px 32px rgba(0, 0, 0, 0.5)`,
+  },
   inert: {pointerEvents: 'none'},
   face: {borderRadius: radii.xl, overflow: 'hidden'},
   overlay: {position: 'absolute', top: 0, left: 0, right: 0, minHeight: 96, padding: 14},

@@ -9,8 +9,8 @@ export const CONTROL_SIZE = 64;
 
 const HEADER_HEIGHT = 60;
 const CONTROLS_HEIGHT = CONTROL_SIZE + 8;
-/** A name, a line of facts and a reason of three lines. */
-const DETAILS_HEIGHT = 144;
+/** A long name of two lines, a line of facts and a reason of three lines. */
+const DETAILS_HEIGHT = 158;
 /** The share of the card's height by which the watermark shows above it. */
 const WATERMARK_SHARE = 0.155;
 const MIN_CARD_WIDTH = 150;
