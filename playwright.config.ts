@@ -10,6 +10,7 @@ const CHROMIUM_COMMANDS = [
   'chromium-browser',
   'google-chrome',
 ];
+const VITE_OPTIONS = '--config dev/preview/vite.config.mts --logLevel error';
 
 function findChromium(): string {
   const path =
@@ -54,9 +55,10 @@ export default defineConfig({
     },
     {
       ...webServerDefaults,
-      command: `npm run preview -- --port ${PREVIEW_PORT} --strictPort`,
+      // One bundle loads faster than the dev server's modules. A development build keeps React's warnings.
+      command: `vite build ${VITE_OPTIONS} && vite preview ${VITE_OPTIONS} --port ${PREVIEW_PORT} --strictPort`,
       url: PREVIEW_URL,
-      env: {API_BASE_URL},
+      env: {API_BASE_URL, NODE_ENV: 'development'},
     },
   ],
 });

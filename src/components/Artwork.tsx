@@ -1,4 +1,4 @@
-import {type ReactElement, type ReactNode, useState} from 'react';
+import {type ReactElement, type ReactNode, useEffect, useState} from 'react';
 import {PixelRatio, StyleSheet} from 'react-native';
 
 import {getSizedImageUrl} from '../domain/imageUrl';
@@ -10,6 +10,8 @@ import {gradients} from '../styles/theme';
 const HIDDEN_BLUR_RADIUS = 25;
 /** The radius is in image pixels, so a small image blurs the most. */
 const HIDDEN_PIXEL_WIDTH = 120;
+/** A failed image is retried once, since a busy server refuses to render. */
+const RETRY_DELAY_MS = 5000;
 
 interface ArtworkProps {
   url: string;
@@ -28,9 +30,18 @@ export function Artwork({url, width, isHidden, fallback, onLoadEnd}: ArtworkProp
     url,
     isHidden ? HIDDEN_PIXEL_WIDTH : PixelRatio.getPixelSizeForLayoutSize(width),
   );
-  // A change of connectivity is a new attempt, so a failed image loads again on reconnecting.
-  const attempt = `${uri} ${useIsOnline()}`;
+  const [retryCount, setRetryCount] = useState(0);
+  // A change of connectivity is also a new attempt, so a failed image loads on reconnecting.
+  const attempt = `${uri} ${useIsOnline()} ${retryCount}`;
   const [failedAttempt, setFailedAttempt] = useState<string | null>(null);
+
+  useEffect(() => {
+    if (failedAttempt === null) {
+      return undefined;
+    }
+    const timer = setTimeout(() => setRetryCount(1), RETRY_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [failedAttempt]);
 
   if (failedAttempt === attempt) {
     return (

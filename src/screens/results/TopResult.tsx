@@ -13,7 +13,7 @@ import type {RankedTitle} from '../../domain/picks';
 import type {Title} from '../../domain/title';
 import {useSettings} from '../../hooks/useUserData';
 import {colors, radii, spacing, withOpacity} from '../../styles/theme';
-import {useTitleActions} from '../titleDetail/useTitleActions';
+import {useTitleActions} from '../../hooks/useTitleActions';
 
 /** The poster's width as a share of the window's height, so that the button fits on a small phone. */
 const POSTER_WIDTH_RATIO = 0.245;

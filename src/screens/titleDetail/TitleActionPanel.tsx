@@ -10,7 +10,7 @@ import {Text} from '../../components/Text';
 import type {Swipe} from '../../domain/records';
 import type {Title} from '../../domain/title';
 import {colors, spacing} from '../../styles/theme';
-import {useTitleActions} from './useTitleActions';
+import {useTitleActions} from '../../hooks/useTitleActions';
 
 interface TitleActionPanelProps {
   title: Title;

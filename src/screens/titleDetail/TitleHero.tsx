@@ -15,7 +15,7 @@ import {useIsOnline} from '../../hooks/useIsOnline';
 import {useUserData} from '../../hooks/useUserData';
 import {colors, radii, spacing, withOpacity} from '../../styles/theme';
 import {TrailerPlayer} from './TrailerPlayer';
-import {useOpenUrl} from './useOpenUrl';
+import {useOpenUrl} from '../../hooks/useOpenUrl';
 
 export function useHeroSize(): {width: number; height: number} {
   const width = useWindowDimensions().width - 2 * spacing.md;

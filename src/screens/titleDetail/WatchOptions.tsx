@@ -10,7 +10,7 @@ import type {Title} from '../../domain/title';
 import {SERVICE_NAMES} from '../../domain/vocabulary';
 import {useSettings} from '../../hooks/useUserData';
 import {colors, sizes} from '../../styles/theme';
-import {useOpenUrl} from './useOpenUrl';
+import {useOpenUrl} from '../../hooks/useOpenUrl';
 
 /** The title's services, the viewer's own first. A service with a watch link opens it. */
 export function WatchOptions({title}: {title: Title}): ReactElement {

@@ -1,13 +1,13 @@
-import {useToast} from '../../components/Toast';
-import {markWatched, rateTitle, restoreWatched, unmarkWatched} from '../../domain/library';
-import {removeQueueItem, restoreQueueItem} from '../../domain/queue';
-import type {Swipe} from '../../domain/records';
-import {addToTonight} from '../../domain/swipes';
-import type {Title} from '../../domain/title';
-import {useAdapters, useServices} from '../../hooks/useAppContext';
-import {useDoubleTapGuard} from '../../hooks/useDoubleTapGuard';
-import {useQueue, useUserData} from '../../hooks/useUserData';
-import {createId} from '../../services/createId';
+import {useToast} from '../components/Toast';
+import {markWatched, rateTitle, restoreWatched, unmarkWatched} from '../domain/library';
+import {removeQueueItem, restoreQueueItem} from '../domain/queue';
+import type {Swipe} from '../domain/records';
+import {addToTonight} from '../domain/swipes';
+import type {Title} from '../domain/title';
+import {useAdapters, useServices} from './useAppContext';
+import {useDoubleTapGuard} from './useDoubleTapGuard';
+import {useQueue, useUserData} from './useUserData';
+import {createId} from '../services/createId';
 
 interface TitleActions {
   isQueued: boolean;

@@ -1,6 +1,6 @@
 import {Linking} from 'react-native';
 
-import {useToast} from '../../components/Toast';
+import {useToast} from '../components/Toast';
 
 /** Returns a function that opens a URL outside the app, and reports a failure. */
 export function useOpenUrl(): (url: string) => void {
