@@ -8,7 +8,7 @@ import {
 } from './nameIndex.js';
 import {listKeys, splitWords} from './normalize.js';
 import {findDoubleTypoMatches, findTypoMatches} from './typos.js';
-import {findWordMatches} from './wordSearch.js';
+import {CANDIDATES_PER_SOURCE, findWordMatches, type MatchOptions} from './wordSearch.js';
 
 // A title's score is its match score plus its renown, so one point is worth ten times the votes.
 const FORM_SCORES: Record<AliasForm, number> = {
@@ -32,8 +32,6 @@ const PARTIAL_PERSON_SCORE = 4;
 const ADJACENT_YEAR_PENALTY = 2.5;
 const OTHER_YEAR_PENALTY = 5;
 
-/** Independent of `limit`, so that every page is cut from the same order. */
-const CANDIDATES_PER_SOURCE = 200;
 const MIN_PERSON_PREFIX_LENGTH = 5;
 const MIN_PERSON_TYPO_LENGTH = 6;
 
@@ -66,9 +64,6 @@ function getTypoPenalty(typed: string, key: string): number {
 function scoreTypos(index: NameIndex, words: string[], onScore: ScoreListener): void {
   const key = words.join('');
   const hasUnknownWord = words.some(word => !index.titleIndexesByWord.has(word));
-  if (index.wellKnownAliases.get(key)?.some(alias => alias.form === 'full')) {
-    return;
-  }
   for (const [aliasKey, aliases] of findTypoMatches(index.wellKnownAliases, key)) {
     const penalty = getTypoPenalty(key, aliasKey) + (hasUnknownWord ? 0 : UNLIKELY_EDIT_PENALTY);
     for (const {titleIndex, form} of aliases) {
@@ -105,46 +100,56 @@ function scorePrefixes(
   }
 }
 
-function scorePeople(index: NameIndex, words: string[], onScore: ScoreListener): void {
-  function scorePerson(person: Person, score: number): void {
-    for (const titleIndex of person.titleIndexes) {
-      onScore(titleIndex, score);
-    }
+function scoreCredits(people: Person[], score: number, onScore: ScoreListener): void {
+  for (const titleIndex of people.flatMap(person => person.titleIndexes)) {
+    onScore(titleIndex, score);
   }
+}
 
+function scorePeople(index: NameIndex, words: string[], onScore: ScoreListener): void {
   const key = words.join('');
   const namedPerson = index.peopleByKey.get(key);
   if (namedPerson) {
-    scorePerson(namedPerson, words.length > 1 ? PERSON_SCORE : PARTIAL_PERSON_SCORE);
+    scoreCredits([namedPerson], words.length > 1 ? PERSON_SCORE : PARTIAL_PERSON_SCORE, onScore);
   }
-
   const tree = index.wellKnownPeople;
   const partialMatches =
     key.length < MIN_PERSON_PREFIX_LENGTH ? [tree.get(key) ?? []] : tree.atPrefix(key).values();
-  const people = [...partialMatches].flat();
-  if (!namedPerson && people.length === 0 && key.length >= MIN_PERSON_TYPO_LENGTH) {
-    people.push(...[...findTypoMatches(tree, key).values()].flat());
+  scoreCredits([...partialMatches].flat(), PARTIAL_PERSON_SCORE, onScore);
+}
+
+/** Tries the least likely readings, for a query that has found nothing. */
+function scoreFallbacks(index: NameIndex, key: string, onScore: ScoreListener): void {
+  if (key.length >= MIN_PERSON_TYPO_LENGTH) {
+    const people = [...findTypoMatches(index.wellKnownPeople, key).values()].flat();
+    scoreCredits(people, PERSON_SCORE, onScore);
   }
-  for (const person of people) {
-    scorePerson(person, PARTIAL_PERSON_SCORE);
+  for (const {titleIndex, form} of findDoubleTypoMatches(index.wellKnownAliases, key).flat()) {
+    onScore(titleIndex, FORM_SCORES[form] - TYPO_PENALTY);
   }
 }
 
 function scoreQuery(
   index: NameIndex,
   words: string[],
-  isAllowed: TitleFilter,
+  options: MatchOptions,
   onScore: ScoreListener,
 ): void {
-  const key = words.join('');
   scoreExactNames(index, words, onScore);
-  scoreTypos(index, words, onScore);
-  scorePrefixes(index, words, isAllowed, onScore);
+  if (options.allowsTypos) {
+    scoreTypos(index, words, onScore);
+  }
+  scorePrefixes(index, words, options.isAllowed, onScore);
   scorePeople(index, words, onScore);
-  for (const match of findWordMatches(index, words, isAllowed, CANDIDATES_PER_SOURCE)) {
-    const coverage = Math.min(1, key.length / index.paddedNames[match.titleIndex].length);
+  const keyLength = words.join('').length;
+  for (const match of findWordMatches(index, words, options)) {
+    const coverage = Math.min(1, keyLength / index.paddedNames[match.titleIndex].length);
     onScore(match.titleIndex, WORD_SCORE + coverage - match.typoCount * WORD_TYPO_PENALTY);
   }
+}
+
+function isWellKnownName(index: NameIndex, words: string[]): boolean {
+  return index.wellKnownAliases.get(words.join(''))?.some(({form}) => form === 'full') ?? false;
 }
 
 function getYearPenalty(yearDifference: number): number {
@@ -173,19 +178,21 @@ export function searchTitles(
     }
   }
 
-  scoreQuery(names, words, isAllowed, recordScore);
   // A trailing number may belong to the name ("Blade Runner 2049"), so both readings compete.
   const lastWord = words[words.length - 1];
-  if (words.length > 1 && /^(?:19|20)\d\d$/.test(lastWord)) {
-    scoreQuery(names, words.slice(0, -1), isAllowed, (titleIndex, score) =>
+  const hasYear = words.length > 1 && /^(?:19|20)\d\d$/.test(lastWord);
+  const nameWords = hasYear ? words.slice(0, -1) : words;
+  const allowsTypos = !isWellKnownName(names, words) && !isWellKnownName(names, nameWords);
+  const options = {isAllowed, allowsTypos};
+
+  scoreQuery(names, words, options, recordScore);
+  if (hasYear) {
+    scoreQuery(names, nameWords, options, (titleIndex, score) =>
       recordScore(titleIndex, score - getYearPenalty(titles[titleIndex].year - Number(lastWord))),
     );
   }
-
   if (scores.size === 0) {
-    for (const alias of findDoubleTypoMatches(names.wellKnownAliases, words.join('')).flat()) {
-      recordScore(alias.titleIndex, FORM_SCORES[alias.form]);
-    }
+    scoreFallbacks(names, nameWords.join(''), recordScore);
   }
 
   return Array.from(scores)

@@ -1,6 +1,8 @@
 import type {NameIndex} from './nameIndex.js';
 import {findTypoMatches} from './typos.js';
 
+/** Independent of the requested limit, so that every page is cut from the same order. */
+export const CANDIDATES_PER_SOURCE = 200;
 const MIN_PREFIX_LENGTH = 3;
 const MIN_TYPO_LENGTH = 4;
 /** A word in at most this many names may itself be a typo of a more frequent word. */
@@ -15,19 +17,30 @@ interface WordQuery {
   titleCount: number;
 }
 
-export interface WordMatch {
+export interface MatchOptions {
+  isAllowed: (titleIndex: number) => boolean;
+  allowsTypos: boolean;
+}
+
+interface WordMatch {
   titleIndex: number;
   typoCount: number;
 }
 
-function createWordQuery(index: NameIndex, word: string, isPrefix: boolean): WordQuery {
+function createWordQuery(
+  index: NameIndex,
+  word: string,
+  isPrefix: boolean,
+  allowsTypos: boolean,
+): WordQuery {
   const tree = index.titleIndexesByWord;
   const isExpanded = isPrefix && word.length >= MIN_PREFIX_LENGTH;
   const postingLists = isExpanded ? [...tree.atPrefix(word).values()] : [tree.get(word) ?? []];
   const countTitles = (): number => postingLists.reduce((sum, list) => sum + list.length, 0);
 
   const typoPatterns: string[] = [];
-  if (word.length >= MIN_TYPO_LENGTH && countTitles() <= RARE_WORD_TITLE_COUNT) {
+  const mayBeTypo = allowsTypos && word.length >= MIN_TYPO_LENGTH && !/\d/.test(word);
+  if (mayBeTypo && countTitles() <= RARE_WORD_TITLE_COUNT) {
     for (const [term, titleIndexes] of findTypoMatches(tree, word)) {
       typoPatterns.push(` ${term} `);
       postingLists.push(titleIndexes);
@@ -61,12 +74,11 @@ function countTypos(paddedName: string, queries: WordQuery[]): number | null {
 export function findWordMatches(
   index: NameIndex,
   words: string[],
-  isAllowed: (titleIndex: number) => boolean,
-  limitPerTerm: number,
+  {isAllowed, allowsTypos}: MatchOptions,
 ): WordMatch[] {
   const queries = [...new Set(words)]
     .filter(word => !OPTIONAL_WORDS.has(word))
-    .map(word => createWordQuery(index, word, word === words.at(-1)));
+    .map(word => createWordQuery(index, word, word === words.at(-1), allowsTypos));
   if (queries.length === 0) {
     return [];
   }
@@ -74,7 +86,7 @@ export function findWordMatches(
 
   const matches: WordMatch[] = [];
   for (const titleIndexes of rarest.postingLists) {
-    const maxLength = matches.length + limitPerTerm;
+    const maxLength = matches.length + CANDIDATES_PER_SOURCE;
     for (const titleIndex of titleIndexes) {
       const typoCount = countTypos(index.paddedNames[titleIndex], queries);
       if (typoCount !== null && isAllowed(titleIndex)) {
