@@ -1,5 +1,5 @@
 import type {Catalog} from '../catalog/catalog.js';
-import {GENRES} from '../catalog/vocabulary.js';
+import {GENRES, type Genre} from '../catalog/vocabulary.js';
 import {
   getTitlesByVibe,
   sortByDescendingScore,
@@ -28,7 +28,7 @@ interface DeckEntry {
   isExploration: boolean;
 }
 
-const MAIN_POOL_SIZE = 70;
+const MAIN_POOL_SIZE = 55;
 const SIDE_POOL_SIZE = 15;
 /** Side pools search this much of a vibe's list. Past it, titles no longer have the mood. */
 const MAX_SIDE_SCAN_SHARE = 0.05;
@@ -76,46 +76,73 @@ function createAffinityScorer(
   };
 }
 
-/** The best allowed titles for `vibe` that also pass `isMatch`. */
-function takeSidePool(
+/** The part of a vibe's list that side pools search. */
+function getListHead(catalog: Catalog, vibe: Vibe): Uint32Array {
+  const length = Math.max(MIN_SIDE_SCAN_LENGTH, MAX_SIDE_SCAN_SHARE * catalog.titles.length);
+  return getTitlesByVibe(catalog, vibe).subarray(0, length);
+}
+
+/** The best allowed titles for `vibe` that have any of `genres`, or else none of them. */
+function takeGenrePool(
   catalog: Catalog,
   vibe: Vibe,
+  genres: Genre[],
+  rule: 'any' | 'none',
   isAllowed: TitlePredicate,
-  isMatch: TitlePredicate,
 ): number[] {
-  const scanLength = Math.max(MIN_SIDE_SCAN_LENGTH, MAX_SIDE_SCAN_SHARE * catalog.titles.length);
-  const titleIndexes = getTitlesByVibe(catalog, vibe).subarray(0, scanLength);
-  return takeAllowed(titleIndexes, index => isMatch(index) && isAllowed(index), SIDE_POOL_SIZE);
+  if (genres.length === 0) {
+    return [];
+  }
+  const {genreMasks} = catalog.ranking.attributes;
+  const genreMask = createMask(GENRES, genres);
+  const isOverlapRequired = rule === 'any';
+  const titleIndexes = getListHead(catalog, vibe);
+  const pool: number[] = [];
+  // A rare genre makes this scan the whole head, so its test is inline and not a predicate.
+  for (
+    let position = 0;
+    position < titleIndexes.length && pool.length < SIDE_POOL_SIZE;
+    position++
+  ) {
+    const titleIndex = titleIndexes[position];
+    const hasOverlap = (genreMasks[titleIndex] & genreMask) !== 0;
+    if (hasOverlap === isOverlapRequired && isAllowed(titleIndex)) {
+      pool.push(titleIndex);
+    }
+  }
+  return pool;
+}
+
+/** The best allowed titles for `vibe` that have the mood of `otherVibe`, or at least a trace of it. */
+function takeSharedPool(
+  catalog: Catalog,
+  vibe: Vibe,
+  otherVibe: Vibe,
+  isAllowed: TitlePredicate,
+): number[] {
+  return [MOOD_THRESHOLD, MOOD_TRACE_THRESHOLD].flatMap(minScore =>
+    takeAllowed(
+      getListHead(catalog, vibe),
+      index => hasMood(catalog, index, otherVibe, minScore) && isAllowed(index),
+      SIDE_POOL_SIZE,
+    ),
+  );
 }
 
 /** The head of the vibe's list, and titles further down that the taste or the guest may lift. */
 function collectCandidates(catalog: Catalog, request: DeckRequest, count: number): Set<number> {
   const {vibe, guestVibe, taste, isAllowed} = request;
-  const {genreMasks} = catalog.ranking.attributes;
-  const pools = [takeAllowed(getTitlesByVibe(catalog, vibe), isAllowed, MAIN_POOL_SIZE + count)];
-  for (const genre of taste.usualGenres) {
-    const genreMask = createMask(GENRES, [genre]);
-    pools.push(
-      takeSidePool(catalog, vibe, isAllowed, index => (genreMasks[index] & genreMask) !== 0),
-    );
-  }
-  if (taste.avoidedGenres.length > 0) {
-    const avoidedMask = createMask(GENRES, taste.avoidedGenres);
-    pools.push(
-      takeSidePool(catalog, vibe, isAllowed, index => (genreMasks[index] & avoidedMask) === 0),
-    );
-  }
+  const pools = [
+    takeAllowed(getTitlesByVibe(catalog, vibe), isAllowed, MAIN_POOL_SIZE + count),
+    takeGenrePool(catalog, vibe, taste.usualGenres.slice(0, 1), 'any', isAllowed),
+    takeGenrePool(catalog, vibe, taste.usualGenres.slice(1), 'any', isAllowed),
+    takeGenrePool(catalog, vibe, taste.avoidedGenres, 'none', isAllowed),
+  ];
   if (guestVibe) {
-    for (const minScore of [MOOD_THRESHOLD, MOOD_TRACE_THRESHOLD]) {
-      pools.push(
-        takeSidePool(catalog, vibe, isAllowed, index =>
-          hasMood(catalog, index, guestVibe, minScore),
-        ),
-        takeSidePool(catalog, guestVibe, isAllowed, index =>
-          hasMood(catalog, index, vibe, minScore),
-        ),
-      );
-    }
+    pools.push(
+      takeSharedPool(catalog, vibe, guestVibe, isAllowed),
+      takeSharedPool(catalog, guestVibe, vibe, isAllowed),
+    );
   }
   const candidates = new Set<number>();
   pools.forEach(pool => pool.forEach(titleIndex => candidates.add(titleIndex)));
@@ -125,18 +152,14 @@ function collectCandidates(catalog: Catalog, request: DeckRequest, count: number
 /** Good titles that have the requested moods and none of the viewer's usual genres. */
 function collectExplorationCandidates(catalog: Catalog, request: DeckRequest): number[] {
   const {vibe, guestVibe = vibe, taste, isAllowed} = request;
-  if (taste.usualGenres.length === 0) {
-    return [];
-  }
-  const {genreMasks} = catalog.ranking.attributes;
-  const usualMask = createMask(GENRES, taste.usualGenres);
-  return takeSidePool(
+  return takeGenrePool(
     catalog,
     vibe,
-    isAllowed,
+    taste.usualGenres,
+    'none',
     index =>
-      genreMasks[index] !== 0 &&
-      (genreMasks[index] & usualMask) === 0 &&
+      isAllowed(index) &&
+      catalog.ranking.attributes.genreMasks[index] !== 0 &&
       hasMood(catalog, index, vibe) &&
       hasMood(catalog, index, guestVibe) &&
       getAppeal(catalog, index) >= MIN_EXPLORATION_APPEAL,

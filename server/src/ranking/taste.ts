@@ -3,7 +3,7 @@ import {GENRES, type Genre} from '../catalog/vocabulary.js';
 import type {TasteProfile} from '../routes/schemas.js';
 import {resolveTitleIds} from './filters.js';
 import {addRow, multiplyRow} from './indexing/sparseMatrix.js';
-import {clamp} from './math.js';
+import {clamp, countBits} from './math.js';
 import type {TitleScorer} from './vibeScore.js';
 
 /** Titles that the request itself names, which say more than a swipe. */
@@ -72,6 +72,14 @@ function multiplyGenres(genreMask: number, weights: number[]): number {
   return genreCount === 0 ? 0 : sum / Math.sqrt(genreCount);
 }
 
+/** Adds `weight` times a title's genres, as a unit vector, to `weights`. */
+function addGenres(genreMask: number, weight: number, weights: number[]): void {
+  const step = weight / Math.sqrt(countBits(genreMask));
+  for (let remainder = genreMask; remainder !== 0; remainder &= remainder - 1) {
+    weights[getLowestBitIndex(remainder)] += step;
+  }
+}
+
 function findStrongestGenres(weights: number[]): Genre[] {
   const minWeight = Math.max(
     MIN_STRONG_GENRE_WEIGHT,
@@ -110,12 +118,8 @@ export function createTaste(
   const genreWeights = scaleGenreWeights(profile.genreWeights);
   const weightsByKindMask = [0, 0, 0];
   for (const [titleIndex, weight] of examples) {
-    const {genres} = catalog.titles[titleIndex];
     addRow(tags.vectors, titleIndex, SHARES.tags * scale * weight, tagWeights);
-    for (const genre of genres) {
-      genreWeights[GENRES.indexOf(genre)] +=
-        (SHARES.genres * scale * weight) / Math.sqrt(genres.length);
-    }
+    addGenres(attributes.genreMasks[titleIndex], SHARES.genres * scale * weight, genreWeights);
     weightsByKindMask[attributes.kindMasks[titleIndex]] += SHARES.kind * scale * weight;
   }
 
