@@ -10,6 +10,8 @@ export interface ChatIndex {
   /** From 0 to 1, by `titleIndex`: how readily a film fan recommends the title, whatever was asked. */
   priors: Float32Array;
   titlesByPrior: Uint32Array;
+  /** 1 for a title with an editorial label. */
+  labelFlags: Uint8Array;
   /** The editorial labels that belong to a title of the catalog. */
   listedLabels: Set<EditorialLabel | undefined>;
   /** "Recent" counts back from here, so that an older export still has recent titles. */
@@ -72,6 +74,7 @@ function buildChatIndex(catalog: Catalog): ChatIndex {
   return {
     priors,
     titlesByPrior: sortByScore(priors.length, titleIndex => priors[titleIndex]),
+    labelFlags: new Uint8Array(catalog.ranking.labels.map(label => Number(label !== undefined))),
     listedLabels: new Set(catalog.ranking.labels),
     latestYear: Math.min(newestYear, new Date().getUTCFullYear()),
   };

@@ -35,7 +35,7 @@ noir | Crime | noir; detective, stylish | film noir, neo-noir, femme fatale | ha
 true crime | Crime | true crime; true story | true crime |
 terrorism | | terrorism | terrorist, terrorism | hijacking
 chases | thrilling | chase; fast-paced | fugitive, manhunt, car chase | on the run, being hunted, hunted, pursuit, chased
-cars | | cars, racing; chase | racing, car race | driving, racer, formula 1, f1, motorsport, getaway driver
+cars | | cars, racing; chase | racing, car race | racer, formula 1, f1, motorsport, getaway driver
 shootouts | Action | gunfights; action-packed | shootout, gunfight | gun, gunplay, gun fu, sniper
 martial arts | Action | martial arts; samurai | martial arts, kung fu, karate | fight scene, fight choreography, choreography, hand to hand, fighting, fight, wuxia, ninja
 samurai | | samurai; swords, japan | samurai, ronin | feudal japan
@@ -73,5 +73,10 @@ one location | | claustrophobic; dialogue-driven, psychological | single locatio
 one night | | ; fast-paced, dialogue-driven, ensemble | one night, one day | single night, single day, crazy night, wild night, 24 hours, real time, course of a day, course of a night
 intertwined stories | | nonlinear, anthology; ensemble | multiple storylines, anthology, interlinked stories | storylines, intertwine, intertwined, intertwining, interconnected, interwoven, intersecting, multiple stories, different stories, separate stories, several stories, vignette, come together, comes together
 unreliable narrators | mind-bending | unreliable narrator; twist, psychological | unreliable narrator | split personality, multiple personality, all in his head, all in their head
+the city at night / No city nights | | ; noir, stylish, atmospheric, loneliness, gritty | nightlife | city at night, at night, nighttime, nocturnal, big city, urban, late night, city lights
+people pushed too far | dark | ; vigilante, revenge, antihero, character study, midlife crisis | | pushed too far, pushed over the edge, pushed to the edge, pushed to the limit, nothing to lose, nothing left to lose, had enough, breaking point, fed up, rampage, loses everything, lost everything
+plans gone wrong | Crime | ; dark comedy, heist, noir, con artists, tense, kidnapping | | goes wrong, go wrong, gone wrong, out of control, out of hand, over his head, over their heads, from bad to worse, wrong place, escalate, escalates
+smooth talkers | | ; con artists, witty, antihero, business, dialogue-driven | | smooth talker, smooth talking, fast talker, silver tongued, charismatic, charisma, suave, talks his way, cocky, arrogant, cunning
+battles of wits | thrilling | ; twist, psychological, con artists, detective, genius | | battle of wits, outwit, outwits, interrogation, strategy, strategic, tactical
 `,
 );

@@ -28,5 +28,7 @@ export const REQUEST_WORDS = new Set(
   ending endings beginning credits throughout overall level proper properly actual cliche cliches generic
   cheap budget standard benchmark category related regarding towards toward within along beyond besides
   though although however whether either neither several bunch couple ago until everyone everybody
-  top rent stand sucked hard tired happen part spend assume somewhere`.split(/\s+/),
+  top rent none sense different stand sucked hard tired happen part spend assume somewhere`.split(
+    /\s+/,
+  ),
 );

@@ -17,7 +17,7 @@ time loops | mind-bending | time loop; time travel | time loop | same day, reliv
 dystopias | Science Fiction | dystopia; cyberpunk, post-apocalyptic | dystopia, dystopian, totalitarian | orwellian, oppressive, authoritarian, near future, utopia, utopian, big brother
 the apocalypse / No apocalypse | | post-apocalyptic; dystopia, pandemic, disaster, survival | apocalypse, post-apocalyptic, wasteland | apocalyptic, post apocalypse, end of the world, world ending, world ends, last man on earth, doomsday, nuclear war, collapse of society, end of humanity
 cyberpunk | Science Fiction | cyberpunk; dystopia, artificial intelligence, virtual reality | cyberpunk | tech noir
-false realities | mind-bending | virtual reality, alternate reality; dreams, unreliable narrator, surreal | virtual reality, simulation, simulated reality | reality, vr, whats real, what is real, isnt real, not real, fake world, illusion
+false realities | mind-bending | virtual reality, alternate reality; dreams, unreliable narrator, surreal | virtual reality, simulation, simulated reality | reality, vr, whats real, what is real, isnt real, not real, fake world, artificial world, illusion
 parallel worlds | mind-bending | alternate reality; time travel | parallel universe, parallel world, alternate reality, multiverse | alternate universe, dimension, alternate history, alternate timeline, doppelganger, quantum
 dreams | mind-bending | dreams; surreal | subconscious | lucid dream, lucid dreaming, dreaming, dream world
 memory | mind-bending | memory; identity, unreliable narrator | amnesia, memory loss | no memory, cant remember, doesnt remember
@@ -55,5 +55,7 @@ Disney films | | disney; pixar | | disney movie, disney classic, disney princess
 stop motion | Animation | stop motion | stop motion, claymation |
 adult animation | Animation | adult animation; anime | adult animation | adult cartoon, adult animated
 video games | | video games, video game; virtual reality | video game | gaming, gamer
+fate and chance | mind-bending | ; alternate reality, time travel, philosophical, nonlinear, time loop | fate, destiny, coincidence | different paths, different choices, life choices, chaos theory, cause and effect
+hidden secrets | mind-bending | ; twist, conspiracy, psychological, creepy, slow burn | | not what it seems, not as it seems, not what they seem, nothing is as it seems, isnt what it seems, dark secret, mysterious, whats going on, what is going on, slowly revealed, rabbit hole, isnt right, not quite right
 `,
 );

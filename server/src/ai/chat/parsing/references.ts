@@ -37,6 +37,7 @@ const MAX_PROSE_WORD_RARITY = 3.5;
 const MAX_FAMILIAR_RANK = 6000;
 const MAX_SHORT_TEXT_LENGTH = 60;
 const SHORT_NAME = /^(?:the )?\S+$/i;
+const LIST_SEPARATOR = /(?:,|\band|\bor) $/;
 const EXAMPLE_CUE = /\b(?:like|to|loved?|liked|enjoyed|hated?|not|seen|saw|watched|as|than)\W+$/i;
 
 function convertLabelToTitle({kind, name, year}: EditorialLabel): CatalogTitle {
@@ -114,7 +115,11 @@ function isDoubtfulMention(
       Math.min(Math.abs(other.start - mention.end), Math.abs(mention.start - other.end)) <=
         ', and '.length,
   );
-  return !isListed && !EXAMPLE_CUE.test(text.slice(0, mention.start));
+  const isCapitalizedItem =
+    mentions.length > 2 &&
+    /^\p{Lu}/u.test(phrase) &&
+    LIST_SEPARATOR.test(text.slice(0, mention.start));
+  return !isListed && !isCapitalizedItem && !EXAMPLE_CUE.test(text.slice(0, mention.start));
 }
 
 /** "Batman movies" asks for them, not for others like them. */

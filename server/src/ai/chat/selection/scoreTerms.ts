@@ -18,7 +18,7 @@ const WEIGHTS = {
   person: 0.25,
   region: 0.3,
   childAudience: 0.4,
-  fame: -1.5,
+  fame: -2.2,
   lightness: 0.5,
 };
 const CATEGORY_WEIGHTS: Record<TopicCategory, number> = {
@@ -27,7 +27,7 @@ const CATEGORY_WEIGHTS: Record<TopicCategory, number> = {
   tone: 1.1,
   theme: 1.1,
 };
-/** A required topic is the request itself, so a typical title beats a famous one. */
+/** Without examples, a required topic is the whole request, so a typical title beats a famous one. */
 const REQUIRED_TOPIC_FACTOR = 1.6;
 /** The share of its weight that a topic gains if all examples have it, or loses if none does. */
 const EXAMPLE_SUPPORT_SHARE = 0.5;
@@ -45,7 +45,7 @@ function getTopicWeight(
   liked: Example[],
 ): number {
   const baseWeight = weight * CATEGORY_WEIGHTS[topic.category];
-  if (isRequired) return baseWeight * REQUIRED_TOPIC_FACTOR;
+  if (isRequired) return liked.length > 0 ? baseWeight : baseWeight * REQUIRED_TOPIC_FACTOR;
   const strengths = liked.flatMap(({titleIndex}) =>
     titleIndex === null ? [] : getStrength(titleIndex),
   );

@@ -4,11 +4,14 @@ import {forEachRowEntry} from '../../../ranking/indexing/sparseMatrix.js';
 import {getPhraseTerm} from '../../../ranking/indexing/termIndex.js';
 import {createMask} from '../../../ranking/indexing/titleAttributes.js';
 import type {TitleScorer} from '../../../ranking/vibeScore.js';
+import {getChatIndex} from '../chatIndex.js';
 import type {Topic} from '../lexicon/topic.js';
 import {cacheStrengths, STRENGTH_SCALE} from './strengthCache.js';
 
 /** The strength from which a title counts as having a topic. */
 export const TOPIC_THRESHOLD = 0.4;
+/** The strength of a title that has a genre and is not typical of it. */
+const MIN_GENRE_STRENGTH = 0.42;
 
 /** Related tags count for more where a topic has no tag of its own. */
 const TAG_STRENGTHS = {own: 0.85, related: 0.2, onlyRelated: 0.35};
@@ -20,9 +23,10 @@ const LABELLED_EVIDENCE = {tag: 1, term: 0.36};
 const UNLABELLED_EVIDENCE = {tag: 0.55, term: 0.7};
 
 /** By `titleIndex`, from 0 to `STRENGTH_SCALE`: how clearly tags and terms show the topic. */
-function collectEvidence({ranking}: Catalog, topic: Topic): Uint8Array {
-  const {tags, terms, labels} = ranking;
-  const evidence = new Uint8Array(labels.length);
+function collectEvidence(catalog: Catalog, topic: Topic): Uint8Array {
+  const {tags, terms} = catalog.ranking;
+  const {labelFlags} = getChatIndex(catalog);
+  const evidence = new Uint8Array(labelFlags.length);
   const addEvidence = (titleIndex: number, strength: number): void => {
     evidence[titleIndex] += (STRENGTH_SCALE - evidence[titleIndex]) * strength;
   };
@@ -30,7 +34,7 @@ function collectEvidence({ranking}: Catalog, topic: Topic): Uint8Array {
     const tagId = tags.idByTag.get(tag);
     if (tagId === undefined) return;
     forEachRowEntry(tags.postings, tagId, (titleIndex, value) => {
-      const reliability = (labels[titleIndex] ? LABELLED_EVIDENCE : UNLABELLED_EVIDENCE).tag;
+      const reliability = (labelFlags[titleIndex] ? LABELLED_EVIDENCE : UNLABELLED_EVIDENCE).tag;
       addEvidence(
         titleIndex,
         weight * reliability * (0.5 + 0.5 * Math.min(1, value / CENTRAL_TAG_WEIGHT)),
@@ -44,7 +48,7 @@ function collectEvidence({ranking}: Catalog, topic: Topic): Uint8Array {
   for (const termId of new Set(topic.terms.map(term => terms.idByTerm.get(getPhraseTerm(term))))) {
     if (termId === undefined) continue;
     forEachRowEntry(terms.postings, termId, (titleIndex, value) => {
-      const reliability = (labels[titleIndex] ? LABELLED_EVIDENCE : UNLABELLED_EVIDENCE).term;
+      const reliability = (labelFlags[titleIndex] ? LABELLED_EVIDENCE : UNLABELLED_EVIDENCE).term;
       addEvidence(
         titleIndex,
         reliability * (0.65 + 0.35 * Math.min(1, value / CENTRAL_TERM_WEIGHT)),
@@ -75,7 +79,7 @@ function createTopicScorer(catalog: Catalog, topic: Topic): TitleScorer {
       if (!hasGenres) return 0.3 * Math.max(shown, mood);
       const typicality =
         moodIndex < 0 ? 0.4 + 0.6 * shown : moodShare * mood + (1 - moodShare) * shown;
-      return TOPIC_THRESHOLD + (1 - TOPIC_THRESHOLD) * typicality;
+      return MIN_GENRE_STRENGTH + (1 - MIN_GENRE_STRENGTH) * typicality;
     }
     const trait = Math.max(mood, sharedGenres === 0 ? 0 : 0.7);
     if (category === 'mood') return Math.max(0.8 * trait + 0.2 * shown, 0.7 * shown);

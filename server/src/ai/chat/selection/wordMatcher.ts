@@ -3,7 +3,7 @@ import {forEachRowEntry} from '../../../ranking/indexing/sparseMatrix.js';
 import {extractTerms} from '../../../ranking/indexing/termIndex.js';
 import type {TitleScorer} from '../../../ranking/vibeScore.js';
 import type {WordsConstraint} from '../constraints.js';
-import {createStrengthReader, STRENGTH_SCALE} from './strengthCache.js';
+import {STRENGTH_SCALE} from './strengthCache.js';
 
 /** The weight in a unit-length row from which a term is central to a title. */
 const CENTRAL_TERM_WEIGHT = 0.25;
@@ -36,5 +36,5 @@ export function createWordMatcher(
       strengths[titleIndex] += (STRENGTH_SCALE * centrality * weight) / fullWeight;
     });
   }
-  return createStrengthReader(strengths);
+  return titleIndex => strengths[titleIndex] / STRENGTH_SCALE;
 }
