@@ -155,6 +155,8 @@ export function listViolations(
   {cards, text}: TestReply,
   isValid: (title: CatalogTitle) => boolean,
 ): string[] {
-  if (cards.length === 0) throw new Error(`The reply has no cards: ${text}`);
+  if (cards.length === 0) {
+    throw new Error(`The reply has no cards: ${text}`);
+  }
   return cards.filter(title => !isValid(title)).map(({id}) => id);
 }

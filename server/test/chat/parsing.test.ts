@@ -151,6 +151,7 @@ describe('an incidental sentence in a long post', () => {
     'Korean films and TV shows are fine.',
     'Bonus points if it is under 90 minutes.',
     'I spent the last 3 hours scrolling.',
+    "I don't watch a lot of crime films.",
     'Thanks in advance!',
   ])('sets no filter: %s', sentence => {
     expect(listFilterLabels(`${post} ${sentence}`)).toEqual(['Movies']);

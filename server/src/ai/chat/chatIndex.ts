@@ -53,13 +53,24 @@ function computePrior(catalog: Catalog, titleIndex: number): number {
       Math.max(...DISTINCTIVE_MOODS.map(mood => getMoodScore(catalog, titleIndex, mood)));
     prior += label.tags.reduce((sum, tag) => sum + (BONUS_BY_TAG.get(tag) ?? 0), 0);
   }
-  if (year <= LAST_OLD_YEAR) prior -= PENALTIES.old;
-  if (franchises.sequelFlags[titleIndex]) prior -= PENALTIES.sequel;
-  if (isForChildren(catalog, titleIndex)) prior -= PENALTIES.children;
-  if (kind === 'movie' && (runtimeMinutes ?? Infinity) < MIN_FEATURE_MINUTES)
+  if (year <= LAST_OLD_YEAR) {
+    prior -= PENALTIES.old;
+  }
+  if (franchises.sequelFlags[titleIndex]) {
+    prior -= PENALTIES.sequel;
+  }
+  if (isForChildren(catalog, titleIndex)) {
+    prior -= PENALTIES.children;
+  }
+  if (kind === 'movie' && (runtimeMinutes ?? Infinity) < MIN_FEATURE_MINUTES) {
     prior -= PENALTIES.shortFilm;
-  if (genres.includes('Documentary')) prior -= PENALTIES.documentary;
-  if (quality.availability[titleIndex] < 1) prior -= PENALTIES.noService;
+  }
+  if (genres.includes('Documentary')) {
+    prior -= PENALTIES.documentary;
+  }
+  if (quality.availability[titleIndex] < 1) {
+    prior -= PENALTIES.noService;
+  }
   return clamp(prior, 0, 1);
 }
 

@@ -112,20 +112,32 @@ export function formatAlternatives(items: string[]): string {
 }
 
 function formatYears({min, max}: RangeConstraint): string {
-  if (min === null) return `Before ${(max ?? 0) + 1}`;
-  if (max === null) return min % 5 === 1 ? `After ${min - 1}` : `${min} or later`;
-  if (min === max) return `From ${min}`;
+  if (min === null) {
+    return `Before ${(max ?? 0) + 1}`;
+  }
+  if (max === null) {
+    return min % 5 === 1 ? `After ${min - 1}` : `${min} or later`;
+  }
+  if (min === max) {
+    return `From ${min}`;
+  }
   return min % 10 === 0 && max === min + 9 ? `${min}s` : `${min}–${max}`;
 }
 
 function formatRuntime({min, max}: RangeConstraint): string {
-  if (max === null) return `${min} min or more`;
-  if (min !== null) return `${min}–${max} min`;
+  if (max === null) {
+    return `${min} min or more`;
+  }
+  if (min !== null) {
+    return `${min}–${max} min`;
+  }
   return max % 5 === 4 ? `Under ${max + 1} min` : `Up to ${max} min`;
 }
 
 function formatRegion({region, isNegated}: RegionConstraint): string {
-  if (!isNegated) return region.label;
+  if (!isNegated) {
+    return region.label;
+  }
   return region === ENGLISH_SPEAKING_REGION ? 'International' : `Not ${region.label}`;
 }
 

@@ -70,14 +70,22 @@ const phraseWords = new SearchableMap<true>();
 for (const topic of TOPICS) {
   for (const words of topic.phrases.map(splitWords)) {
     const key = getPhraseKey(words);
-    if (!topicByKey.has(key)) topicByKey.set(key, topic);
-    if (words.length === 1) topicByStem.set(stemmer(key), topic);
-    for (const word of [key, ...words]) phraseWords.set(word, true);
+    if (!topicByKey.has(key)) {
+      topicByKey.set(key, topic);
+    }
+    if (words.length === 1) {
+      topicByStem.set(stemmer(key), topic);
+    }
+    for (const word of [key, ...words]) {
+      phraseWords.set(word, true);
+    }
   }
 }
 
 function correctTypo(word: string): string {
-  if (word.length < MIN_TYPO_LENGTH || isEnglishWord(word) || phraseWords.has(word)) return word;
+  if (word.length < MIN_TYPO_LENGTH || isEnglishWord(word) || phraseWords.has(word)) {
+    return word;
+  }
   const corrections = [word, singularize(word)].flatMap(form => [
     ...findTypoMatches(phraseWords, form).keys(),
   ]);
@@ -91,9 +99,13 @@ function matchTopicAt(words: string[], start: number): TopicMatch | null {
   for (let end = start + 1; end <= Math.min(words.length, start + MAX_PHRASE_WORD_COUNT); end++) {
     key += singularize(words[end - 1]);
     const topic = topicByKey.get(key);
-    if (topic) match = {topic, start, end};
+    if (topic) {
+      match = {topic, start, end};
+    }
   }
-  if (match || getWordRarity(words[start]) < MIN_STEMMED_WORD_RARITY) return match;
+  if (match || getWordRarity(words[start]) < MIN_STEMMED_WORD_RARITY) {
+    return match;
+  }
   const topic = topicByStem.get(stemmer(words[start]));
   return topic ? {topic, start, end: start + 1} : null;
 }

@@ -107,7 +107,9 @@ function maskUnknownNames(sentence: string, isHeadline: boolean): string {
 }
 
 function getClauseRole(text: string): ClauseRole {
-  if (CONCESSION.test(text)) return 'concession';
+  if (CONCESSION.test(text)) {
+    return 'concession';
+  }
   return ASIDE.test(text) ? 'aside' : 'request';
 }
 

@@ -132,13 +132,17 @@ export function extractFilters(
       const textBefore = remainingText.slice(0, match.index);
       const isNegated = isNegatedPhrase(textBefore);
       const constraint = createConstraint({groups: match.slice(1), isNegated, latestYear});
-      if (constraint) filters.push(constraint);
+      if (constraint) {
+        filters.push(constraint);
+      }
       const textAfter = remainingText.slice(match.index + match[0].length).trimStart();
       remainingText =
         `${textBefore}${isNegated ? NEGATED_MARKER : CONSUMED_MARKER} ${textAfter}`.trimEnd();
     }
   }
   // The word stays in the text, since topics such as "family movie" contain it.
-  if (MOVIE_WORD.test(remainingText)) filters.push({type: 'kind', kind: 'movie'});
+  if (MOVIE_WORD.test(remainingText)) {
+    filters.push({type: 'kind', kind: 'movie'});
+  }
   return {filters, remainingText};
 }

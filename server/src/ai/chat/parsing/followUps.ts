@@ -88,7 +88,9 @@ export function parseFollowUp(
   shownIndexes: number[],
 ): FollowUp {
   const constraints = parseComparatives(catalog, text, current, shownIndexes);
-  if (MORE.test(text)) return {constraints, isAskingForMore: true};
+  if (MORE.test(text)) {
+    return {constraints, isAskingForMore: true};
+  }
 
   const titleIndex = findCardByOrdinal(text, shownIndexes);
   if (titleIndex !== undefined) {

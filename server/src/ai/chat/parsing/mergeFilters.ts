@@ -27,13 +27,16 @@ function mergeKinds(clauses: ParsedClause[], isLongPost: boolean): Constraint[] 
     filterConstraints(filters, 'kind').map(({kind}) => kind),
   );
   const kinds = kindsByClause.flat();
-  if (new Set(kinds).size === 1) return [{type: 'kind', kind: kinds[0]}];
+  if (new Set(kinds).size === 1) {
+    return [{type: 'kind', kind: kinds[0]}];
+  }
   if (
     kinds.length === 0 ||
     !isLongPost ||
     kindsByClause.some(ofClause => new Set(ofClause).size > 1)
-  )
+  ) {
     return [];
+  }
   const seriesCount = kinds.filter(kind => kind === 'series').length;
   return [{type: 'kind', kind: 2 * seriesCount > kinds.length ? 'series' : 'movie'}];
 }
@@ -54,9 +57,12 @@ function listImpliedFilters(topics: TopicConstraint[]): Constraint[] {
     .filter(({isNegated, weight}) => !isNegated && weight >= 1)
     .map(({topic}) => topic.name);
   const implied: Constraint[] = [];
-  if (names.includes(FAMILY_TOPIC.name)) implied.push({type: 'audience', maxContentRating: 'PG'});
-  if (names.some(name => SERIES_TOPICS.includes(name)))
+  if (names.includes(FAMILY_TOPIC.name)) {
+    implied.push({type: 'audience', maxContentRating: 'PG'});
+  }
+  if (names.some(name => SERIES_TOPICS.includes(name))) {
     implied.push({type: 'kind', kind: 'series'});
+  }
   return implied;
 }
 
@@ -96,7 +102,9 @@ export function mergeRegions(clauses: ParsedClause[], isLongPost: boolean): Cons
   );
   const negated = mentions.filter(({isNegated}) => isNegated);
   const requested = mentions.filter(({isNegated}) => !isNegated);
-  if (requested.length === 0) return negated;
+  if (requested.length === 0) {
+    return negated;
+  }
 
   const regions = [...new Set(requested.map(({region}) => region))];
   const weight = Math.max(...requested.map(mention => mention.weight));

@@ -2,7 +2,7 @@ const NEGATOR =
   '(?:no|not|non|nothing|none|never|without|less|minus|except|excluding|exclude|avoid|avoiding|skip|neither|nor|isnt|arent|dont|doesnt|didnt|cant stand|cant handle|cant do|cant watch|hates?|hated|dislikes?|(?:tired|sick|instead) of|(?:rather|other) than|(?:anything|everything) but|away from|low on|light on|little to no|too)';
 /** Words that may stand between a negator and its object. Any other word ends the negation. */
 const FILLER =
-  '(?:a|an|as|the|any|too|so|very|really|that|thats|overly|super|much|many|more|lots?|of|all|big|huge|fan|into|in|on|for|with|about|from|to|be|is|are|it|want|wanna|need|like|enjoy|care|looking|interested|mood|keen|watch|see|have|has|involve|involving|contain|rely|relying|something|anything|movies?|films?|shows?|stuff|excessive|extreme|cheap|gratuitous|especially|particularly|please|or|nor|and|ruledout)';
+  '(?:a|an|as|the|any|too|so|very|really|that|thats|overly|super|much|too many|more|lots?|of|all|big|huge|fan|into|in|on|for|with|about|from|to|be|is|are|it|want|wanna|need|like|enjoy|care|looking|interested|mood|keen|(?:to|wanna) (?:watch|see)|have|has|involve|involving|contain|rely|relying|something|anything|movies?|films?|shows?|stuff|excessive|extreme|cheap|gratuitous|especially|particularly|please|or|nor|and|ruledout)';
 const NEGATION = new RegExp(`\\b${NEGATOR}(?: ${FILLER}){0,7} ?$`);
 /** A negator shortly before a phrase, other than in an idiom such as "not your typical" or "don't know". */
 const LOOSE_NEGATION =
@@ -12,18 +12,17 @@ const TRAILING_NEGATION =
 
 /** Stands in for a negated phrase, so that the negation reaches the next item of a list. */
 export const NEGATED_MARKER = 'ruledout';
+/** "No horror and funny" asks for funny, where "no horror or gore" rules out both. */
+const SCOPE_END = new RegExp(` ${NEGATED_MARKER} (?:and|with|for|on|in|from) `);
+const MAX_SCOPE_LENGTH = 120;
 
 /** Whether the phrase between `textBefore` and `textAfter` is ruled out. Both are normalized text. */
 export function isNegatedPhrase(textBefore: string, textAfter = ''): boolean {
-  // "No horror and funny" asks for funny; "no horror or gore" rules out both.
-  const scope = textBefore.replace(
-    new RegExp(`.* ${NEGATED_MARKER} (?:and|with|for|on|in|from) `),
-    '',
-  );
+  const scope = textBefore.slice(-MAX_SCOPE_LENGTH).split(SCOPE_END).at(-1) ?? '';
   return NEGATION.test(scope) || TRAILING_NEGATION.test(textAfter);
 }
 
 /** Whether a phrase after `textBefore` may be ruled out, though not clearly enough to filter by it. */
 export function isDoubtfulPhrase(textBefore: string): boolean {
-  return LOOSE_NEGATION.test(textBefore);
+  return LOOSE_NEGATION.test(textBefore.slice(-MAX_SCOPE_LENGTH));
 }

@@ -35,7 +35,9 @@ const STYLE_CUE_AFTER = /^(?:s )?(?:style|esque|ish|like|vibes?|type)\b/;
 function getClauseWeight({role, isHeadline, text}: Clause): number {
   // "I just watched a great heist movie" does describe what is wanted.
   const isAboutViewing = role === 'aside' && /\b(?:saw|seen|watched|finished|binged)\b/.test(text);
-  if (role === 'aside' && !isAboutViewing) return ASIDE_WEIGHT;
+  if (role === 'aside' && !isAboutViewing) {
+    return ASIDE_WEIGHT;
+  }
   return isHeadline ? 1 : BODY_WEIGHT;
 }
 
@@ -54,7 +56,9 @@ function extractSubjects(
     const mention = word.startsWith(PERSON_MARKER)
       ? mentions[Number(word.slice(PERSON_MARKER.length))]
       : undefined;
-    if (!match && !mention) continue;
+    if (!match && !mention) {
+      continue;
+    }
     const end = match?.end ?? start + 1;
     const textBefore = words.slice(0, start).join(' ');
     const textAfter = words.slice(end).join(' ');
@@ -105,8 +109,9 @@ export function parseClause(
   mentions: PersonMention[],
   latestYear: number,
 ): ParsedClause {
-  if (clause.role === 'concession')
+  if (clause.role === 'concession') {
     return {filters: [], topics: [], people: [], words: [], weight: 0, clause};
+  }
   const {filters, remainingText} = extractFilters(clause.text, latestYear);
   const words = remainingText.replace(COMPANION, CONSUMED_MARKER).split(' ');
   return {

@@ -84,7 +84,9 @@ function mergeExamples(catalog: Catalog, mentions: ExampleMention[]): Constraint
   const examplesById = new Map<string, ExampleMention['constraint']>();
   for (const {constraint} of mentions) {
     const id = getConstraintId(catalog, constraint);
-    if (examplesById.get(id)?.weight !== 1) examplesById.set(id, constraint);
+    if (examplesById.get(id)?.weight !== 1) {
+      examplesById.set(id, constraint);
+    }
   }
   return [...examplesById.values()];
 }

@@ -23,6 +23,9 @@ interface ThreadState extends ChatQuery {
   earlierReplyCount: number;
 }
 
+/** The contract allows longer text in `previousMessages` only for the replies. */
+const MAX_MESSAGE_LENGTH = 500;
+
 function listUserTurns(
   catalog: Catalog,
   {previousMessages = [], message, removedConstraintId}: ChatRequest,
@@ -30,8 +33,11 @@ function listUserTurns(
   const turns: UserTurn[] = [];
   let replyIndexes: number[][] = [];
   for (const {role, text, titleIds, removedConstraintId} of previousMessages) {
-    if (role === 'user') turns.push({text, removedConstraintId, replyIndexes});
-    else if (titleIds?.length) replyIndexes = [...replyIndexes, resolveTitleIds(catalog, titleIds)];
+    if (role === 'user') {
+      turns.push({text: text.slice(0, MAX_MESSAGE_LENGTH), removedConstraintId, replyIndexes});
+    } else if (titleIds?.length) {
+      replyIndexes = [...replyIndexes, resolveTitleIds(catalog, titleIds)];
+    }
   }
   return [...turns, {text: message, removedConstraintId, replyIndexes}];
 }
@@ -148,7 +154,9 @@ export function parseThread(catalog: Catalog, request: ChatRequest): ChatQuery {
     const turn =
       userTurn.removedConstraintId === undefined ? readTurn(catalog, userTurn.text) : null;
     turns.unshift([userTurn, turn]);
-    if (turn?.intent === 'request') break;
+    if (turn?.intent === 'request') {
+      break;
+    }
   }
   const {intent, constraints, skippedIndexes, isLongPost} = turns.reduce(
     (state, [userTurn, turn]) => applyTurn(catalog, state, userTurn, turn),

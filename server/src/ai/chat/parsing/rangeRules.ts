@@ -48,16 +48,22 @@ export function parseNumber(text = ''): number {
 }
 
 function parseMinutes(duration = ''): number {
-  if (duration === 'half an hour') return 30;
+  if (duration === 'half an hour') {
+    return 30;
+  }
   const [, amount, rest] = new RegExp(`^${NUMBER}(?![a-gi-ln-z])(.*)`).exec(duration) ?? [];
-  if (!rest.includes('h')) return Math.round(parseNumber(amount));
+  if (!rest.includes('h')) {
+    return Math.round(parseNumber(amount));
+  }
   const extraMinutes = rest.includes('half') ? 30 : Number(/\d+/.exec(rest)?.[0] ?? 0);
   return Math.round(60 * parseNumber(amount)) + extraMinutes;
 }
 
 /** Returns the first and last year of a year or a decade. */
 function parsePeriod(period = ''): [first: number, last: number] {
-  if (!period.endsWith('s')) return [Number(period), Number(period)];
+  if (!period.endsWith('s')) {
+    return [Number(period), Number(period)];
+  }
   const number = DECADE_NAMES.includes(period)
     ? 30 + 10 * DECADE_NAMES.indexOf(period)
     : parseInt(period);

@@ -66,8 +66,12 @@ function readBareTitle(catalog: Catalog, message: string): Constraint[] | null {
 
 export function readTurn(catalog: Catalog, message: string): Turn {
   const normalized = normalizeName(message);
-  if (GREETING.test(normalized)) return {intent: 'greeting', constraints: [], isLongPost: false};
-  if (THANKS.test(normalized)) return {intent: 'thanks', constraints: [], isLongPost: false};
+  if (GREETING.test(normalized)) {
+    return {intent: 'greeting', constraints: [], isLongPost: false};
+  }
+  if (THANKS.test(normalized)) {
+    return {intent: 'thanks', constraints: [], isLongPost: false};
+  }
 
   const {constraints, text, isLongPost} = parseMessage(catalog, message);
   const createTurn = (intent: Turn['intent'], turnConstraints = constraints): Turn => ({
@@ -75,25 +79,36 @@ export function readTurn(catalog: Catalog, message: string): Turn {
     constraints: turnConstraints,
     isLongPost,
   });
-  if (isLongPost) return createTurn('request');
+  if (isLongPost) {
+    return createTurn('request');
+  }
 
   const statedConstraints = constraints.filter(({type}) => type !== 'words');
   const hasSubject = statedConstraints.some(isSubject);
   if (REFINEMENT_CUE.test(text) && constraints.length > 0) {
     return createTurn('refinement', statedConstraints.length > 0 ? statedConstraints : constraints);
   }
-  if (isFollowUp(normalized) && !hasSubject) return createTurn('refinement', statedConstraints);
+  if (isFollowUp(normalized) && !hasSubject) {
+    return createTurn('refinement', statedConstraints);
+  }
   if (statedConstraints.length === 0 && text.split(' ').length <= MAX_BARE_TITLE_WORD_COUNT) {
     const titleConstraints = readBareTitle(catalog, message);
-    if (titleConstraints) return createTurn('request', titleConstraints);
+    if (titleConstraints) {
+      return createTurn('request', titleConstraints);
+    }
   }
   const isOffTopic =
     QUESTION_OR_COMMAND.test(text) &&
     !VIEWING_CUE.test(text) &&
     !statedConstraints.some(isAboutViewing);
-  if (isOffTopic) return createTurn('unclear', []);
-  if (constraints.some(isSubject) || isStandaloneFilterRequest(text, constraints))
+  if (isOffTopic) {
+    return createTurn('unclear', []);
+  }
+  if (constraints.some(isSubject) || isStandaloneFilterRequest(text, constraints)) {
     return createTurn('request');
-  if (constraints.length > 0) return createTurn('refinement');
+  }
+  if (constraints.length > 0) {
+    return createTurn('refinement');
+  }
   return createTurn(OPEN_REQUEST.test(text) ? 'request' : 'unclear');
 }

@@ -1,5 +1,5 @@
 import type {Catalog} from '../../../catalog/catalog.js';
-import type {CatalogTitle} from '../../../catalog/catalogTitle.js';
+import {EMPTY_FIELDS} from '../../../catalog/import/optionalFields.js';
 import {
   findPersonMentions,
   findTitleMentions,
@@ -40,38 +40,15 @@ const SHORT_NAME = /^(?:the )?\S+$/i;
 const LIST_SEPARATOR = /(?:,|\band|\bor) $/;
 const EXAMPLE_CUE = /\b(?:like|to|loved?|liked|enjoyed|hated?|not|seen|saw|watched|as|than)\W+$/i;
 
-function convertLabelToTitle({kind, name, year}: EditorialLabel): CatalogTitle {
-  return {
+/** Indexes the names of the labelled titles, since people cite favourites that a catalog lacks. */
+async function buildLabelCatalog(labels: EditorialLabel[]): Promise<NamedCatalog> {
+  const titles = labels.map(({kind, name, year}) => ({
+    ...EMPTY_FIELDS,
     id: name,
     kind,
     name,
     year,
-    releaseDate: null,
-    genres: [],
-    synopsis: '',
-    posterUrl: null,
-    trailerUrl: null,
-    advisory: null,
-    services: [],
-    watchLinks: [],
-    runtimeMinutes: null,
-    seasonCount: null,
-    averageRating: null,
-    voteCount: null,
-    popularity: null,
-    imdbId: null,
-    countries: [],
-    cast: [],
-    directors: [],
-    keywords: [],
-    moods: [],
-    energy: null,
-  };
-}
-
-/** Indexes the names of the labelled titles, since people cite favourites that a catalog lacks. */
-async function buildLabelCatalog(labels: EditorialLabel[]): Promise<NamedCatalog> {
-  const titles = labels.map(convertLabelToTitle);
+  }));
   const names = await buildNameIndex(titles);
   // Labels have no vote counts and are all well known, so they share the first rank.
   return {titles, names: {...names, ranks: new Uint32Array(titles.length)}};
@@ -105,9 +82,15 @@ function isDoubtfulMention(
   const isObscure =
     constraint.type === 'title' && catalog.names.ranks[constraint.titleIndex] > MAX_FAMILIAR_RANK;
   // Amid other text, a short name more often means a famous namesake that the catalog lacks.
-  if (isObscure && SHORT_NAME.test(phrase) && text.length > MAX_SHORT_TEXT_LENGTH) return true;
-  if (phrase === text.trim()) return findTopic(phrase) !== undefined;
-  if (!isEverydayPhrase(phrase)) return false;
+  if (isObscure && SHORT_NAME.test(phrase) && text.length > MAX_SHORT_TEXT_LENGTH) {
+    return true;
+  }
+  if (phrase === text.trim()) {
+    return findTopic(phrase) !== undefined;
+  }
+  if (!isEverydayPhrase(phrase)) {
+    return false;
+  }
   const isListed = mentions.some(
     other =>
       !isOverlapping(other, mention) &&

@@ -29,8 +29,12 @@ function createRegionScorer({titles}: Catalog, region: Region): TitleScorer {
   return titleIndex => {
     const {countries} = titles[titleIndex];
     const ownCount = countries.filter(code => region.countries.includes(code)).length;
-    if (ownCount === 0 || ownCount === countries.length) return Number(ownCount > 0);
-    if (isEnglishSpeaking) return COPRODUCTION_STRENGTH;
+    if (ownCount === 0 || ownCount === countries.length) {
+      return Number(ownCount > 0);
+    }
+    if (isEnglishSpeaking) {
+      return COPRODUCTION_STRENGTH;
+    }
     return countries.includes('US') || countries.includes('GB') ? 0.2 : 0.8;
   };
 }
@@ -44,7 +48,9 @@ function createRangeFilter(values: ArrayLike<number>, {min, max}: RangeConstrain
 function createTopicCriterion(catalog: Catalog, constraint: TopicConstraint): Criterion {
   const {topic, isNegated} = constraint;
   const criterion = createMatchCriterion(constraint, createTopicMatcher(catalog, topic));
-  if (!isNegated || !topic.tags.some(tag => VIOLENCE_TAGS.includes(tag))) return criterion;
+  if (!isNegated || !topic.tags.some(tag => VIOLENCE_TAGS.includes(tag))) {
+    return criterion;
+  }
   // Only a label vouches for the absence of violence; otherwise the age rating and genres must.
   const isKnownMild: TitlePredicate = titleIndex =>
     catalog.ranking.labels[titleIndex] !== undefined || isFamilySafe(catalog, titleIndex);
@@ -58,8 +64,9 @@ function createMatchCriterion(
   constraint: Constraint & {isRequired: boolean; isNegated: boolean},
   getStrength: TitleScorer,
 ): Criterion {
-  if (constraint.isNegated)
+  if (constraint.isNegated) {
     return {constraint, isAllowed: titleIndex => getStrength(titleIndex) < TOPIC_THRESHOLD};
+  }
   return {
     constraint,
     getStrength,

@@ -54,7 +54,9 @@ function createUnlistedExample(
 ): Example {
   const entries = label.tags.flatMap((tag, position): [number, number][] => {
     const tagId = ranking.tags.idByTag.get(tag);
-    if (tagId === undefined) return [];
+    if (tagId === undefined) {
+      return [];
+    }
     const idf = Math.log(
       1 + titles.length / (1 + getRowColumns(ranking.tags.postings, tagId).length),
     );
@@ -74,7 +76,9 @@ function listDirectorExamples(
   catalog: Catalog,
   {name, titleIndexes, weight, isRequired, isNegated}: PersonConstraint,
 ): Example[] {
-  if (isRequired || isNegated) return [];
+  if (isRequired || isNegated) {
+    return [];
+  }
   return titleIndexes
     .filter(titleIndex => catalog.titles[titleIndex].directors.includes(name))
     .slice(0, TITLES_PER_DIRECTOR)

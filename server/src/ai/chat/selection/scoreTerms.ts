@@ -45,7 +45,9 @@ function getTopicWeight(
   liked: Example[],
 ): number {
   const baseWeight = weight * CATEGORY_WEIGHTS[topic.category];
-  if (isRequired) return liked.length > 0 ? baseWeight : baseWeight * REQUIRED_TOPIC_FACTOR;
+  if (isRequired) {
+    return liked.length > 0 ? baseWeight : baseWeight * REQUIRED_TOPIC_FACTOR;
+  }
   const strengths = liked.flatMap(({titleIndex}) =>
     titleIndex === null ? [] : getStrength(titleIndex),
   );
@@ -120,7 +122,9 @@ export function listCriterionTerms(
   }
   for (const criterion of criteria) {
     const term = createCriterionTerm(catalog, criterion);
-    if (term) terms.push(term);
+    if (term) {
+      terms.push(term);
+    }
   }
   return terms;
 }

@@ -54,8 +54,9 @@ function sumTerms(terms: ScoreTerm[]): TitleScorer {
   const scorers = terms.map(([, getValue]) => getValue);
   return titleIndex => {
     let sum = 0;
-    for (let index = 0; index < scorers.length; index++)
+    for (let index = 0; index < scorers.length; index++) {
       sum += weights[index] * scorers[index](titleIndex);
+    }
     return sum;
   };
 }
@@ -74,7 +75,9 @@ export function scoreTitles(catalog: Catalog, request: ScoringRequest): ScoredTi
   const {criteria, isAllowed, isLongPost, tasteProfile} = request;
   const {priors} = getChatIndex(catalog);
   let candidates = collectCandidates(catalog, isAllowed);
-  if (candidates.length === 0) return [];
+  if (candidates.length === 0) {
+    return [];
+  }
 
   const constraints = criteria.map(({constraint}) => constraint);
   const examples = listExamples(catalog, constraints);
@@ -85,15 +88,21 @@ export function scoreTitles(catalog: Catalog, request: ScoringRequest): ScoredTi
     [WEIGHTS.namedFranchise, createFranchiseMatcher(catalog, examples)],
   ];
   const {getAffinity} = createTaste(catalog, tasteProfile);
-  if (terms.length === 0 && liked.length === 0) terms.push([TASTE_WEIGHTS.open, getAffinity]);
-  else shortlistTerms.push([TASTE_WEIGHTS.specific, getAffinity]);
+  if (terms.length === 0 && liked.length === 0) {
+    terms.push([TASTE_WEIGHTS.open, getAffinity]);
+  } else {
+    shortlistTerms.push([TASTE_WEIGHTS.specific, getAffinity]);
+  }
   terms.push(
     [WEIGHTS.prior, titleIndex => priors[titleIndex]],
     createKindTerm(catalog, constraints, liked, isLongPost),
   );
-  if (liked.length > 0) terms.push([WEIGHTS.likeness, createLikenessScorer(catalog, liked)]);
-  if (disliked.length > 0)
+  if (liked.length > 0) {
+    terms.push([WEIGHTS.likeness, createLikenessScorer(catalog, liked)]);
+  }
+  if (disliked.length > 0) {
     shortlistTerms.push([WEIGHTS.dislikedLikeness, createLikenessScorer(catalog, disliked)]);
+  }
 
   const sourceIndexes = liked
     .flatMap(({titleIndex}) => titleIndex ?? [])

@@ -44,7 +44,9 @@ function combineFilters(baseFilter: TitlePredicate, criteria: Criterion[]): Titl
   const filters = [...criteria.flatMap(({isAllowed}) => isAllowed ?? []), baseFilter];
   return titleIndex => {
     for (const isAllowed of filters) {
-      if (!isAllowed(titleIndex)) return false;
+      if (!isAllowed(titleIndex)) {
+        return false;
+      }
     }
     return true;
   };
@@ -59,7 +61,9 @@ function findBlockingCriterion(
   const hasMatch = (remaining: Criterion[]): boolean =>
     takeAllowed(getChatIndex(catalog).titlesByPrior, combineFilters(baseFilter, remaining), 1)
       .length > 0;
-  if (!hasMatch([])) return undefined;
+  if (!hasMatch([])) {
+    return undefined;
+  }
   const filters = criteria
     .filter(({isAllowed}) => isAllowed)
     .reverse()
@@ -150,7 +154,9 @@ export function selectTitles(
     const blocking = findBlockingCriterion(catalog, baseFilter, criteria);
     blockingConstraint ??= blocking?.constraint ?? null;
     // An age limit protects someone, so only the viewer may remove it.
-    if (!blocking || !isLongPost || blocking.constraint.type === 'audience') break;
+    if (!blocking || !isLongPost || blocking.constraint.type === 'audience') {
+      break;
+    }
     criteria = criteria.filter(criterion => criterion !== blocking);
     scoredTitles = scoreMatches();
   }

@@ -14,8 +14,9 @@ function memoizeScorer(titleCount: number, getStrength: TitleScorer): TitleScore
   // A stored 0 means not computed yet, so strengths are stored from 1 up.
   const strengths = new Uint8ClampedArray(titleCount);
   return titleIndex => {
-    if (strengths[titleIndex] === 0)
+    if (strengths[titleIndex] === 0) {
       strengths[titleIndex] = 1 + (STRENGTH_SCALE - 1) * getStrength(titleIndex);
+    }
     return (strengths[titleIndex] - 1) / (STRENGTH_SCALE - 1);
   };
 }

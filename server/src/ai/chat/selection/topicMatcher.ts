@@ -32,7 +32,9 @@ function collectEvidence(catalog: Catalog, topic: Topic): Uint8Array {
   };
   const addTag = (tag: string, weight: number): void => {
     const tagId = tags.idByTag.get(tag);
-    if (tagId === undefined) return;
+    if (tagId === undefined) {
+      return;
+    }
     forEachRowEntry(tags.postings, tagId, (titleIndex, value) => {
       const reliability = (labelFlags[titleIndex] ? LABELLED_EVIDENCE : UNLABELLED_EVIDENCE).tag;
       addEvidence(
@@ -46,7 +48,9 @@ function collectEvidence(catalog: Catalog, topic: Topic): Uint8Array {
     addTag(tag, topic.tags.length > 0 ? TAG_STRENGTHS.related : TAG_STRENGTHS.onlyRelated),
   );
   for (const termId of new Set(topic.terms.map(term => terms.idByTerm.get(getPhraseTerm(term))))) {
-    if (termId === undefined) continue;
+    if (termId === undefined) {
+      continue;
+    }
     forEachRowEntry(terms.postings, termId, (titleIndex, value) => {
       const reliability = (labelFlags[titleIndex] ? LABELLED_EVIDENCE : UNLABELLED_EVIDENCE).term;
       addEvidence(
@@ -76,13 +80,17 @@ function createTopicScorer(catalog: Catalog, topic: Topic): TitleScorer {
       const hasGenres =
         sharedGenres === genreMask &&
         (!country || catalog.titles[titleIndex].countries.includes(country));
-      if (!hasGenres) return 0.3 * Math.max(shown, mood);
+      if (!hasGenres) {
+        return 0.3 * Math.max(shown, mood);
+      }
       const typicality =
         moodIndex < 0 ? 0.4 + 0.6 * shown : moodShare * mood + (1 - moodShare) * shown;
       return MIN_GENRE_STRENGTH + (1 - MIN_GENRE_STRENGTH) * typicality;
     }
     const trait = Math.max(mood, sharedGenres === 0 ? 0 : 0.7);
-    if (category === 'mood') return Math.max(0.8 * trait + 0.2 * shown, 0.7 * shown);
+    if (category === 'mood') {
+      return Math.max(0.8 * trait + 0.2 * shown, 0.7 * shown);
+    }
     return hasTrait ? shown * (0.8 + 0.05 * trait) + 0.15 * trait : shown;
   };
 }

@@ -21,7 +21,9 @@ export function createWordMatcher(
   const weightByTermId = new Map<number, number>();
   for (const [word, weight] of weightByWord) {
     const termId = terms.idByTerm.get(extractTerms(word)[0]);
-    if (termId !== undefined) weightByTermId.set(termId, weight * terms.idf[termId]);
+    if (termId !== undefined) {
+      weightByTermId.set(termId, weight * terms.idf[termId]);
+    }
   }
   const leadingWeight = [...weightByTermId.values()]
     .sort((left, right) => right - left)

@@ -46,8 +46,9 @@ function createNameGuard(catalog: Catalog, excludedTitleIds: string[] | undefine
 
 function listExampleNames(catalog: Catalog, constraints: Constraint[]): string[] {
   return constraints.flatMap(constraint => {
-    if (constraint.type === 'title' && constraint.weight > 0)
+    if (constraint.type === 'title' && constraint.weight > 0) {
       return catalog.titles[constraint.titleIndex].name;
+    }
     return constraint.type === 'unlistedTitle' && constraint.weight > 0
       ? constraint.label.name
       : [];
@@ -93,9 +94,12 @@ function listOpeningOptions(
 ): string[] {
   const {titleIndexes, constraints, blockingConstraint} = selection;
   const count = COUNT_WORDS[titleIndexes.length] ?? String(titleIndexes.length);
-  if (blockingConstraint)
+  if (blockingConstraint) {
     return [`Nothing fit all of that, so I let go of ${quoteLabel(catalog, blockingConstraint)}.`];
-  if (titleIndexes.length === 1) return ['Just one title fits all of that.'];
+  }
+  if (titleIndexes.length === 1) {
+    return ['Just one title fits all of that.'];
+  }
 
   const description = describeCards(catalog, constraints, titleIndexes);
   if (titleIndexes.length < CARD_COUNT) {
@@ -132,8 +136,9 @@ export function composeText(
   if (!isAskingForTitles(query.intent)) {
     return choose(QUESTIONS[query.intent]);
   }
-  if (titleIndexes.length === 0)
+  if (titleIndexes.length === 0) {
     return explainEmptyResult(catalog, request, query, selection.blockingConstraint);
+  }
 
   const isSafe = createNameGuard(catalog, request.excludedTitleIds);
   const preferredOpening = choose(listOpeningOptions(catalog, query, selection, isSafe));
@@ -143,7 +148,9 @@ export function composeText(
     const {name} = catalog.titles[titleIndex];
     const premise = describePremise(catalog, titleIndex);
     const text = `${opening} ${choose(listLeads(name, premise, titleIndexes.length === 1))}`;
-    if (text.length <= MAX_TEXT_LENGTH && isSafe(`${name}: ${premise}`)) return text;
+    if (text.length <= MAX_TEXT_LENGTH && isSafe(`${name}: ${premise}`)) {
+      return text;
+    }
   }
   return opening;
 }

@@ -60,15 +60,23 @@ function describeGenres(genres: Topic[], kindNoun: string): string {
 }
 
 function describeYears({min, max}: RangeConstraint): string {
-  if (min === null) return `from before ${(max ?? 0) + 1}`;
-  if (max === null) return min % 5 === 1 ? `from after ${min - 1}` : `from ${min} on`;
-  if (min === max) return `from ${min}`;
+  if (min === null) {
+    return `from before ${(max ?? 0) + 1}`;
+  }
+  if (max === null) {
+    return min % 5 === 1 ? `from after ${min - 1}` : `from ${min} on`;
+  }
+  if (min === max) {
+    return `from ${min}`;
+  }
   return min % 10 === 0 && max === min + 9 ? `from the ${min}s` : `from ${min} to ${max}`;
 }
 
 function describeRuntime({min, max}: RangeConstraint, kindNoun: string): string {
   const suffix = kindNoun === 'series' ? ' an episode' : '';
-  if (max === null) return `of ${min} minutes or more${suffix}`;
+  if (max === null) {
+    return `of ${min} minutes or more${suffix}`;
+  }
   return max % 5 === 4 ? `under ${max + 1} minutes${suffix}` : `of ${max} minutes or less${suffix}`;
 }
 

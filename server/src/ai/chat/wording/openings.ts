@@ -87,10 +87,15 @@ export function listLeads(name: string, premise: string, isOnlyCard: boolean): s
     word => word.toLowerCase(),
   );
   const subject = `${name}${name.includes(':') ? ' –' : ':'} ${clause}`;
-  if (isOnlyCard) return [`It’s ${subject}.`];
-  if (name.includes(':')) return [`Start with ${subject}.`];
-  if (clause === premise)
+  if (isOnlyCard) {
+    return [`It’s ${subject}.`];
+  }
+  if (name.includes(':')) {
+    return [`Start with ${subject}.`];
+  }
+  if (clause === premise) {
     return [`${premise}: that’s ${name}, my first pick.`, `${premise}: start with ${name}.`];
+  }
   return [
     `Start with ${subject}.`,
     `I’d put on ${name} first: ${clause}.`,
