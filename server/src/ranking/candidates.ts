@@ -4,6 +4,9 @@ import {getRowColumns} from './indexing/sparseMatrix.js';
 import {getVibeKey} from './indexing/vibeLists.js';
 import type {TitleScorer, Vibe} from './vibeScore.js';
 
+/** Bounds the search of one tag's or term's titles under filters that allow few of them. */
+export const MAX_POSTING_SCAN_LENGTH = 4000;
+
 export interface ScoredTitle {
   titleIndex: number;
   /** Not negative. */

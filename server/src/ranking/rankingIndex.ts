@@ -44,7 +44,7 @@ export async function buildRankingIndex(
   const terms = await buildTermIndex(titles, labels, titlesByAppeal);
   const tags = await buildTagIndex(labels, editorialLabels, terms, titlesByAppeal);
   const moods = await computeMoodScores({titles, labels, attributes, quality, terms});
-  const titlesByGenre = await buildGenreLists({attributes, appeal, tags, titlesByAppeal});
+  const titlesByGenre = await buildGenreLists({attributes, appeal, tags});
   const titlesByVibeKey = await buildVibeLists({moods, appeal});
   return {
     attributes,

@@ -1,6 +1,6 @@
 import type {Catalog} from '../catalog/catalog.js';
 import {MOODS} from '../catalog/vocabulary.js';
-import {getTitlesByTagId, takeAllowed} from './candidates.js';
+import {getTitlesByTagId, MAX_POSTING_SCAN_LENGTH, takeAllowed} from './candidates.js';
 import type {TitlePredicate} from './filters.js';
 import {
   addRow,
@@ -111,7 +111,7 @@ export function createSimilarity(
   const scorers = sourceIndexes.map(sourceIndex => {
     for (const tagId of getRowColumns(ranking.tags.vectors, sourceIndex)) {
       const titleIndexes = takeAllowed(
-        getTitlesByTagId(catalog, tagId),
+        getTitlesByTagId(catalog, tagId).subarray(0, MAX_POSTING_SCAN_LENGTH),
         isAllowed,
         CANDIDATES_PER_TAG,
       );

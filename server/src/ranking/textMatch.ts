@@ -1,4 +1,5 @@
 import type {Catalog} from '../catalog/catalog.js';
+import {MAX_POSTING_SCAN_LENGTH} from './candidates.js';
 import type {TitlePredicate} from './filters.js';
 import {addToVector, type SparseVector} from './indexing/sparseMatrix.js';
 
@@ -15,12 +16,9 @@ export function scoreTitlesByTerms(
   const {offsets, columns, values} = catalog.ranking.terms.postings;
   const scores = new Map<number, number>();
   for (const [termId, weight] of query) {
+    const endEntry = Math.min(offsets[termId + 1], offsets[termId] + MAX_POSTING_SCAN_LENGTH);
     let titleCount = 0;
-    for (
-      let entry = offsets[termId];
-      entry < offsets[termId + 1] && titleCount < limitPerTerm;
-      entry++
-    ) {
+    for (let entry = offsets[termId]; entry < endEntry && titleCount < limitPerTerm; entry++) {
       if (isAllowed(columns[entry])) {
         addToVector(scores, columns[entry], weight * values[entry]);
         titleCount++;

@@ -24,17 +24,28 @@ function estimateLatestYear({year, seasonCount}: CatalogTitle): number {
 }
 
 function createTrendScorer(
-  {titles, ranking}: Catalog,
+  {titles, indexById, ranking}: Catalog,
   eventCountsByTitleId: ReadonlyMap<string, number>,
   weekStart: Date,
 ): TitleScorer {
   const {renown, overall, availability} = ranking.quality;
   const week = Math.floor(weekStart.getTime() / MILLISECONDS_PER_WEEK);
+  const eventScores = new Float32Array(titles.length);
+  for (const [titleId, eventCount] of eventCountsByTitleId) {
+    const titleIndex = indexById.get(titleId);
+    if (titleIndex !== undefined) {
+      eventScores[titleIndex] = scaleToUnit(
+        Math.log1p(eventCount),
+        0,
+        Math.log1p(SATURATED_EVENT_COUNT),
+      );
+    }
+  }
   const maxPopularity = titles.reduce((max, title) => Math.max(max, title.popularity ?? 0), 0);
   // Age counts from the catalog's newest title, so that an older export still has a recent end.
   const currentYear = Math.min(
     weekStart.getUTCFullYear(),
-    titles.reduce((max, title) => Math.max(max, title.year), 0),
+    ranking.attributes.years.reduce((max, year) => Math.max(max, year), 0),
   );
   return titleIndex => {
     const title = titles[titleIndex];
@@ -42,12 +53,11 @@ function createTrendScorer(
       ? Math.log1p(title.popularity) / Math.log1p(maxPopularity)
       : renown[titleIndex];
     const age = Math.max(0, currentYear - estimateLatestYear(title));
-    const eventCount = eventCountsByTitleId.get(title.id) ?? 0;
     return (
       (WEIGHTS.attention * attention +
         WEIGHTS.recency * 0.5 ** (age / RECENCY_HALF_LIFE_YEARS) +
         WEIGHTS.quality * overall[titleIndex] +
-        WEIGHTS.events * scaleToUnit(Math.log1p(eventCount), 0, Math.log1p(SATURATED_EVENT_COUNT)) +
+        WEIGHTS.events * eventScores[titleIndex] +
         WEIGHTS.rotation * getRotation(titleIndex, week)) *
       availability[titleIndex]
     );

@@ -1,16 +1,26 @@
 import {setImmediate} from 'node:timers/promises';
 
-const BATCH_SIZE = 256;
+const MAX_SLICE_MS = 4;
+/** Reading the clock costs more than most items do. */
+const ITEMS_PER_CLOCK_READ = 16;
 
-/** Calls `callback` for each item and yields to the event loop between batches. */
+/** Calls `callback` for each item, and yields to the event loop every few milliseconds. */
 export async function forEachYielding<Item>(
   items: ArrayLike<Item>,
   callback: (item: Item, index: number) => void,
 ): Promise<void> {
-  for (let index = 0; index < items.length; index++) {
-    callback(items[index], index);
-    if (index % BATCH_SIZE === BATCH_SIZE - 1) {
-      await setImmediate();
+  let index = 0;
+  const runSlice = (): void => {
+    const deadline = performance.now() + MAX_SLICE_MS;
+    while (index < items.length) {
+      callback(items[index], index++);
+      if (index % ITEMS_PER_CLOCK_READ === 0 && performance.now() > deadline) {
+        return;
+      }
     }
+  };
+  while (index < items.length) {
+    runSlice();
+    await setImmediate();
   }
 }

@@ -13,7 +13,7 @@ const MIN_TYPICALITY_FACTOR = 0.55;
 const TYPICAL_SHARE = 0.4;
 const TAG_WEIGHT_SMOOTHING = 0.5;
 
-type GenreListInput = Pick<RankingIndex, 'attributes' | 'appeal' | 'tags' | 'titlesByAppeal'>;
+type GenreListInput = Pick<RankingIndex, 'attributes' | 'appeal' | 'tags'>;
 
 function sumTagWeights({tags}: GenreListInput, titleIndexes: Uint32Array): Float32Array {
   const sums = new Float32Array(tags.vectors.columnCount);
@@ -26,16 +26,15 @@ function sumTagWeights({tags}: GenreListInput, titleIndexes: Uint32Array): Float
  * title up to seven genres, and a war epic with a love scene should not lead Romance.
  */
 export async function buildGenreLists(index: GenreListInput): Promise<Map<Genre, Uint32Array>> {
-  const {attributes, appeal, tags, titlesByAppeal} = index;
-  const totalTagWeights = sumTagWeights(index, titlesByAppeal);
+  const {attributes, appeal, tags} = index;
+  const allTitles = attributes.genreMasks.map((_mask, titleIndex) => titleIndex);
+  const totalTagWeights = sumTagWeights(index, allTitles);
   const ones = new Float32Array(totalTagWeights.length).fill(1);
   const lists = new Map<Genre, Uint32Array>();
   for (const genre of GENRES) {
     await setImmediate();
     const genreMask = createMask(GENRES, [genre]);
-    const members = titlesByAppeal.filter(
-      titleIndex => attributes.genreMasks[titleIndex] & genreMask,
-    );
+    const members = allTitles.filter(titleIndex => attributes.genreMasks[titleIndex] & genreMask);
     const genreSharesByTag = sumTagWeights(index, members).map(
       (weight, tagId) => weight / (totalTagWeights[tagId] + TAG_WEIGHT_SMOOTHING),
     );

@@ -152,9 +152,11 @@ function updateWeights(model: FeatureGroup[], titleIndex: number, errors: Float3
 /** Stochastic gradient descent with a decaying rate. Stopping early is the regularization. */
 async function fitModel(model: FeatureGroup[], labels: ClassifierInput['labels']): Promise<void> {
   const examples = labels
-    .flatMap((label, titleIndex) =>
-      label ? {titleIndex, targets: [...label.moods, (label.energy - 1) / 4]} : [],
+    .map(
+      (label, titleIndex) =>
+        label && {titleIndex, targets: [...label.moods, (label.energy - 1) / 4]},
     )
+    .filter(example => example !== undefined)
     // Ids often group titles by kind or year; the golden ratio shuffles them deterministically.
     .sort(
       (left, right) => ((left.titleIndex * 0.618034) % 1) - ((right.titleIndex * 0.618034) % 1),
