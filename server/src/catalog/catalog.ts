@@ -1,3 +1,4 @@
+import {forEachYielding} from '../ranking/indexing/forEachYielding.js';
 import {buildRankingIndex, type RankingIndex} from '../ranking/rankingIndex.js';
 import type {CatalogTitle} from './catalogTitle.js';
 import {buildNameIndex, type NameIndex} from './names/nameIndex.js';
@@ -16,7 +17,7 @@ export async function buildCatalog(
   importedAt: Date | null,
 ): Promise<Catalog> {
   const indexById = new Map<string, number>();
-  titles.forEach((title, titleIndex) => indexById.set(title.id, titleIndex));
+  await forEachYielding(titles, (title, titleIndex) => indexById.set(title.id, titleIndex));
   const names = await buildNameIndex(titles);
   const ranking = await buildRankingIndex(titles);
   return {titles, indexById, names, ranking, importedAt};

@@ -24,7 +24,7 @@ export function createBoundedListSchema<Item extends z.ZodType>(
 }
 
 export const titleIdSchema = z.string().min(1).max(200);
-export const titleIdListSchema = createBoundedListSchema(titleIdSchema, MAX_LIST_LENGTH);
+const titleIdListSchema = createBoundedListSchema(titleIdSchema, MAX_LIST_LENGTH);
 
 export const titleSchema = z
   .object({
