@@ -17,21 +17,29 @@ interface LaunchOptions {
   path?: string;
 }
 
+/** Runs in the page. Writes `entries` when the preview assigns `window.device`, before the first read. */
+function seedStorage(entries: Record<string, string>) {
+  Object.defineProperty(window, 'device', {
+    configurable: true,
+    set(device: typeof window.device) {
+      Object.defineProperty(window, 'device', {value: device});
+      device.storage.setMany(entries);
+    },
+  });
+}
+
 /** The phone that a browser test holds: the preview's page, its store and the real server. */
 export class Device {
   constructor(readonly page: Page) {}
 
   async launchApp({data = createUserData(), cachedTitles = [], path = '/'}: LaunchOptions = {}) {
-    if (data) {
-      await this.page.goto('/');
-      await this.page.getByRole('button').first().waitFor();
-      await this.page.evaluate(
-        entries => window.device.storage.setMany(entries),
-        createStorageEntries(data, cachedTitles),
-      );
-    }
+    const seedScript = await this.page.addInitScript(
+      seedStorage,
+      data ? createStorageEntries(data, cachedTitles) : {},
+    );
     await this.page.goto(path);
     await this.page.getByRole('button').first().waitFor();
+    await seedScript.dispose();
   }
 
   async readStoredData() {
