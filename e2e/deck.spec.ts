@@ -33,7 +33,7 @@ test('a fresh install leads through a real drag to a title that is still queued 
   await page.goto('/');
   await device.openTab('Tonight');
   await device.pressButton(`Pick this one: ${name}`);
-  await expect(page.getByRole('button', {name: `Tonight's pick: ${name}`})).toBeVisible();
+  await expect(page.getByRole('button', {name: `Tonight’s pick: ${name}`})).toBeVisible();
 });
 
 test('a short drag springs back and opens nothing', async ({device, page}) => {

@@ -26,7 +26,10 @@ async function openHome(device: Device, settings: Partial<Settings> = {}) {
 /** A viewer who saved four titles yesterday, and optionally chose the last of them. */
 async function openReturningHome(device: Device, {hasChoice = false, name = ''} = {}) {
   const titles = (await device.fetchTitles('/titles?mood=cozy')).slice(0, 4);
-  titles[3].name = name || titles[3].name;
+  if (name) {
+    // With the catalog's id, a rail's response would replace the name.
+    titles[3] = {...titles[3], id: 'long-name', name};
+  }
   const createdAt = Date.now() - DAY_MS;
   const data = createUserData({
     swipes: titles.map(({id, genres}, index) =>
@@ -176,7 +179,7 @@ export const homeStates: ScreenState[] = [
       await openHome(device);
       await device.waitUntilSettled();
       await device.setOffline(true);
-      await device.page.getByText("You're offline").waitFor();
+      await device.page.getByText('You’re offline').waitFor();
     },
   },
   {name: 'home-blind-mode', open: device => openHome(device, {blindMode: true})},

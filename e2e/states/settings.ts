@@ -123,5 +123,16 @@ export const settingsStates: ScreenState[] = [
   {name: 'backup', open: device => openSettings(device, {}, 'Back up and restore')},
   {name: 'backup-confirm', open: device => chooseBackup(device, JSON.stringify(backupFixture))},
   {name: 'backup-damaged', open: device => chooseBackup(device, '{"format": "duskreel-backup"')},
+  {
+    name: 'storage-full',
+    async open(device) {
+      await openSettings(device);
+      await device.page.evaluate(() => {
+        window.device.storage.setMany = () => Promise.reject(new Error('Storage is full.'));
+      });
+      await device.page.getByRole('switch', {name: 'Blind mode'}).click();
+      await device.page.getByRole('alert').waitFor();
+    },
+  },
   {name: 'storage-corrupt', open: device => launchWithStoredValue(device, 'record/swipes/0', '[{')},
 ];

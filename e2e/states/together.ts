@@ -3,8 +3,8 @@ import type {Device} from '../support/device';
 import type {ScreenState} from '../support/screenState';
 
 const OWNER_TURN = ['Show our five', 'Start swiping', 'Save', 'Pass', 'Save', 'Pass', 'Pass'];
-const MATCHING_TURN = ["I'm the guest", 'Save', 'Save', 'Save', 'Pass', 'Pass'];
-const OPPOSING_TURN = ["I'm the guest", 'Pass', 'Save', 'Pass', 'Save', 'Pass'];
+const MATCHING_TURN = ['I’m the guest', 'Save', 'Save', 'Save', 'Pass', 'Pass'];
+const OPPOSING_TURN = ['I’m the guest', 'Pass', 'Save', 'Pass', 'Save', 'Pass'];
 
 async function enterOwnerMood(device: Device) {
   await device.launchApp();

@@ -45,7 +45,10 @@ export function Artwork({url, width, isHidden, fallback, onLoadEnd}: ArtworkProp
 
   if (failedAttempt === attempt) {
     return (
-      <Gradient colors={gradients.aiPanel} direction="diagonal" style={StyleSheet.absoluteFill}>
+      <Gradient
+        colors={gradients.missingArtwork}
+        direction="diagonal"
+        style={StyleSheet.absoluteFill}>
         {fallback}
       </Gradient>
     );

@@ -5,13 +5,13 @@ import {StyleSheet, View} from 'react-native';
 import {clamp} from '../domain/clamp';
 import {useAdapters} from '../hooks/useAppContext';
 import {colors, radii, sizes} from '../styles/theme';
+import {createAdjustableProps} from './createAdjustableProps';
 import {Text} from './Text';
 
 const ENERGY_NAMES = ['Half asleep', 'Easygoing', 'Steady', 'Lively', 'Wired'];
 const MAX_ENERGY = ENERGY_NAMES.length;
 const THUMB_SIZE = 28;
 const TRACK_HEIGHT = 10;
-const ADJUST_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
 interface EnergySliderProps {
   energy: number;
@@ -40,17 +40,13 @@ export function EnergySlider({energy, onChange}: EnergySliderProps): ReactElemen
       </View>
       {/* The native slider would announce a percentage, so this view is the accessible control. */}
       <View
-        accessible
-        accessibilityRole="adjustable"
+        {...createAdjustableProps(step => changeEnergy(energy + step))}
         aria-label="Energy"
         aria-valuemin={1}
         aria-valuemax={MAX_ENERGY}
         aria-valuenow={energy}
         aria-valuetext={valueText}
-        accessibilityActions={ADJUST_ACTIONS}
-        onAccessibilityAction={({nativeEvent}) =>
-          changeEnergy(energy + (nativeEvent.actionName === 'increment' ? 1 : -1))
-        }
+
         style={styles.control}>
         <View style={styles.track}>
           <View style={styles.steps}>

@@ -7,6 +7,7 @@ import {NewerFormatError} from '../store/migrations';
 import {tints} from '../styles/theme';
 import {EmptyState} from './EmptyState';
 import {Screen} from './Screen';
+import {ScrollPage} from './ScrollPage';
 
 /** Replaces the app after a rendering error or when the store cannot be opened. */
 export function FailureScreen({error, resetErrorBoundary}: FallbackProps): ReactElement {
@@ -15,16 +16,21 @@ export function FailureScreen({error, resetErrorBoundary}: FallbackProps): React
   const isNewerFormat = error instanceof NewerFormatError;
   return (
     <Screen tint={tints.violet}>
-      <EmptyState
-        icon={DangerTriangleIcon}
-        message={isNewerFormat ? 'Update Duskreel to continue' : 'Something went wrong'}
-        detail={
-          isNewerFormat
-            ? 'Your data was saved by a newer version, and is untouched.'
-            : 'Your queue, ratings and taste are still on this phone.'
-        }
-        action={{label: 'Back to Home', onPress: () => resetErrorBoundary()}}
-      />
+      <ScrollPage>
+        <EmptyState
+          icon={DangerTriangleIcon}
+          message={isNewerFormat ? 'Update Duskreel to continue' : 'Something went wrong'}
+          detail={
+            isNewerFormat
+              ? 'Your data was saved by a newer version, and is untouched.'
+              : 'Your queue, ratings and taste are still on this phone.'
+          }
+          action={{
+            label: isNewerFormat ? 'Try again' : 'Back to Home',
+            onPress: () => resetErrorBoundary(),
+          }}
+        />
+      </ScrollPage>
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import type {TitleList} from '../hooks/useTitleList';
 import {spacing} from '../styles/theme';
 import {InlineMessage} from './InlineMessage';
 
-export const CACHED_LIST_MESSAGE = "You're offline. These may be out of date.";
+export const CACHED_LIST_MESSAGE = 'You’re offline. These may be out of date.';
 
 /** Says why a list that has titles is short or may be out of date. */
 export function ListNote({list}: {list: TitleList}): ReactElement | null {

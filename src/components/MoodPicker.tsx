@@ -6,8 +6,8 @@ import {spacing} from '../styles/theme';
 import {MoodTile} from './MoodTile';
 import {Text} from './Text';
 
-/** The screen width, at font scale 1, in which the longest mood name fits one of three columns. */
-const MIN_THREE_COLUMN_WIDTH = 355;
+/** Fits the longest mood name at font scale 1, and gives three columns from a width of 360. */
+const MIN_TILE_WIDTH = 102;
 
 interface MoodPickerProps {
   mood: Mood | null;
@@ -15,8 +15,7 @@ interface MoodPickerProps {
 }
 
 export function MoodPicker({mood, onChange}: MoodPickerProps): ReactElement {
-  const {width, fontScale} = useWindowDimensions();
-  const hasThreeColumns = width >= MIN_THREE_COLUMN_WIDTH * fontScale;
+  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={styles.section}>
       <Text role="heading" variant="section">
@@ -29,7 +28,7 @@ export function MoodPicker({mood, onChange}: MoodPickerProps): ReactElement {
             mood={option}
             selected={option === mood}
             onPress={() => onChange(option)}
-            style={hasThreeColumns ? styles.tile : styles.wideTile}
+            style={[styles.tile, {flexBasis}]}
           />
         ))}
       </View>
@@ -40,6 +39,5 @@ export function MoodPicker({mood, onChange}: MoodPickerProps): ReactElement {
 const styles = StyleSheet.create({
   section: {gap: 12},
   grid: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  tile: {flexGrow: 1, flexBasis: '30%', paddingLeft: 10, paddingRight: 0},
-  wideTile: {flexGrow: 1, flexBasis: '45%'},
+  tile: {flexGrow: 1, paddingLeft: 10, paddingRight: 0},
 });

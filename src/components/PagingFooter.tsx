@@ -12,6 +12,7 @@ export function PagingFooter({paging}: {paging: Paging}): ReactElement | null {
   if (paging.isLoadingMore) {
     return (
       <ActivityIndicator
+        accessible
         aria-label="Loading more"
         color={colors.textSupporting}
         style={styles.footer}
@@ -21,7 +22,7 @@ export function PagingFooter({paging}: {paging: Paging}): ReactElement | null {
   if (paging.hasLoadMoreFailed) {
     return (
       <InlineMessage
-        message="Couldn't load more"
+        message="Couldn’t load more"
         action={{label: 'Try again', onPress: paging.loadMore}}
         style={styles.footer}
       />

@@ -22,13 +22,15 @@ interface PosterProps {
   radius?: number;
   /** Adds the blur view in blind mode. Not for lists, where it crashes on Android. */
   hasBlurView?: boolean;
+  /** False where the name is printed below the poster, so that blind mode does not repeat it. */
+  showsName?: boolean;
   onLoadEnd?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
 interface PosterCaptionProps {
   icon: Icon;
-  name: string;
+  name: string | null;
   width: number;
 }
 
@@ -37,7 +39,7 @@ function PosterCaption({icon, name, width}: PosterCaptionProps): ReactElement {
   return (
     <View style={styles.caption}>
       <Glyph icon={icon} size={isLarge ? 40 : 22} />
-      {width >= MIN_WIDTH_FOR_NAME && (
+      {name !== null && width >= MIN_WIDTH_FOR_NAME && (
         <Text
           variant={isLarge ? 'cardTitle' : 'label'}
           centered
@@ -56,6 +58,7 @@ export const Poster = memo(function Poster({
   width,
   radius = radii.md,
   hasBlurView = false,
+  showsName = true,
   onLoadEnd,
   style,
 }: PosterProps): ReactElement {
@@ -74,7 +77,9 @@ export const Poster = memo(function Poster({
         }
       />
       {isHidden && hasBlurView && <Blur amount={24} />}
-      {isHidden && <PosterCaption icon={EyeClosedIcon} name={title.name} width={width} />}
+      {isHidden && (
+        <PosterCaption icon={EyeClosedIcon} name={showsName ? title.name : null} width={width} />
+      )}
     </View>
   );
 });

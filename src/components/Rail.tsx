@@ -2,12 +2,12 @@ import type {ReactElement} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 
 import type {Title} from '../domain/title';
-import {sizes, spacing} from '../styles/theme';
+import {colors, radii, sizes, spacing} from '../styles/theme';
 import {RankNumeral} from './RankNumeral';
 import {Skeleton} from './Skeleton';
 import {TitleTile} from './TitleTile';
 
-const SKELETON_KEYS = [0, 1, 2, 3];
+const SKELETON_INDEXES = [0, 1, 2, 3];
 
 interface RailProps {
   label: string;
@@ -31,15 +31,20 @@ export function Rail({
   if (isLoading) {
     return (
       <View
+        accessible
         role="progressbar"
         aria-label={`Loading ${label}`}
         style={[styles.content, styles.skeletons]}>
-        {SKELETON_KEYS.map(key => (
-          <Skeleton
-            key={key}
-            width={sizes.railPoster}
-            height={sizes.railPoster / sizes.posterAspectRatio}
-          />
+        {SKELETON_INDEXES.map(index => (
+          <View key={index} style={styles.item}>
+            {isNumbered && <RankNumeral rank={index + 1} />}
+            <View style={styles.skeleton}>
+              <Skeleton
+                width={sizes.railPoster}
+                height={sizes.railPoster / sizes.posterAspectRatio}
+              />
+            </View>
+          </View>
         ))}
       </View>
     );
@@ -74,5 +79,7 @@ export function Rail({
 const styles = StyleSheet.create({
   content: {gap: spacing.sm, paddingHorizontal: spacing.md},
   item: {flexDirection: 'row'},
+  // Opaque, so that it covers the numeral as a poster does.
+  skeleton: {borderRadius: radii.md, backgroundColor: colors.page},
   skeletons: {flexDirection: 'row', overflow: 'hidden'},
 });

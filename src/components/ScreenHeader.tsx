@@ -3,6 +3,7 @@ import {AltArrowLeftIcon} from '@solar-icons/react-native/linear/alt-arrow-left'
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {useAndroidBack} from '../hooks/useAndroidBack';
 import {sizes, spacing} from '../styles/theme';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
@@ -11,13 +12,14 @@ interface ScreenHeaderProps {
   title?: string;
   /** One icon button. */
   action?: ReactNode;
-  /** Replaces leaving the screen. */
+  /** Replaces leaving the screen, also for Android's back button. */
   onBack?: () => void;
 }
 
 /** The header of a pushed screen. */
 export function ScreenHeader({title, action, onBack}: ScreenHeaderProps): ReactElement {
   const navigation = useNavigation();
+  useAndroidBack(onBack);
   return (
     <View style={styles.header}>
       <IconButton
@@ -26,7 +28,13 @@ export function ScreenHeader({title, action, onBack}: ScreenHeaderProps): ReactE
         onPress={onBack ?? (() => navigation.goBack())}
       />
       {title && (
-        <Text role="heading" variant="section" centered numberOfLines={1} style={styles.title}>
+        <Text
+          role="heading"
+          variant="section"
+          centered
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.5}
+          style={styles.title}>
           {title}
         </Text>
       )}

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {useIsLayoutNarrow} from '../hooks/useIsLayoutNarrow';
 import {colors, glassSurface, radii, sizes, spacing} from '../styles/theme';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -18,6 +19,7 @@ export function SegmentedControl<Value>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
+  const widthStyle = useIsLayoutNarrow() ? styles.contentWidth : styles.equalWidth;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map(option => (
@@ -27,7 +29,7 @@ export function SegmentedControl<Value>({
           aria-label={option.label}
           aria-checked={option.value === value}
           onPress={() => onChange(option.value)}
-          style={styles.target}>
+          style={[styles.target, widthStyle]}>
           <View style={[styles.segment, option.value === value && styles.selected]}>
             <Text variant="label" centered>
               {option.label}
@@ -41,7 +43,9 @@ export function SegmentedControl<Value>({
 
 const styles = StyleSheet.create({
   track: {...glassSurface, flexDirection: 'row', borderRadius: radii.pill},
-  target: {flex: 1, minHeight: sizes.touchTarget, padding: spacing.xs},
+  equalWidth: {flex: 1},
+  contentWidth: {flexGrow: 1, flexShrink: 1, minWidth: sizes.touchTarget},
+  target: {minHeight: sizes.touchTarget, padding: spacing.xs},
   segment: {flexGrow: 1, justifyContent: 'center', borderRadius: radii.pill},
   selected: {backgroundColor: colors.selected},
 });

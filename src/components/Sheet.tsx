@@ -2,6 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {useBottomClearance} from '../hooks/useBottomClearance';
 import {colors, glassSurface, radii, spacing} from '../styles/theme';
 import {FadeIn} from './FadeIn';
 import {Text} from './Text';
@@ -15,10 +16,9 @@ interface SheetProps {
 
 /** A panel over a dimmed page, open while it is mounted. It holds a control that closes it. */
 export function Sheet({title, description, onClose, children}: SheetProps): ReactElement {
-  const insets = useSafeAreaInsets();
   const padding = {
-    paddingTop: insets.top + spacing.md,
-    paddingBottom: Math.max(insets.bottom, spacing.md),
+    paddingTop: useSafeAreaInsets().top + spacing.md,
+    paddingBottom: useBottomClearance(),
   };
   return (
     <Modal
@@ -28,7 +28,7 @@ export function Sheet({title, description, onClose, children}: SheetProps): Reac
       navigationBarTranslucent
       animationType="fade"
       onRequestClose={onClose}>
-      <View style={[styles.overlay, padding]}>
+      <View onAccessibilityEscape={onClose} style={[styles.overlay, padding]}>
         <Pressable
           aria-hidden
           accessible={false}

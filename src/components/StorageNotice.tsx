@@ -21,7 +21,7 @@ export function StorageNotice(): ReactElement | null {
     <View style={[styles.bar, {paddingBottom: Math.max(insets.bottom, spacing.sm)}]}>
       {hasUnsavedChanges ? (
         <InlineMessage
-          message="Couldn't save your latest changes. Your phone may be out of space."
+          message="Couldn’t save your latest changes. Your phone may be out of space."
           action={{label: 'Try again', onPress: () => store.flush()}}
         />
       ) : (

@@ -18,7 +18,7 @@ export function TabHeader({overline, title, action}: TabHeaderProps): ReactEleme
         <Text variant="caption" color={colors.textSupporting}>
           {overline}
         </Text>
-        <Text role="heading" variant="screenTitle" maxFontSizeMultiplier={1.5}>
+        <Text role="heading" variant="screenTitle">
           {title}
         </Text>
       </View>

@@ -19,7 +19,7 @@ export function Text({
   const textAlign = centered ? 'center' : undefined;
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={variant === 'screenTitle' ? 1.5 : 2}
       style={[typography[variant], {color, textAlign}, style]}
       {...props}
     />

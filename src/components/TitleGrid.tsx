@@ -9,12 +9,12 @@ import {
 } from 'react-native';
 
 import type {Title} from '../domain/title';
+import {useIsLayoutNarrow} from '../hooks/useIsLayoutNarrow';
 import {radii, sizes, spacing} from '../styles/theme';
 import {type Paging, PagingFooter} from './PagingFooter';
 import {Skeleton} from './Skeleton';
 import {TitleTile} from './TitleTile';
 
-const COLUMN_COUNT = 3;
 const SKELETON_ROW_COUNT = 4;
 
 interface TitleGridProps {
@@ -28,12 +28,19 @@ interface TitleGridProps {
   contentStyle: StyleProp<ViewStyle>;
 }
 
-function GridSkeleton({label, tileWidth}: {label: string; tileWidth: number}): ReactElement {
+function useGridLayout(): {columnCount: number; tileWidth: number} {
+  const columnCount = useIsLayoutNarrow() ? 2 : 3;
+  const rowWidth = useWindowDimensions().width - 2 * spacing.md;
+  return {columnCount, tileWidth: (rowWidth - (columnCount - 1) * spacing.sm) / columnCount};
+}
+
+function GridSkeleton({label}: {label: string}): ReactElement {
+  const {columnCount, tileWidth} = useGridLayout();
   return (
-    <View role="progressbar" aria-label={`Loading ${label}`}>
+    <View accessible role="progressbar" aria-label={`Loading ${label}`}>
       {Array.from({length: SKELETON_ROW_COUNT}, (_row, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
-          {Array.from({length: COLUMN_COUNT}, (_column, columnIndex) => (
+          {Array.from({length: columnCount}, (_column, columnIndex) => (
             <View key={columnIndex} style={styles.skeletonTile}>
               <Skeleton width={tileWidth} height={tileWidth / sizes.posterAspectRatio} />
               <Skeleton width="80%" height={12} radius={radii.sm} />
@@ -56,23 +63,22 @@ export function TitleGrid({
   onPressTitle,
   contentStyle,
 }: TitleGridProps): ReactElement {
-  const rowWidth = useWindowDimensions().width - 2 * spacing.md;
-  const tileWidth = (rowWidth - (COLUMN_COUNT - 1) * spacing.sm) / COLUMN_COUNT;
+  const {columnCount, tileWidth} = useGridLayout();
   return (
     <FlatList
+      // FlatList throws when `numColumns` changes on a mounted list.
+      key={columnCount}
       ref={ref}
       role="group"
       aria-label={label}
       data={list.titles}
-      numColumns={COLUMN_COUNT}
+      numColumns={columnCount}
       keyExtractor={title => title.id}
       renderItem={({item}) => (
         <TitleTile title={item} width={tileWidth} hasCaption onPress={onPressTitle} />
       )}
       ListHeaderComponent={header}
-      ListEmptyComponent={
-        list.isLoading ? <GridSkeleton label={label} tileWidth={tileWidth} /> : fallback
-      }
+      ListEmptyComponent={list.isLoading ? <GridSkeleton label={label} /> : fallback}
       ListFooterComponent={<PagingFooter paging={list} />}
       onEndReached={list.loadMore}
       initialNumToRender={SKELETON_ROW_COUNT}

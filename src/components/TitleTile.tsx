@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 
 import {formatLength, joinFacts} from '../domain/format';
 import type {Title} from '../domain/title';
+import {useIsLayoutNarrow} from '../hooks/useIsLayoutNarrow';
 import {colors, sizes, spacing} from '../styles/theme';
 import {Poster} from './Poster';
 import {Text} from './Text';
@@ -26,19 +27,19 @@ export const TitleTile = memo(function TitleTile({
   hasCaption = false,
   onPress,
 }: TitleTileProps): ReactElement {
-  const isNarrow = width < sizes.railPoster;
+  const isNarrow = useIsLayoutNarrow() || width < sizes.railPoster;
   return (
     <Touchable
       aria-label={`${title.name}, ${title.year}`}
       onPress={() => onPress(title)}
       style={{width}}>
-      <Poster title={title} width={width} />
+      <Poster title={title} width={width} showsName={!hasCaption} />
       {hasCaption && (
         <>
-          <Text variant="label" numberOfLines={isNarrow ? 2 : 1} style={styles.name}>
+          <Text variant="label" numberOfLines={2} style={styles.name}>
             {title.name}
           </Text>
-          <Text variant="caption" color={colors.textSupporting} numberOfLines={1}>
+          <Text variant="caption" color={colors.textSupporting}>
             {isNarrow ? formatYear(title) : joinFacts(title.year, formatLength(title))}
           </Text>
         </>

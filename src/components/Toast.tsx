@@ -40,7 +40,7 @@ export function ToastProvider({children}: {children: ReactNode}): ReactElement {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  function undo(): void {
+  function undoAction(): void {
     toast?.onUndo?.();
     setToast(null);
   }
@@ -53,7 +53,7 @@ export function ToastProvider({children}: {children: ReactNode}): ReactElement {
           <InlineMessage
             message={toast.message}
             tone={toast.tone ?? 'info'}
-            action={toast.onUndo && {label: 'Undo', onPress: undo}}
+            action={toast.onUndo && {label: 'Undo', onPress: undoAction}}
             style={styles.toast}
           />
         </FadeIn>
@@ -64,5 +64,11 @@ export function ToastProvider({children}: {children: ReactNode}): ReactElement {
 
 const styles = StyleSheet.create({
   position: {position: 'absolute', left: spacing.md, right: spacing.md},
-  toast: {...glassSurface, minHeight: 52, borderRadius: radii.lg, backgroundColor: colors.raised},
+  toast: {
+    ...glassSurface,
+    minHeight: 52,
+    borderRadius: radii.lg,
+    backgroundColor: colors.toast,
+    boxShadow: '0 8px 32px rgba(0, 0, 0, 0.7)',
+  },
 });

@@ -6,7 +6,7 @@ import {colors, fonts, spacing} from '../styles/theme';
 
 const MAX_FONT_SIZE = 92;
 /** The mean width of an Inter ExtraBold capital, as a share of the font size. */
-const GLYPH_WIDTH_RATIO = 0.69;
+const GLYPH_WIDTH_RATIO = 0.72;
 
 interface WatermarkProps {
   text: string;

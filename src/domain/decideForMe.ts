@@ -1,6 +1,6 @@
 import {getTopGenres} from './genreWeights';
 import type {GenreWeights, UserData, VibeSession} from './records';
-import {toLocalDay} from './time';
+import {MINUTE_MS, MORNING_START_HOUR, toLocalDay} from './time';
 import type {Title} from './title';
 import {formatClockTime, getEndTime} from './watchTime';
 
@@ -9,12 +9,9 @@ const NEUTRAL_FIT = 75;
 /** The runtime assumed where the catalog has none. */
 const TYPICAL_RUNTIME_MINUTES = 100;
 const LATE_HOUR = 23;
-/** Before this hour, it is still the previous night. */
-const MORNING_HOUR = 5;
-const MINUTE_MS = 60_000;
 const POINTS_PER_LATE_MINUTE = 0.25;
 
-export interface Verdict {
+export interface Recommendation {
   title: Title;
   reason: string;
 }
@@ -41,7 +38,7 @@ function computeMeanWeight({genres}: Title, weights: GenreWeights): number {
 function countLateMinutes(title: Title, now: Date): number {
   const lateTime = new Date(now.getFullYear(), now.getMonth(), now.getDate(), LATE_HOUR);
   const minutesLeft =
-    now.getHours() < MORNING_HOUR ? 0 : (lateTime.getTime() - now.getTime()) / MINUTE_MS;
+    now.getHours() < MORNING_START_HOUR ? 0 : (lateTime.getTime() - now.getTime()) / MINUTE_MS;
   return Math.max(0, (title.runtimeMinutes ?? TYPICAL_RUNTIME_MINUTES) - Math.max(0, minutesLeft));
 }
 
@@ -49,36 +46,36 @@ function computeScore({fit, taste, lateMinutes}: Candidate): number {
   return (fit ?? NEUTRAL_FIT) + taste - lateMinutes * POINTS_PER_LATE_MINUTE;
 }
 
-/** Returns one clause for each measure on which `winner` is ahead of its `rivals`. */
+/** Returns one clause for each measure on which `best` is ahead of its `others`. */
 function listAdvantages(
-  winner: Candidate,
-  rivals: Candidate[],
+  best: Candidate,
+  others: Candidate[],
   weights: GenreWeights,
   now: Date,
 ): string[] {
-  const {title, fit, taste, lateMinutes} = winner;
+  const {title, fit, taste, lateMinutes} = best;
   const advantages: string[] = [];
-  if (fit !== null && fit >= NEUTRAL_FIT && rivals.every(rival => fit > (rival.fit ?? 0))) {
+  if (fit !== null && fit >= NEUTRAL_FIT && others.every(other => fit > (other.fit ?? 0))) {
     advantages.push(`is your best vibe match at ${fit}%`);
   }
   const likedGenre = getTopGenres(weights).find(genre => title.genres.includes(genre));
-  if (likedGenre && rivals.every(rival => taste > rival.taste)) {
+  if (likedGenre && others.every(other => taste > other.taste)) {
     advantages.push(`is closest to your taste for ${likedGenre.toLowerCase()}`);
   }
   const endTime = getEndTime(title, now);
-  const laterCount = rivals.filter(
-    rival => rival.title.runtimeMinutes && rival.lateMinutes > lateMinutes,
+  const laterCount = others.filter(
+    other => other.title.runtimeMinutes && other.lateMinutes > lateMinutes,
   ).length;
   if (endTime && laterCount > 0) {
-    const others = laterCount === rivals.length ? 'the rest' : 'some of the rest';
+    const comparison = laterCount === others.length ? 'the rest' : 'some of the rest';
     const verb = title.kind === 'series' ? 'fits an episode in' : 'wraps up';
-    advantages.push(`${verb} by ${formatClockTime(endTime)}, sooner than ${others}`);
+    advantages.push(`${verb} by ${formatClockTime(endTime)}, sooner than ${comparison}`);
   }
   return advantages;
 }
 
 /** Weighs today's fit, the genre weights and how late each title would end. `titles` is not empty. */
-export function decideForMe(titles: Title[], data: UserData, now: Date): Verdict {
+export function decideForMe(titles: Title[], data: UserData, now: Date): Recommendation {
   const weights = data.tasteProfile.genreWeights;
   const candidates = titles.map(title => ({
     title,
@@ -87,17 +84,17 @@ export function decideForMe(titles: Title[], data: UserData, now: Date): Verdict
     lateMinutes: countLateMinutes(title, now),
   }));
   // The sort is stable, so a tie goes to the title that was saved first.
-  const [winner, ...rivals] = candidates.sort(
+  const [best, ...others] = candidates.sort(
     (first, second) => computeScore(second) - computeScore(first),
   );
-  const {title} = winner;
-  if (rivals.length === 0) {
-    return {title, reason: "It's the only one in your queue."};
+  const {title} = best;
+  if (others.length === 0) {
+    return {title, reason: 'It’s the only one in your queue.'};
   }
-  if (computeScore(winner) === computeScore(rivals[0])) {
+  if (computeScore(best) === computeScore(others[0])) {
     return {title, reason: 'Too close to call, so your earlier save wins.'};
   }
-  const advantages = listAdvantages(winner, rivals, weights, now).slice(-2);
+  const advantages = listAdvantages(best, others, weights, now).slice(-2);
   const summary = advantages.join(' and ') || 'has the best balance of fit, taste and length';
-  return {title, reason: `It ${summary}.`.replace('It is', "It's")};
+  return {title, reason: `It ${summary}.`.replace('It is', 'It’s')};
 }

@@ -1,9 +1,13 @@
 import type {Title} from './title';
 import {type Service, SERVICE_NAMES} from './vocabulary';
 
+export function formatNumber(value: number): string {
+  return value.toLocaleString('en-US');
+}
+
 /** Returns "1 swipe" or "1,200 swipes". */
 export function formatCount(count: number, noun: string): string {
-  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+  return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 export function formatRuntime(totalMinutes: number): string {

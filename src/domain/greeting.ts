@@ -1,5 +1,6 @@
+import {MORNING_START_HOUR} from './time';
+
 const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
-const MORNING_START_HOUR = 5;
 
 function getDayPeriod(hour: number): string {
   if (hour < MORNING_START_HOUR || hour >= 22) {
@@ -11,7 +12,7 @@ function getDayPeriod(hour: number): string {
   return hour < 17 ? 'afternoon' : 'evening';
 }
 
-/** Returns a text such as "Friday evening". The hours before 05:00 belong to the previous night. */
+/** Returns a text such as "Friday evening".  */
 export function formatGreeting(now: Date): string {
   const hour = now.getHours();
   const weekdayIndex = hour < MORNING_START_HOUR ? (now.getDay() + 6) % 7 : now.getDay();

@@ -1,4 +1,8 @@
-const DAY_MS = 24 * 60 * 60 * 1000;
+export const MINUTE_MS = 60_000;
+/** The hours before this one belong to the previous night. */
+export const MORNING_START_HOUR = 5;
+
+const DAY_MS = 24 * 60 * MINUTE_MS;
 const RECENT_WINDOW_MS = 30 * DAY_MS;
 
 /** Formats the local calendar day as YYYY-MM-DD, which sorts chronologically. */

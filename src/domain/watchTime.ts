@@ -1,6 +1,5 @@
+import {MINUTE_MS} from './time';
 import type {Title} from './title';
-
-const MINUTE_MS = 60_000;
 
 /** Returns when `title` would end if it started `now`. The runtime of a series is one episode's. */
 export function getEndTime(title: Title, now: Date): Date | null {

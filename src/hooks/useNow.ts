@@ -7,9 +7,9 @@ const REFRESH_INTERVAL_MS = 30_000;
 export function useNow(): Date {
   const [now, setNow] = useState(() => new Date());
   useEffect(() => {
-    const refresh = (): void => setNow(new Date());
-    const timer = setInterval(refresh, REFRESH_INTERVAL_MS);
-    const subscription = AppState.addEventListener('change', refresh);
+    const updateNow = (): void => setNow(new Date());
+    const timer = setInterval(updateNow, REFRESH_INTERVAL_MS);
+    const subscription = AppState.addEventListener('change', updateNow);
     return () => {
       clearInterval(timer);
       subscription.remove();

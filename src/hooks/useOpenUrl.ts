@@ -7,6 +7,6 @@ export function useOpenUrl(): (url: string) => void {
   const showToast = useToast();
   return url =>
     Linking.openURL(url).catch(() =>
-      showToast({message: "Couldn't open that link", tone: 'warning'}),
+      showToast({message: 'Couldn’t open that link', tone: 'warning'}),
     );
 }

@@ -11,7 +11,7 @@ import {MagnifierIcon} from '@solar-icons/react-native/linear/magnifier';
 import {MoonStarsIcon} from '@solar-icons/react-native/linear/moon-stars';
 import {PieChart2Icon} from '@solar-icons/react-native/linear/pie-chart-2';
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 
 import {EdgeFade} from '../components/EdgeFade';
 import {Glyph} from '../components/Glyph';
@@ -80,9 +80,10 @@ export function TabBar({state, navigation}: BottomTabBarProps): ReactElement {
 
   return (
     <>
-      <EdgeFade height={bottom + sizes.tabBar} />
+      <EdgeFade height={bottom + sizes.tabBar + 12} midpoint={0.18} />
       <View style={[styles.pill, {bottom}]}>
-        <Blur amount={20} />
+        {/* Android's blur view redraws the whole window, lists included, on every frame. */}
+        {Platform.OS !== 'android' && <Blur amount={20} />}
         <View role="tablist" style={styles.tabs}>
           {state.routes.map((route, index) => (
             <Tab

@@ -26,8 +26,8 @@ export async function pickTextFile(
 export function getFileErrorMessage(error: unknown): string {
   return error instanceof FileError
     ? error.message
-    : "Couldn't read this file. Check that it's on your phone and saved as UTF-8 text.";
+    : 'Couldn’t read this file. Check that it’s on your phone and saved as UTF-8 text.';
 }
 
 export const SAVE_FAILED_MESSAGE =
-  "Couldn't save, so nothing changed. Your phone may be out of space.";
+  'Couldn’t save, so nothing changed. Your phone may be out of space.';

@@ -35,7 +35,7 @@ export function parseBackupText(text: string): Backup {
     throw new FileError(
       text.includes(FORMAT_NAME)
         ? 'This backup is damaged or cut short. Nothing was changed.'
-        : "This file isn't a Duskreel backup. Nothing was changed.",
+        : 'This file isn’t a Duskreel backup. Nothing was changed.',
     );
   }
   if (json.formatVersion > FORMAT_VERSION) {

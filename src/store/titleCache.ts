@@ -39,7 +39,7 @@ export class TitleCache {
     return this.titlesById.get(id);
   }
 
-  rememberTitles(titles: Title[]): void {
+  addToMemory(titles: Title[]): void {
     for (const title of titles) {
       this.titlesById.set(title.id, title);
     }
@@ -49,7 +49,7 @@ export class TitleCache {
   async readTitles(ids: string[]): Promise<Title[]> {
     const keys = ids.filter(id => !this.titlesById.has(id)).map(id => TITLE_PREFIX + id);
     if (keys.length > 0) {
-      this.rememberTitles([...(await this.readValues(keys, titleSchema)).values()]);
+      this.addToMemory([...(await this.readValues(keys, titleSchema)).values()]);
     }
     return ids.flatMap(id => this.titlesById.get(id) ?? []);
   }
@@ -60,7 +60,7 @@ export class TitleCache {
   }
 
   saveTitles(titles: Title[]): void {
-    this.rememberTitles(titles);
+    this.addToMemory(titles);
     this.writeEntries(serializeTitles(titles));
   }
 

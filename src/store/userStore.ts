@@ -59,7 +59,7 @@ export class UserStore {
     if (data === this.getData()) {
       return;
     }
-    this.titles.rememberTitles(titles);
+    this.titles.addToMemory(titles);
     this.pendingEntries = {...this.pendingEntries, ...serializeTitles(titles)};
     this.state.setState({data});
     this.flush();
@@ -71,7 +71,7 @@ export class UserStore {
       const initialData = this.getData();
       const data = reduce(initialData);
       await this.write(data, serializeTitles(titles));
-      this.titles.rememberTitles(titles);
+      this.titles.addToMemory(titles);
       // An update during the write has queued its own flush, which saves the combined result.
       this.state.setState({data: this.getData() === initialData ? data : reduce(this.getData())});
     });

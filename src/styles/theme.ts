@@ -25,6 +25,7 @@ export const colors = {
   /** Glass that floats over artwork, dark enough for text on any poster. */
   floating: 'rgba(22, 20, 32, 0.86)',
   raised: '#191722',
+  toast: '#332F45',
   buttonStart: '#9333EA',
   buttonEnd: '#D92662',
 };
@@ -32,6 +33,7 @@ export const colors = {
 export const gradients = {
   mainButton: [colors.buttonStart, colors.buttonEnd],
   aiPanel: ['#1D0645', '#2F052B'],
+  missingArtwork: ['#4A2A8C', '#6B2158'],
 };
 
 /** The colour that fades down from the top of a screen. */
@@ -75,7 +77,13 @@ export const spacing = {xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48};
 
 export const radii = {sm: 6, md: 12, lg: 20, xl: 28, pill: 999};
 
-export const sizes = {touchTarget: 44, tabBar: 68, railPoster: 124, posterAspectRatio: 2 / 3};
+export const sizes = {
+  touchTarget: 44,
+  header: 60,
+  tabBar: 68,
+  railPoster: 124,
+  posterAspectRatio: 2 / 3,
+};
 
 /** One family per weight and no `fontWeight`, which Android would resolve to another face. */
 export const fonts = {

@@ -33,7 +33,7 @@ test('early in the evening, the best fit wins', () => {
 
   expect(decide([comedy, epic], data, EVENING)).toEqual([
     'epic',
-    "It's your best vibe match at 94%.",
+    'It’s your best vibe match at 94%.',
   ]);
 });
 
@@ -55,7 +55,7 @@ test('taste decides between equal fits', () => {
 
   expect(decide([comedy, epic], data, EVENING)).toEqual([
     'epic',
-    "It's closest to your taste for war.",
+    'It’s closest to your taste for war.',
   ]);
 });
 

@@ -105,9 +105,9 @@ test.each([
 });
 
 test.each([
-  ['unknown columns', 'a,b\n1,2', "doesn't have the column names"],
+  ['unknown columns', 'a,b\n1,2', 'doesn’t have the column names'],
   ['no rows', LETTERBOXD_HEADER, 'lists no watched'],
-  ['another encoding', LETTERBOXD_FILE.replace('é', '\uFFFD'), "isn't UTF-8"],
+  ['another encoding', LETTERBOXD_FILE.replace('é', '\uFFFD'), 'isn’t UTF-8'],
   ['an invalid rating', LETTERBOXD_FILE.replace('3.5', 'good'), 'In row 2, the rating “good”'],
   [
     'an open quotation',

@@ -58,7 +58,7 @@ test.each([
     JSON.stringify({...backupFixture, formatVersion: 99}),
     /newer version of Duskreel/,
   ],
-  ['another kind of file', 'Title,Date', /isn't a Duskreel backup/],
+  ['another kind of file', 'Title,Date', /isn’t a Duskreel backup/],
 ])('%s changes nothing and says why', async (_, text, message) => {
   const {adapters, readStoredData} = await renderSettings();
 

@@ -52,7 +52,7 @@ test('a failed page keeps the titles and can be retried', async () => {
   const {backend} = await openPagedGrid();
   backend.setHandler('/titles/trending', createServerError);
   await reachListEnd(TRENDING);
-  expect(screen.getByText("Couldn't load more")).toBeOnTheScreen();
+  expect(screen.getByText('Couldn’t load more')).toBeOnTheScreen();
   backend.setHandler('/titles/trending', respondWithPage);
 
   await pressControl('Try again');

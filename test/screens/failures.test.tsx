@@ -20,7 +20,7 @@ test('a write to a full disk is reported', async () => {
 
   await pressControl('Blind mode', 'switch');
 
-  expect(await screen.findByText(/Couldn't save your latest changes/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Couldn’t save your latest changes/)).toBeOnTheScreen();
 });
 
 test('"Try again" saves the change once there is space', async () => {

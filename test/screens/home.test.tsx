@@ -174,7 +174,7 @@ describe('without the server', () => {
     await renderHome({storage, isOnline: false});
 
     expect(getListedNames(TRENDING)[0]).toBe('Paddington 2');
-    expect(screen.getByText("You're offline. These may be out of date.")).toBeOnTheScreen();
+    expect(screen.getByText('You’re offline. These may be out of date.')).toBeOnTheScreen();
   });
 
   test('an offline first launch shows the offline message', async () => {

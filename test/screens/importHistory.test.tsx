@@ -75,7 +75,7 @@ test('an import onto a full disk says that nothing changed', async () => {
 
   await pressControl('Import');
 
-  expect(await screen.findByText(/Couldn't save, so nothing changed/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Couldn’t save, so nothing changed/)).toBeOnTheScreen();
 });
 
 test('the same file a second time has nothing to import', async () => {

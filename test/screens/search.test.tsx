@@ -160,7 +160,7 @@ describe('without the server', () => {
     await searchFor('amelie');
 
     expect(getListedNames(RESULTS)).toEqual(['Amélie']);
-    expect(screen.getByText(/You're offline. Searching/)).toBeOnTheScreen();
+    expect(screen.getByText(/You’re offline. Searching/)).toBeOnTheScreen();
   });
 
   test.each([
@@ -173,7 +173,7 @@ describe('without the server', () => {
     await advanceTime(100);
 
     expect(getListedNames(RESULTS)).toEqual(['Amélie']);
-    expect(screen.getByText(/Search isn't responding/)).toBeOnTheScreen();
+    expect(screen.getByText(/Search isn’t responding/)).toBeOnTheScreen();
   });
 
   test('asks the server on reconnecting', async () => {

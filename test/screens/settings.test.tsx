@@ -3,16 +3,12 @@ import {Linking} from 'react-native';
 
 import {rateTitle} from '../../src/domain/library';
 import {createEmptyUserData} from '../../src/domain/records';
-import {recordSwipe} from '../../src/domain/swipes';
-import {createSwipe, createUserData} from '../support/factories';
+import {createUserData} from '../support/factories';
+import {createQueuedData} from '../support/queuedData';
 import {advanceTime, pressControl, setAppState, STUB_TITLES} from '../support/renderApp';
 import {renderSettings} from '../support/settingsSteps';
 
 const [paddington] = STUB_TITLES;
-
-function createQueuedData() {
-  return recordSwipe(createUserData(), createSwipe({titleId: paddington.id}));
-}
 
 test('a chosen service is stored', async () => {
   const {readStoredData} = await renderSettings();
@@ -58,7 +54,7 @@ test('a never-show genre leaves Home', async () => {
 });
 
 test('turning the reminder on asks for permission and schedules it', async () => {
-  const {adapters} = await renderSettings({data: createQueuedData()});
+  const {adapters} = await renderSettings({data: createQueuedData([paddington])});
 
   await pressControl('Reminder', 'switch');
 
@@ -66,7 +62,10 @@ test('turning the reminder on asks for permission and schedules it', async () =>
 });
 
 test('turning the reminder off cancels it', async () => {
-  const {adapters} = await renderSettings({data: createQueuedData(), permission: 'granted'});
+  const {adapters} = await renderSettings({
+    data: createQueuedData([paddington]),
+    permission: 'granted',
+  });
 
   await pressControl('Reminder', 'switch');
 
@@ -144,7 +143,7 @@ describe('Watched and hidden', () => {
 describe('Clear all data', () => {
   async function clearAllData(confirmation = 'Clear everything') {
     const app = await renderSettings({
-      data: createQueuedData(),
+      data: createQueuedData([paddington]),
       permission: 'granted',
       isOnline: false,
     });

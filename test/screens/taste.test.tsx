@@ -212,6 +212,6 @@ describe('Share card', () => {
 
     await loadPosters(3);
 
-    expect(await screen.findByText("Couldn't share your card")).toBeOnTheScreen();
+    expect(await screen.findByText('Couldn’t share your card')).toBeOnTheScreen();
   });
 });

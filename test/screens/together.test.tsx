@@ -5,8 +5,8 @@ import {createUserData} from '../support/factories';
 import {pressControl, renderApp, STUB_TITLES} from '../support/renderApp';
 
 const OWNER_TURN = ['Start swiping', 'Save', 'Pass', 'Save', 'Pass', 'Pass'];
-const MATCHING_TURN = ["I'm the guest", 'Save', 'Save', 'Pass', 'Pass', 'Pass'];
-const OPPOSING_TURN = ["I'm the guest", 'Pass', 'Save', 'Pass', 'Pass', 'Pass'];
+const MATCHING_TURN = ['I’m the guest', 'Save', 'Save', 'Pass', 'Pass', 'Pass'];
+const OPPOSING_TURN = ['I’m the guest', 'Pass', 'Save', 'Pass', 'Pass', 'Pass'];
 
 async function enterMoods(options?: Parameters<typeof renderApp>[0]) {
   const app = await renderApp(options);
@@ -49,7 +49,7 @@ test("offline, the message shows beside the guest's kept mood", async () => {
 test('the guest starts at the first card and cannot undo the first turn', async () => {
   await startRound();
 
-  await pressButtons(...OWNER_TURN, "I'm the guest");
+  await pressButtons(...OWNER_TURN, 'I’m the guest');
 
   expect(getTopCardName()).toBe('Paddington 2');
   expect(screen.getByRole('button', {name: 'Undo'})).toBeDisabled();
@@ -58,7 +58,7 @@ test('the guest starts at the first card and cannot undo the first turn', async 
 test("in blind mode, the first person's saves reveal no poster to the guest", async () => {
   await startRound({data: createUserData({}, {blindMode: true})});
 
-  await pressButtons(...OWNER_TURN, "I'm the guest");
+  await pressButtons(...OWNER_TURN, 'I’m the guest');
 
   const images = screen.getAllByTestId('image', {includeHiddenElements: true});
   expect(images.filter(image => image.props.blurRadius === 0).length).toBe(0);
@@ -78,7 +78,7 @@ test('a whole round changes no stored record', async () => {
 
   await pressButtons(...OWNER_TURN, ...MATCHING_TURN);
 
-  expect(screen.getByText("It's a match")).toBeOnTheScreen();
+  expect(screen.getByText('It’s a match')).toBeOnTheScreen();
   expect(await readStoredData()).toEqual(createUserData());
 });
 

@@ -78,7 +78,7 @@ describe('choosing', () => {
 
     await pressButtons('Pick this one: Amélie');
 
-    expect(screen.getByRole('button', {name: "Tonight's pick: Amélie"})).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: 'Tonight’s pick: Amélie'})).toBeOnTheScreen();
     expect((await readStoredData()).lastChoice).toEqual({titleId: amelie.id, day: '2027-01-08'});
   });
 
@@ -105,7 +105,7 @@ describe('choosing', () => {
 
     await pressButtons('Decide for me');
 
-    expect(screen.getByRole('button', {name: "Tonight's pick: Paddington 2"})).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: 'Tonight’s pick: Paddington 2'})).toBeOnTheScreen();
     expect(screen.getByText(/^Too close to call/)).toBeOnTheScreen();
   });
 
@@ -134,7 +134,7 @@ describe('where to watch', () => {
 
     await pressButtons(/^Pick this one/, 'Watch on Netflix');
 
-    expect(screen.getByText("Couldn't open Netflix")).toBeOnTheScreen();
+    expect(screen.getByText('Couldn’t open that link')).toBeOnTheScreen();
   });
 
   test('names the service where the catalog has no link', async () => {

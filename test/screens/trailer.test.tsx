@@ -93,11 +93,11 @@ describe('playback', () => {
   test('a screen reader seeks in steps of 5 seconds', async () => {
     await renderLoadedTrailer();
 
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
       nativeEvent: {actionName: 'increment'},
     });
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({text: '0:05 of 1:30'});
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({text: '0:05 of 1:30'});
   });
 
   test('stops at the end and offers to play again', async () => {

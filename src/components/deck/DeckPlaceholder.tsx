@@ -47,7 +47,7 @@ function EmptyDeck({vibe, onRelaxVibe}: EmptyDeckProps): ReactElement {
       onPress: openSettings,
     },
     none: {
-      detail: "You've been through everything we have. Passed titles return after 30 days.",
+      detail: 'You’ve been through everything we have. Passed titles return after 30 days.',
       label: 'Go back',
       onPress: () => navigation.goBack(),
     },

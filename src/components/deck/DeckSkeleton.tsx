@@ -10,7 +10,11 @@ export function DeckSkeleton(): ReactElement {
   const {cardWidth, cardHeight, watermarkHeight, detailsHeight} = useDeckLayout();
   const paddingBottom = useBottomClearance();
   return (
-    <View role="progressbar" aria-label="Finding your picks" style={[styles.page, {paddingBottom}]}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Finding your picks"
+      style={[styles.page, {paddingBottom}]}>
       <View style={[styles.content, {paddingTop: watermarkHeight}]}>
         <Skeleton width={cardWidth} height={cardHeight} radius={radii.xl} />
         <View style={[styles.details, {height: detailsHeight}]}>

@@ -76,7 +76,13 @@ export function SwipeCard({
           disabled={!isTop}
           onPress={() => !isDragged.get() && onOpen()}
           style={styles.face}>
-          <Poster title={title} width={width} radius={radii.xl} hasBlurView={isTop} />
+          <Poster
+            title={title}
+            width={width}
+            radius={radii.xl}
+            hasBlurView={isTop}
+            showsName={false}
+          />
           <Gradient colors={OVERLAY_COLORS} style={styles.overlay}>
             {(isTop || outcome) && <FitBadge fit={fit} />}
           </Gradient>

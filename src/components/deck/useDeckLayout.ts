@@ -7,7 +7,6 @@ import {sizes} from '../../styles/theme';
 
 export const CONTROL_SIZE = 64;
 
-const HEADER_HEIGHT = 60;
 const CONTROLS_HEIGHT = CONTROL_SIZE + 8;
 /** A long name of two lines, a line of facts and a reason of three lines. */
 const DETAILS_HEIGHT = 158;
@@ -28,7 +27,7 @@ export function useDeckLayout(noteHeight = 0): DeckLayout {
   const frame = useSafeAreaFrame();
   const detailsHeight = DETAILS_HEIGHT * useWindowDimensions().fontScale;
   const chromeHeight =
-    useSafeAreaInsets().top + HEADER_HEIGHT + CONTROLS_HEIGHT + useBottomClearance();
+    useSafeAreaInsets().top + sizes.header + CONTROLS_HEIGHT + useBottomClearance();
   const availableHeight =
     (frame.height - chromeHeight - noteHeight - detailsHeight) / (1 + WATERMARK_SHARE);
   const cardWidth = Math.floor(

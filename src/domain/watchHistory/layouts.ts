@@ -49,7 +49,7 @@ function parseNumber(
   const value = Number(text.replace(',', '.'));
   if (!(value >= minimum && value <= maximum)) {
     throw new FileError(
-      `the ${column} “${text.slice(0, 20)}” isn't a number from ${minimum} to ${maximum}`,
+      `the ${column} “${text.slice(0, 20)}” isn’t a number from ${minimum} to ${maximum}`,
     );
   }
   return value;

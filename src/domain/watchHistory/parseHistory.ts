@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 
 import {FileError} from '../fileError';
+import {formatNumber} from '../format';
 import {type HistoryRow, type Layout, LAYOUTS} from './layouts';
 
 export const MAX_HISTORY_ROW_COUNT = 50_000;
@@ -42,7 +43,7 @@ function findHeader(lines: string[]): Header {
     }
   }
   throw new FileError(
-    "This file doesn't have the column names of a Letterboxd, IMDb or Netflix export. Choose the CSV file from your export.",
+    'This file doesn’t have the column names of a Letterboxd, IMDb or Netflix export. Choose the CSV file from your export.',
   );
 }
 
@@ -67,7 +68,7 @@ function readRows(lines: string[], header: Header): (HistoryRow | null)[] {
   const createRowError = (rowIndex: number, cause: string): FileError =>
     new FileError(`In row ${header.lineIndex + rowIndex + 1}, ${cause}.`);
   if (errors.length > 0) {
-    throw createRowError(errors[0].row ?? 0, "a quotation mark isn't closed");
+    throw createRowError(errors[0].row ?? 0, 'a quotation mark isn’t closed');
   }
   const headerText = data[0].join();
   return data.flatMap((rawCells, rowIndex) => {
@@ -101,18 +102,18 @@ function mergeRows(rows: HistoryRow[]): HistoryRow[] {
 export function parseWatchHistory(fileName: string, text: string): WatchHistory {
   if (/watchlist/i.test(fileName)) {
     throw new FileError(
-      "This is a watchlist, which holds titles you haven't seen. Choose your ratings, diary or watched file.",
+      'This is a watchlist, which holds titles you haven’t seen. Choose your ratings, diary or watched file.',
     );
   }
   if (text.includes('\uFFFD') || text.includes('\0')) {
     throw new FileError(
-      "This file isn't UTF-8 text. Unzip it if it's an archive, or save it as “CSV UTF-8”, then try again.",
+      'This file isn’t UTF-8 text. Unzip it if it’s an archive, or save it as “CSV UTF-8”, then try again.',
     );
   }
   const lines = text.split(/\r\n|\r|\n/);
   if (lines.filter(Boolean).length > MAX_HISTORY_ROW_COUNT + 1) {
     throw new FileError(
-      `This file has more than ${MAX_HISTORY_ROW_COUNT.toLocaleString('en-US')} rows. Split it and import each part.`,
+      `This file has more than ${formatNumber(MAX_HISTORY_ROW_COUNT)} rows. Split it and import each part.`,
     );
   }
   const header = findHeader(lines);

@@ -12,11 +12,9 @@ import {ScreenHeader} from '../../components/ScreenHeader';
 import {ScrollPage} from '../../components/ScrollPage';
 import {toLocalDay} from '../../domain/time';
 import {useAdapters, useServices} from '../../hooks/useAppContext';
-import {useUserData} from '../../hooks/useUserData';
 import {getFileErrorMessage, pickTextFile} from '../../services/pickTextFile';
 import {createBackupText, parseBackupText} from '../../store/backupFile';
 import {tints} from '../../styles/theme';
-import {describeUserData} from './describeUserData';
 import {RestoreSheet} from './RestoreSheet';
 
 const MAX_BACKUP_MEGABYTES = 100;
@@ -24,8 +22,7 @@ const MAX_BACKUP_MEGABYTES = 100;
 export function BackupScreen(): ReactElement {
   const {store} = useServices();
   const adapters = useAdapters();
-  const contents = useUserData(describeUserData);
-  const sharing = useMutation({
+  const shareMutation = useMutation({
     mutationFn: async () => {
       const now = new Date();
       await adapters.shareSheet.shareJsonFile(
@@ -34,7 +31,7 @@ export function BackupScreen(): ReactElement {
       );
     },
   });
-  const picking = useMutation({
+  const pickMutation = useMutation({
     mutationFn: async () => {
       const file = await pickTextFile(adapters, MAX_BACKUP_MEGABYTES);
       return file && parseBackupText(file.text);
@@ -43,20 +40,20 @@ export function BackupScreen(): ReactElement {
 
   const footer = (
     <>
-      {sharing.isError && <InlineMessage message="Couldn't create the backup. Try again." />}
-      {picking.isError && <InlineMessage message={getFileErrorMessage(picking.error)} />}
+      {shareMutation.isError && <InlineMessage message="Couldn’t create the backup. Try again." />}
+      {pickMutation.isError && <InlineMessage message={getFileErrorMessage(pickMutation.error)} />}
       <Button
         label="Back up"
         icon={ExportIcon}
-        isBusy={sharing.isPending}
-        onPress={() => sharing.mutate()}
+        isBusy={shareMutation.isPending}
+        onPress={() => shareMutation.mutate()}
       />
       <Button
         variant="glass"
         label="Restore from a file"
         icon={ImportIcon}
-        isBusy={picking.isPending}
-        onPress={() => picking.mutate()}
+        isBusy={pickMutation.isPending}
+        onPress={() => pickMutation.mutate()}
       />
     </>
   );
@@ -67,10 +64,12 @@ export function BackupScreen(): ReactElement {
         <EmptyState
           icon={ArchiveIcon}
           message="This phone has the only copy"
-          detail={`A backup is one file with your ${contents}, plus your queue, chats and settings. Keep it somewhere private.`}
+          detail="A backup is one file with your swipes, ratings, watched titles, queue, chats and settings. Keep it somewhere private."
         />
       </ScrollPage>
-      {picking.data && <RestoreSheet backup={picking.data} onClose={picking.reset} />}
+      {pickMutation.data && (
+        <RestoreSheet backup={pickMutation.data} onClose={pickMutation.reset} />
+      )}
     </Screen>
   );
 }

@@ -5,12 +5,16 @@ import {Button} from '../../components/Button';
 import {InlineMessage} from '../../components/InlineMessage';
 import {Sheet} from '../../components/Sheet';
 import {useToast} from '../../components/Toast';
-import {formatDate} from '../../domain/format';
+import {formatCount, formatDate} from '../../domain/format';
 import {purgeExpiredQueueItems} from '../../domain/queue';
+import type {UserData} from '../../domain/records';
 import {useServices} from '../../hooks/useAppContext';
 import {SAVE_FAILED_MESSAGE} from '../../services/pickTextFile';
 import type {Backup} from '../../store/backupFile';
-import {describeUserData} from './describeUserData';
+
+function describeUserData({swipes, watched, ratings}: UserData): string {
+  return `${formatCount(swipes.length, 'swipe')}, ${formatCount(watched.length, 'watched title')} and ${formatCount(ratings.length, 'rating')}`;
+}
 
 interface RestoreSheetProps {
   backup: Backup;
@@ -20,7 +24,7 @@ interface RestoreSheetProps {
 export function RestoreSheet({backup, onClose}: RestoreSheetProps): ReactElement {
   const {store} = useServices();
   const showToast = useToast();
-  const restoring = useMutation({
+  const restoreMutation = useMutation({
     mutationFn: () =>
       store.commit(() => purgeExpiredQueueItems(backup.records, new Date()), backup.titles),
     onSuccess: () => {
@@ -33,11 +37,12 @@ export function RestoreSheet({backup, onClose}: RestoreSheetProps): ReactElement
       title={`Restore from ${formatDate(new Date(backup.createdAt))}?`}
       description={`This backup has ${describeUserData(backup.records)}. It replaces everything now on this phone.`}
       onClose={onClose}>
-      {restoring.isError && <InlineMessage message={SAVE_FAILED_MESSAGE} />}
+      {restoreMutation.isError && <InlineMessage message={SAVE_FAILED_MESSAGE} />}
       <Button
+        variant="danger"
         label="Replace my data"
-        isBusy={restoring.isPending}
-        onPress={() => restoring.mutate()}
+        isBusy={restoreMutation.isPending}
+        onPress={() => restoreMutation.mutate()}
       />
       <Button variant="glass" label="Cancel" onPress={onClose} />
     </Sheet>

@@ -29,7 +29,7 @@ interface StarterPromptsProps {
 }
 
 export function StarterPrompts({bottomClearance, onSelect}: StarterPromptsProps): ReactElement {
-  const {height} = useWindowDimensions();
+  const {height, fontScale} = useWindowDimensions();
   return (
     <ScrollView
       keyboardDismissMode="on-drag"
@@ -38,7 +38,9 @@ export function StarterPrompts({bottomClearance, onSelect}: StarterPromptsProps)
       contentContainerStyle={[styles.content, {paddingBottom: bottomClearance}]}>
       <FadeIn style={styles.introduction}>
         <Watermark text="Ask away" style={styles.watermark} />
-        {height >= MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION && <Illustration icon={StarsIcon} />}
+        {height / fontScale >= MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION && (
+          <Illustration icon={StarsIcon} />
+        )}
         <Text color={colors.textSupporting} centered style={styles.hint}>
           Name a feeling, a film you loved, an actor or how long you have.
         </Text>

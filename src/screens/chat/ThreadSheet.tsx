@@ -33,7 +33,7 @@ export function ThreadSheet({threads, onSelect, onClose}: ThreadSheetProps): Rea
           </Touchable>
         ))}
       </View>
-      <Button label="Close" variant="plain" compact onPress={onClose} />
+      <Button label="Close" variant="glass" onPress={onClose} />
     </Sheet>
   );
 }

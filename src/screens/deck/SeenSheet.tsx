@@ -23,7 +23,7 @@ export function SeenSheet({title, onClose}: SeenSheetProps): ReactElement {
   return (
     <Sheet
       title={`How was ${title.name}?`}
-      description="It's marked as watched and won't come up again. A rating sharpens your picks."
+      description="It’s marked as watched and won’t come up again. A rating sharpens your picks."
       onClose={onClose}>
       <StarRating stars={0} onRate={saveRating} />
       <Button label="Skip rating" variant="glass" onPress={onClose} />

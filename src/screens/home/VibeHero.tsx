@@ -5,23 +5,15 @@ import {UsersGroupRoundedIcon} from '@solar-icons/react-native/bold/users-group-
 import type {ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
+import {AiPanel} from '../../components/AiPanel';
 import {Button} from '../../components/Button';
 import {PosterFan} from '../../components/PosterFan';
 import {Text} from '../../components/Text';
 import type {Vibe} from '../../domain/records';
 import type {Title} from '../../domain/title';
 import {MOOD_NAMES} from '../../domain/vocabulary';
-import {useAdapters} from '../../hooks/useAppContext';
-import {useUserData} from '../../hooks/useUserData';
-import {
-  colors,
-  glassSurface,
-  gradients,
-  moodColors,
-  radii,
-  spacing,
-  withOpacity,
-} from '../../styles/theme';
+import {useSettings, useUserData} from '../../hooks/useUserData';
+import {colors, moodColors, spacing, withOpacity} from '../../styles/theme';
 import {HeroShortcut} from './HeroShortcut';
 
 const POSTER_WIDTH_RATIO = 0.21;
@@ -47,16 +39,15 @@ function RepeatShortcut({lastVibe}: {lastVibe: Vibe}): ReactElement {
 
 /** The ways to start a deck, beside a fan of `titles`. */
 export function VibeHero({titles}: {titles: Title[]}): ReactElement {
-  const {Gradient} = useAdapters();
   const navigation = useNavigation();
   const lastSession = useUserData(data => data.vibeSessions.at(-1));
+  const {blindMode} = useSettings();
   const {width, fontScale} = useWindowDimensions();
   const posterWidth = Math.min(MAX_POSTER_WIDTH, Math.round(width * POSTER_WIDTH_RATIO));
   return (
-    <View style={styles.panel}>
-      <Gradient colors={gradients.aiPanel} direction="diagonal" style={StyleSheet.absoluteFill} />
+    <AiPanel style={styles.panel}>
       <View style={styles.main}>
-        <View style={styles.pitch}>
+        <View style={styles.introduction}>
           <Text variant="cardTitle" maxFontSizeMultiplier={1.5}>
             Five picks in ten seconds
           </Text>
@@ -68,7 +59,12 @@ export function VibeHero({titles}: {titles: Title[]}): ReactElement {
         </View>
         {width / fontScale >= MIN_WIDTH_FOR_FAN && (
           <View style={styles.fan}>
-            <PosterFan titles={titles} posterWidth={posterWidth} spread={0.32} hasFallback />
+            <PosterFan
+              titles={blindMode ? [] : titles}
+              posterWidth={posterWidth}
+              spread={0.32}
+              hasFallback
+            />
           </View>
         )}
       </View>
@@ -81,19 +77,14 @@ export function VibeHero({titles}: {titles: Title[]}): ReactElement {
           onPress={() => navigation.navigate('Together')}
         />
       </View>
-    </View>
+    </AiPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: {
-    ...glassSurface,
-    marginHorizontal: spacing.md,
-    borderRadius: radii.xl,
-    overflow: 'hidden',
-  },
+  panel: {marginHorizontal: spacing.md},
   main: {flexDirection: 'row', alignItems: 'center', paddingHorizontal: 20},
-  pitch: {flex: 1, alignItems: 'flex-start', gap: 12, paddingVertical: spacing.md},
+  introduction: {flex: 1, alignItems: 'flex-start', gap: 12, paddingVertical: spacing.md},
   fan: {paddingLeft: 34, paddingRight: 20},
   shortcuts: {
     flexDirection: 'row',

@@ -29,7 +29,7 @@ export function ChooseFileStep({
   onParsed: (history: WatchHistory) => void;
 }): ReactElement {
   const adapters = useAdapters();
-  const picking = useMutation({
+  const pickMutation = useMutation({
     mutationFn: async () => {
       const file = await pickTextFile(adapters, MAX_FILE_MEGABYTES);
       if (file) {
@@ -40,12 +40,12 @@ export function ChooseFileStep({
 
   const footer = (
     <>
-      {picking.isError && <InlineMessage message={getFileErrorMessage(picking.error)} />}
+      {pickMutation.isError && <InlineMessage message={getFileErrorMessage(pickMutation.error)} />}
       <Button
         label="Choose a CSV file"
         icon={ImportIcon}
-        isBusy={picking.isPending}
-        onPress={() => picking.mutate()}
+        isBusy={pickMutation.isPending}
+        onPress={() => pickMutation.mutate()}
       />
       <Text
         variant="caption"

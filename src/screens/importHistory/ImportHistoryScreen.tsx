@@ -21,7 +21,7 @@ type Step =
 
 export function ImportHistoryScreen({navigation}: ScreenProps<'ImportHistory'>): ReactElement {
   const [step, setStep] = useState<Step>({name: 'chooseFile'});
-  const restart = (): void => setStep({name: 'chooseFile'});
+  const resetStep = (): void => setStep({name: 'chooseFile'});
   return (
     <Screen tint={tints.teal} tintOpacity={0.7}>
       <ScreenHeader title="Import watch history" />
@@ -32,7 +32,7 @@ export function ImportHistoryScreen({navigation}: ScreenProps<'ImportHistory'>):
         <MatchStep
           history={step.history}
           onMatched={result => setStep({...step, name: 'preview', result})}
-          onCancel={restart}
+          onCancel={resetStep}
         />
       )}
       {step.name === 'preview' && (
@@ -40,7 +40,7 @@ export function ImportHistoryScreen({navigation}: ScreenProps<'ImportHistory'>):
           {...step.result}
           skippedRowCount={step.history.skippedRowCount}
           onImported={summary => setStep({name: 'done', summary})}
-          onCancel={restart}
+          onCancel={resetStep}
         />
       )}
       {step.name === 'done' && (

@@ -8,7 +8,7 @@ import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {InlineMessage} from '../../components/InlineMessage';
 import {ScrollPage} from '../../components/ScrollPage';
-import {formatCount} from '../../domain/format';
+import {formatCount, formatNumber} from '../../domain/format';
 import type {WatchHistory} from '../../domain/watchHistory/parseHistory';
 import {useServices} from '../../hooks/useAppContext';
 import {isApiError, OFFLINE_MESSAGE} from '../../services/apiError';
@@ -24,6 +24,7 @@ interface MatchStepProps {
 function ProgressBar({percentage}: {percentage: number}): ReactElement {
   return (
     <View
+      accessible
       role="progressbar"
       aria-label="Matching"
       aria-valuemin={0}
@@ -44,7 +45,7 @@ export function MatchStep({
   const {api} = useServices();
   const abortController = useRef<AbortController>(null);
   const [doneCount, setDoneCount] = useState(0);
-  const matching = useMutation({
+  const matchMutation = useMutation({
     mutationFn: () => {
       abortController.current = new AbortController();
       return matchHistory(api, rows, abortController.current.signal, setDoneCount);
@@ -57,21 +58,21 @@ export function MatchStep({
     : 'names and years';
   const footer = (
     <>
-      {matching.isError && (
+      {matchMutation.isError && (
         <InlineMessage
           message={
-            isApiError(matching.error, 'offline')
+            isApiError(matchMutation.error, 'offline')
               ? OFFLINE_MESSAGE
-              : "Couldn't match your titles right now"
+              : 'Couldn’t match your titles right now'
           }
         />
       )}
-      {matching.isPending ? (
+      {matchMutation.isPending ? (
         <ProgressBar percentage={Math.round((doneCount / rows.length) * 100)} />
       ) : (
         <Button
           label="Send and match"
-          onPress={() => matching.mutate(undefined, {onSuccess: onMatched})}
+          onPress={() => matchMutation.mutate(undefined, {onSuccess: onMatched})}
         />
       )}
       <Button variant="glass" label="Cancel" onPress={onCancel} />
@@ -79,11 +80,11 @@ export function MatchStep({
   );
   return (
     <ScrollPage footer={footer}>
-      {matching.isPending ? (
+      {matchMutation.isPending ? (
         <EmptyState
           icon={MagnifierIcon}
           message="Finding your titles"
-          detail={`${doneCount.toLocaleString('en-US')} of ${formatCount(rows.length, 'title')} checked`}
+          detail={`${formatNumber(doneCount)} of ${formatCount(rows.length, 'title')} checked`}
         />
       ) : (
         <EmptyState

@@ -8,7 +8,7 @@ import {PageFooter} from '../../components/ScrollPage';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {Text} from '../../components/Text';
 import {TitleRow} from '../../components/TitleRow';
-import {formatCount, joinFacts} from '../../domain/format';
+import {formatCount, formatNumber, joinFacts} from '../../domain/format';
 import {
   applyWatchHistory,
   findNewRecords,
@@ -53,7 +53,7 @@ export function PreviewStep({
   );
   const hasNewRecords = watched.length + ratings.length > 0;
   const summary = `${formatCount(watched.length, 'watched title')} and ${formatCount(ratings.length, 'rating')}`;
-  const importing = useMutation({
+  const importMutation = useMutation({
     mutationFn: () =>
       store.commit(
         data => applyWatchHistory(data, matches, new Date()),
@@ -63,8 +63,8 @@ export function PreviewStep({
   });
 
   const listOptions = [
-    {value: true, label: `Matched (${matches.length.toLocaleString('en-US')})`},
-    {value: false, label: `Unmatched (${unmatchedRows.length.toLocaleString('en-US')})`},
+    {value: true, label: `Matched (${formatNumber(matches.length)})`},
+    {value: false, label: `Unmatched (${formatNumber(unmatchedRows.length)})`},
   ];
   const header = (
     <View style={styles.header}>
@@ -97,14 +97,18 @@ export function PreviewStep({
         contentContainerStyle={styles.list}
       />
       <PageFooter>
-        {importing.isError && <InlineMessage message={SAVE_FAILED_MESSAGE} />}
+        {importMutation.isError && <InlineMessage message={SAVE_FAILED_MESSAGE} />}
         {hasNewRecords && (
-          <Button label="Import" isBusy={importing.isPending} onPress={() => importing.mutate()} />
+          <Button
+            label="Import"
+            isBusy={importMutation.isPending}
+            onPress={() => importMutation.mutate()}
+          />
         )}
         <Button
           variant="glass"
           label="Choose another file"
-          disabled={importing.isPending}
+          disabled={importMutation.isPending}
           onPress={onCancel}
         />
       </PageFooter>

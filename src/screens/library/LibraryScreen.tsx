@@ -45,11 +45,12 @@ export function LibraryScreen({navigation}: ScreenProps<'Library'>): ReactElemen
   const restoreTitle = useDoubleTapGuard((mark: TitleMark, name: string) => {
     const {titleId} = mark;
     const isWatched = listName === 'watched';
-    const reverse: Reducer = isWatched
+    const undoRestore: Reducer = isWatched
       ? data => restoreWatched(data, mark, ratingsById.get(titleId))
       : data => hideTitle(data, titleId, new Date(mark.markedAt));
     store.update(data => (isWatched ? unmarkWatched(data, titleId) : unhideTitle(data, titleId)));
-    showToast({message: `Restored ${name}`, onUndo: () => store.update(reverse)});
+    const ratingNote = isWatched && ratingsById.has(titleId) ? ' and removed your rating' : '';
+    showToast({message: `Restored ${name}${ratingNote}`, onUndo: () => store.update(undoRestore)});
   });
 
   const emptyState =
@@ -65,7 +66,8 @@ export function LibraryScreen({navigation}: ScreenProps<'Library'>): ReactElemen
     ) : (
       <EmptyState
         icon={ForbiddenCircleIcon}
-        message="Titles you mark “Not for me” land here"
+        message="Nothing hidden yet"
+        detail="Titles you mark “Not for me” are listed here."
         action={{label: 'Back to Settings', onPress: () => navigation.goBack()}}
       />
     );

@@ -3,20 +3,20 @@ import {EyeClosedIcon} from '@solar-icons/react-native/linear/eye-closed';
 import type {ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
+import {Card} from '../../components/Card';
 import {Glyph} from '../../components/Glyph';
 import {MoodPoster} from '../../components/MoodPoster';
 import {Text} from '../../components/Text';
 import {Toggle} from '../../components/Toggle';
-import {updateSettings} from '../../domain/records';
-import {useAdapters, useServices} from '../../hooks/useAppContext';
-import {useSettings} from '../../hooks/useUserData';
-import {colors, glassSurface, radii, spacing, withOpacity} from '../../styles/theme';
+import {useAdapters} from '../../hooks/useAppContext';
+import {useSettings, useUpdateSettings} from '../../hooks/useUserData';
+import {colors, radii, spacing, withOpacity} from '../../styles/theme';
 import {QuestionPage} from './QuestionPage';
 
 const MAX_POSTER_HEIGHT_RATIO = 0.2;
 
 export function BlindModePage(): ReactElement {
-  const {store} = useServices();
+  const updateSettings = useUpdateSettings();
   const {Blur} = useAdapters();
   const {blindMode} = useSettings();
   const window = useWindowDimensions();
@@ -55,7 +55,7 @@ export function BlindModePage(): ReactElement {
           </Text>
         </View>
       </View>
-      <View style={styles.setting}>
+      <Card style={styles.setting}>
         <View style={styles.settingText}>
           <Text variant="section">Blind mode</Text>
           <Text variant="caption" color={colors.textSupporting}>
@@ -65,9 +65,9 @@ export function BlindModePage(): ReactElement {
         <Toggle
           label="Blind mode"
           value={blindMode}
-          onChange={value => store.update(data => updateSettings(data, {blindMode: value}))}
+          onChange={value => updateSettings({blindMode: value})}
         />
-      </View>
+      </Card>
     </QuestionPage>
   );
 }
@@ -90,15 +90,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.floating,
   },
-  setting: {
-    ...glassSurface,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    marginTop: spacing.lg,
-    paddingHorizontal: spacing.md,
-    paddingVertical: 12,
-    borderRadius: radii.lg,
-  },
+  setting: {flexDirection: 'row', alignItems: 'center', marginTop: spacing.lg},
   settingText: {flex: 1},
 });

@@ -1,13 +1,13 @@
-import {useFocusEffect} from '@react-navigation/native';
-import {type ReactElement, useCallback, useState} from 'react';
-import {BackHandler, Platform, StyleSheet, View} from 'react-native';
+import {type ReactElement, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Button} from '../../components/Button';
 import {Screen} from '../../components/Screen';
-import {type Settings, updateSettings} from '../../domain/records';
-import {useServices} from '../../hooks/useAppContext';
+import type {Settings} from '../../domain/records';
+import {useAndroidBack} from '../../hooks/useAndroidBack';
 import {useBottomClearance} from '../../hooks/useBottomClearance';
+import {useUpdateSettings} from '../../hooks/useUserData';
 import {colors, sizes, spacing, tints} from '../../styles/theme';
 import {BlindModePage} from './BlindModePage';
 import {OnboardingHeader} from './OnboardingHeader';
@@ -17,7 +17,6 @@ import {ReminderPage} from './ReminderPage';
 import {ServicesPage} from './ServicesPage';
 import {WelcomePage} from './WelcomePage';
 
-const HEADER_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
 const PAGES = [
   {Page: WelcomePage, tint: colors.page},
   {Page: ServicesPage, tint: tints.teal},
@@ -27,38 +26,25 @@ const PAGES = [
 
 /** Each page saves its answer at once, so "Skip" keeps what was already chosen. */
 export function OnboardingScreen(): ReactElement {
-  const {store} = useServices();
+  const updateSettings = useUpdateSettings();
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomClearance();
   const [pageIndex, setPageIndex] = useState(0);
   const {Page, tint} = PAGES[pageIndex];
   const isFirstPage = pageIndex === 0;
 
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android' || pageIndex === 0) {
-        return undefined;
-      }
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setPageIndex(pageIndex - 1);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [pageIndex]),
-  );
+  const showPreviousPage = isFirstPage ? undefined : (): void => setPageIndex(pageIndex - 1);
+  useAndroidBack(showPreviousPage);
 
   function finishOnboarding(changes: Partial<Settings> = {}): void {
-    store.update(data => updateSettings(data, {...changes, onboarded: true}));
+    updateSettings({...changes, onboarded: true});
   }
 
   // The poster wall runs under the header and the status bar.
-  const marginTop = isFirstPage ? -(insets.top + HEADER_HEIGHT) : 0;
+  const marginTop = isFirstPage ? -(insets.top + sizes.header) : 0;
   return (
     <Screen tint={tint}>
-      <OnboardingHeader
-        onBack={isFirstPage ? undefined : () => setPageIndex(pageIndex - 1)}
-        onSkip={() => finishOnboarding()}
-      />
+      <OnboardingHeader onBack={showPreviousPage} onSkip={() => finishOnboarding()} />
       <View style={[styles.page, {marginTop}]}>
         <Page />
       </View>

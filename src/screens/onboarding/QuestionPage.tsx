@@ -15,7 +15,7 @@ export function QuestionPage({question, explanation, children}: QuestionPageProp
   return (
     <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
       <FadeIn style={styles.page}>
-        <Text role="heading" variant="screenTitle" centered maxFontSizeMultiplier={1.5}>
+        <Text role="heading" variant="screenTitle" centered>
           {question}
         </Text>
         <Text color={colors.textSupporting} centered style={styles.explanation}>

@@ -2,12 +2,13 @@ import {MoonStarsIcon} from '@solar-icons/react-native/bold/moon-stars';
 import type {ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
+import {Card} from '../../components/Card';
 import {Glyph} from '../../components/Glyph';
 import {PosterFan} from '../../components/PosterFan';
 import {Text} from '../../components/Text';
 import {Watermark} from '../../components/Watermark';
 import {useAdapters} from '../../hooks/useAppContext';
-import {colors, glassSurface, gradients, radii, spacing} from '../../styles/theme';
+import {colors, gradients, radii, spacing} from '../../styles/theme';
 import {QuestionPage} from './QuestionPage';
 
 const POSTER_WIDTH_RATIO = 0.18;
@@ -22,7 +23,7 @@ export function ReminderPage(): ReactElement {
       <View aria-hidden style={styles.illustration}>
         <Watermark text="8 pm" style={styles.watermark} />
         <PosterFan titles={[]} posterWidth={posterWidth} hasFallback />
-        <View style={styles.notification}>
+        <Card style={styles.notification}>
           <Gradient colors={gradients.mainButton} direction="diagonal" style={styles.appIcon}>
             <Glyph icon={MoonStarsIcon} />
           </Gradient>
@@ -35,7 +36,7 @@ export function ReminderPage(): ReactElement {
           <Text variant="caption" color={colors.textSupporting} style={styles.time}>
             8:00 pm
           </Text>
-        </View>
+        </Card>
       </View>
     </QuestionPage>
   );
@@ -45,14 +46,12 @@ const styles = StyleSheet.create({
   illustration: {alignItems: 'center'},
   watermark: {marginBottom: -spacing.lg},
   notification: {
-    ...glassSurface,
     alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
     marginTop: -40,
-    padding: 14,
-    borderRadius: radii.lg,
+
     backgroundColor: colors.raised,
   },
   appIcon: {padding: 9, borderRadius: radii.md, overflow: 'hidden'},

@@ -5,10 +5,8 @@ import {PosterFan} from '../../components/PosterFan';
 import {ServicePicker} from '../../components/ServicePicker';
 import {Text} from '../../components/Text';
 import {formatCount} from '../../domain/format';
-import {updateSettings} from '../../domain/records';
-import {useServices} from '../../hooks/useAppContext';
 import {useTitleList} from '../../hooks/useTitleList';
-import {useSettings} from '../../hooks/useUserData';
+import {useSettings, useUpdateSettings} from '../../hooks/useUserData';
 import {colors, spacing} from '../../styles/theme';
 import {QuestionPage} from './QuestionPage';
 
@@ -27,7 +25,7 @@ function ServicesPreview(): ReactElement {
 }
 
 export function ServicesPage(): ReactElement {
-  const {store} = useServices();
+  const updateSettings = useUpdateSettings();
   const {services} = useSettings();
   const hasPreview = useWindowDimensions().height >= MIN_HEIGHT_FOR_PREVIEW;
   return (
@@ -37,7 +35,7 @@ export function ServicesPage(): ReactElement {
       {hasPreview && <ServicesPreview />}
       <ServicePicker
         services={services}
-        onChange={selection => store.update(data => updateSettings(data, {services: selection}))}
+        onChange={selection => updateSettings({services: selection})}
       />
       <Text variant="caption" color={colors.textSupporting} centered style={styles.summary}>
         {services.length === 0

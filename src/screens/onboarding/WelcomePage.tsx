@@ -1,11 +1,12 @@
 import {ShieldCheckIcon} from '@solar-icons/react-native/bold/shield-check';
 import type {ReactElement} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 
+import {Card} from '../../components/Card';
 import {FadeIn} from '../../components/FadeIn';
 import {Glyph} from '../../components/Glyph';
 import {Text} from '../../components/Text';
-import {colors, glassSurface, radii, spacing} from '../../styles/theme';
+import {colors, spacing} from '../../styles/theme';
 import {PosterWall} from './PosterWall';
 
 export function WelcomePage(): ReactElement {
@@ -16,19 +17,19 @@ export function WelcomePage(): ReactElement {
         <Text variant="label" color={colors.lilac} centered style={styles.wordmark}>
           DUSKREEL
         </Text>
-        <Text role="heading" variant="screenTitle" centered maxFontSizeMultiplier={1.5}>
+        <Text role="heading" variant="screenTitle" centered>
           {'Less scrolling.\nMore watching.'}
         </Text>
         <Text color={colors.textSupporting} centered>
           Say how you feel, get five picks.
         </Text>
-        <View style={styles.disclosure}>
+        <Card style={styles.disclosure}>
           <Glyph icon={ShieldCheckIcon} color={colors.success} />
           <Text variant="caption" color={colors.textSupporting} style={styles.disclosureText}>
             <Text variant="label">No account. Your personal data stays on this phone. </Text>
             We collect anonymous usage counts, which you can turn off in Settings.
           </Text>
-        </View>
+        </Card>
       </FadeIn>
     </ScrollView>
   );
@@ -39,14 +40,11 @@ const styles = StyleSheet.create({
   text: {gap: spacing.sm, paddingHorizontal: spacing.md},
   wordmark: {letterSpacing: 4},
   disclosure: {
-    ...glassSurface,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
     marginTop: spacing.sm,
-    paddingHorizontal: 14,
     paddingVertical: 12,
-    borderRadius: radii.lg,
   },
   disclosureText: {flex: 1},
 });

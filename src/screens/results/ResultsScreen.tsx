@@ -67,5 +67,5 @@ export function ResultsScreen({route}: ScreenProps<'Results'>): ReactElement {
 const styles = StyleSheet.create({
   content: {flexGrow: 1},
   // The poster covers the bottom of the word.
-  watermark: {marginBottom: -spacing.md},
+  watermark: {marginBottom: -12},
 });

@@ -9,7 +9,7 @@ import {useTopPosterWidth} from './TopResult';
 export function ResultsSkeleton(): ReactElement {
   const posterWidth = useTopPosterWidth();
   return (
-    <View role="progressbar" aria-label="Loading picks" style={styles.container}>
+    <View accessible role="progressbar" aria-label="Loading picks" style={styles.container}>
       <Skeleton
         width={posterWidth}
         height={posterWidth / sizes.posterAspectRatio}

@@ -1,8 +1,7 @@
-import {MoonStarsIcon} from '@solar-icons/react-native/bold/moon-stars';
 import type {ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 
-import {Button} from '../../components/Button';
+import {AddToTonightButton} from '../../components/AddToTonightButton';
 import {FadeIn} from '../../components/FadeIn';
 import {FitBadge} from '../../components/FitBadge';
 import {Poster} from '../../components/Poster';
@@ -44,7 +43,7 @@ export function TopResult({
         aria-label={`${title.name}, ${title.year}. ${fit}% fit`}
         onPress={() => onPress(title)}
         style={[styles.poster, glow]}>
-        <Poster title={title} width={posterWidth} radius={radii.lg} />
+        <Poster title={title} width={posterWidth} radius={radii.lg} showsName={false} />
         <FitBadge fit={fit} style={styles.badge} />
       </Touchable>
       <Text role="heading" variant="cardTitle" centered>
@@ -56,14 +55,7 @@ export function TopResult({
       <Text centered style={styles.reason}>
         {reason}
       </Text>
-      <Button
-        label={isQueued ? 'Added to tonight' : 'Add to tonight'}
-        accessibilityLabel={isQueued ? 'Added to tonight. Remove' : undefined}
-        icon={MoonStarsIcon}
-        variant={isQueued ? 'selected' : 'main'}
-        onPress={toggleQueued}
-        style={styles.button}
-      />
+      <AddToTonightButton isQueued={isQueued} onPress={toggleQueued} style={styles.button} />
     </FadeIn>
   );
 }

@@ -25,12 +25,12 @@ export function SearchNotes({
       {results.cacheReason === 'offline' && (
         <InlineMessage
           tone="info"
-          message="You're offline. Searching titles saved on this phone."
+          message="You’re offline. Searching titles saved on this phone."
         />
       )}
       {results.cacheReason === 'serverError' && (
         <InlineMessage
-          message="Search isn't responding. Showing titles saved on this phone."
+          message="Search isn’t responding. Showing titles saved on this phone."
           action={{label: 'Try again', onPress: results.retry}}
         />
       )}

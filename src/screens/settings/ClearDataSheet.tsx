@@ -12,7 +12,7 @@ export function ClearDataSheet({onClose}: {onClose: () => void}): ReactElement {
   const navigation = useNavigation();
   const services = useServices();
   const adapters = useAdapters();
-  const clearing = useMutation({
+  const clearMutation = useMutation({
     mutationFn: () => clearAllData(services, adapters),
     onSuccess: () => {
       onClose();
@@ -22,14 +22,14 @@ export function ClearDataSheet({onClose}: {onClose: () => void}): ReactElement {
   return (
     <Sheet
       title="Clear all data?"
-      description="This erases your queue, swipes, ratings, chats and settings, and cancels your reminder. Without a backup, there's no way back."
+      description="This erases your queue, swipes, ratings, chats and settings, and cancels your reminder. Without a backup, there’s no way back."
       onClose={onClose}>
-      {clearing.isError && <InlineMessage message="Couldn't clear everything. Try again." />}
+      {clearMutation.isError && <InlineMessage message="Couldn’t clear everything. Try again." />}
       <Button
         variant="danger"
         label="Clear everything"
-        isBusy={clearing.isPending}
-        onPress={() => clearing.mutate()}
+        isBusy={clearMutation.isPending}
+        onPress={() => clearMutation.mutate()}
       />
       <Button variant="glass" label="Cancel" onPress={onClose} />
     </Sheet>

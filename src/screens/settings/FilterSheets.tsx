@@ -25,7 +25,7 @@ export function ServicesSheet({onClose}: FilterSheetProps): ReactElement {
   return (
     <Sheet
       title="Your services"
-      description="You'll only see what you can stream. Choose none to see everything."
+      description="You’ll only see what you can stream. Choose none to see everything."
       onClose={onClose}>
       <ServicePicker
         services={useSettings().services}

@@ -12,6 +12,7 @@ import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {ScrollPage} from '../../components/ScrollPage';
 import {getExcludedIds} from '../../domain/exclusions';
+import {formatNumber} from '../../domain/format';
 import {useSettings, useUpdateSettings, useUserData} from '../../hooks/useUserData';
 import type {ScreenProps} from '../../navigation/routes';
 import {tints} from '../../styles/theme';
@@ -57,7 +58,7 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>): ReactElem
           <LinkRow
             icon={CheckCircleIcon}
             label="Watched and hidden"
-            value={excludedTitleCount.toLocaleString('en-US')}
+            value={formatNumber(excludedTitleCount)}
             onPress={() => navigation.navigate('Library')}
           />
         </RowGroup>

@@ -1,7 +1,7 @@
 import {BellIcon} from '@solar-icons/react-native/linear/bell';
 import {EyeClosedIcon} from '@solar-icons/react-native/linear/eye-closed';
 import type {ReactElement} from 'react';
-import {Linking, StyleSheet, View} from 'react-native';
+import {Linking, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useStore} from 'zustand';
 
 import {Card} from '../../components/Card';
@@ -14,9 +14,13 @@ import {useSettings, useUpdateSettings} from '../../hooks/useUserData';
 import {colors, spacing} from '../../styles/theme';
 import type {ToggleSettingProps} from './SettingsRow';
 
+/** Gives two columns on every phone, and one with large text. */
+const MIN_TILE_WIDTH = 136;
+
 function ToggleTile({icon, description, ...toggle}: ToggleSettingProps): ReactElement {
+  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   return (
-    <Card style={styles.tile}>
+    <Card style={[styles.tile, {flexBasis}]}>
       <View style={styles.tileTop}>
         <Glyph icon={icon} size={24} />
         <Toggle {...toggle} />
@@ -74,7 +78,7 @@ export function ToggleTiles(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tiles: {flexDirection: 'row', gap: spacing.sm},
-  tile: {flex: 1, gap: spacing.xs, paddingTop: spacing.sm},
+  tiles: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  tile: {flexGrow: 1, gap: spacing.xs, paddingTop: spacing.sm},
   tileTop: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between'},
 });

@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {Card} from '../../components/Card';
 import {Text} from '../../components/Text';
 import {formatHour} from '../../domain/format';
 import {getTopGenres} from '../../domain/genreWeights';
@@ -12,14 +13,14 @@ import {RINGS} from './tasteRings';
 
 const TOP_GENRE_COUNT = 5;
 
-function Card({heading, children}: {heading: string; children: ReactNode}): ReactElement {
+function InsightCard({heading, children}: {heading: string; children: ReactNode}): ReactElement {
   return (
-    <View style={styles.card}>
+    <Card style={styles.card}>
       <Text role="heading" variant="section">
         {heading}
       </Text>
       {children}
-    </View>
+    </Card>
   );
 }
 
@@ -40,7 +41,7 @@ function TopGenres({weights}: {weights: GenreWeights}): ReactElement | null {
     return null;
   }
   return (
-    <Card heading="Top genres">
+    <InsightCard heading="Top genres">
       {genres.map((genre, index) => (
         <View key={genre} style={styles.genre}>
           <Text variant="label" style={styles.genreName}>
@@ -59,7 +60,7 @@ function TopGenres({weights}: {weights: GenreWeights}): ReactElement | null {
           </View>
         </View>
       ))}
-    </Card>
+    </InsightCard>
   );
 }
 
@@ -82,7 +83,7 @@ export function Insights({
         </View>
       )}
       <TopGenres weights={genreWeights} />
-      <Card heading="What the rings mean">
+      <InsightCard heading="What the rings mean">
         {RINGS.map(({key, label, color, meaning}) => (
           <View key={key} accessible style={styles.legend}>
             <View style={[styles.swatch, {borderColor: color}]} />
@@ -92,7 +93,7 @@ export function Insights({
             </Text>
           </View>
         ))}
-      </Card>
+      </InsightCard>
     </View>
   );
 }
@@ -109,7 +110,7 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
     borderRadius: radii.lg,
   },
-  card: {...glassSurface, gap: 12, padding: spacing.md, borderRadius: radii.lg},
+  card: {gap: 12},
   genre: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   genreName: {minWidth: 104},
   track: {flex: 1, height: 8, borderRadius: radii.pill, backgroundColor: colors.glass},

@@ -50,7 +50,7 @@ export function PersonaSection(): ReactElement {
         (isApiError(error, 'offline') ? (
           <InlineMessage
             tone="info"
-            message="You're offline. Your taste twin updates when you reconnect."
+            message="You’re offline. Your taste twin updates when you reconnect."
           />
         ) : (
           <InlineMessage

@@ -73,7 +73,7 @@ export function ShareCardSheet({content, onClose}: ShareCardSheetProps): ReactEl
           />
         </View>
       </View>
-      {isError && <InlineMessage message="Couldn't share your card" />}
+      {isError && <InlineMessage message="Couldn’t share your card" />}
       <View style={styles.buttons}>
         <Button label="Done" variant="glass" onPress={onClose} style={styles.button} />
         <Button

@@ -2,6 +2,7 @@ import {StarsIcon} from '@solar-icons/react-native/bold/stars';
 import {type ReactElement, useState} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 
+import {AiPanel} from '../../components/AiPanel';
 import {Chip} from '../../components/Chip';
 import {ChipRow} from '../../components/ChipRow';
 import {FadeIn} from '../../components/FadeIn';
@@ -11,9 +12,9 @@ import {Text} from '../../components/Text';
 import {TypingIndicator} from '../../components/TypingIndicator';
 import {buildTasteProfile} from '../../domain/preferences';
 import type {Title} from '../../domain/title';
-import {useAdapters, useServices} from '../../hooks/useAppContext';
+import {useServices} from '../../hooks/useAppContext';
 import {usePrompt} from '../../hooks/usePrompt';
-import {colors, glassSurface, gradients, radii, spacing} from '../../styles/theme';
+import {colors, spacing} from '../../styles/theme';
 
 const MAX_QUESTION_LENGTH = 300;
 const SUGGESTED_QUESTIONS = [
@@ -31,7 +32,6 @@ interface Exchange {
 }
 
 export function AskPanel({title}: {title: Title}): ReactElement {
-  const {Gradient} = useAdapters();
   const {api, store, analytics} = useServices();
   const [exchange, setExchange] = useState<Exchange | null>(null);
   const prompt = usePrompt(async ({text: question}) => {
@@ -48,8 +48,7 @@ export function AskPanel({title}: {title: Title}): ReactElement {
   const currentQuestion = pendingPrompt?.text ?? exchange?.question;
 
   return (
-    <View style={styles.panel}>
-      <Gradient colors={gradients.aiPanel} direction="diagonal" style={StyleSheet.absoluteFill} />
+    <AiPanel style={styles.panel}>
       <View style={styles.heading}>
         <Glyph icon={StarsIcon} size={20} color={colors.lilac} />
         <Text role="heading" variant="section">
@@ -81,18 +80,12 @@ export function AskPanel({title}: {title: Title}): ReactElement {
         sendLabel="Send question"
         maxLength={MAX_QUESTION_LENGTH}
       />
-    </View>
+    </AiPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: {
-    ...glassSurface,
-    gap: spacing.sm,
-    padding: spacing.md,
-    borderRadius: radii.xl,
-    overflow: 'hidden',
-  },
+  panel: {gap: spacing.sm, padding: spacing.md},
   heading: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   suggestions: {marginHorizontal: -spacing.md},
   exchange: {

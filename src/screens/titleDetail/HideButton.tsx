@@ -21,7 +21,7 @@ export function HideButton({title}: {title: Title}): ReactElement {
 
   function excludeTitle(): void {
     store.update(data => hideTitle(data, title.id, new Date()), [title]);
-    showToast({message: "We won't suggest it again", onUndo: restoreTitle});
+    showToast({message: 'We won’t suggest it again', onUndo: restoreTitle});
   }
 
   const toggleHidden = useDoubleTapGuard(isHidden ? restoreTitle : excludeTitle);

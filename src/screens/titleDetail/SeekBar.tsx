@@ -1,18 +1,13 @@
 import {type ReactElement, useRef, useState} from 'react';
-import {
-  type AccessibilityActionEvent,
-  type GestureResponderEvent,
-  StyleSheet,
-  View,
-} from 'react-native';
+import {type GestureResponderEvent, StyleSheet, View} from 'react-native';
 
+import {createAdjustableProps} from '../../components/createAdjustableProps';
 import {clamp} from '../../domain/clamp';
 import {formatPlaybackTime} from '../../domain/trailer';
 import {colors, radii, sizes} from '../../styles/theme';
 
 const THUMB_DIAMETER = 12;
 const ACCESSIBILITY_STEP_SECONDS = 5;
-const ACCESSIBILITY_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
 interface SeekBarProps {
   /** In seconds, like `duration`. */
@@ -44,23 +39,20 @@ export function SeekBar({position, duration, onSeek}: SeekBarProps): ReactElemen
     onSeek(getTouchPosition(event));
   }
 
-  function seekByStep({nativeEvent}: AccessibilityActionEvent): void {
-    const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
-    onSeek(clamp(position + direction * ACCESSIBILITY_STEP_SECONDS, 0, duration));
+  function seekByStep(step: number): void {
+    onSeek(clamp(position + step * ACCESSIBILITY_STEP_SECONDS, 0, duration));
   }
 
   const progress = duration > 0 ? clamp((dragPosition ?? position) / duration, 0, 1) : 0;
   return (
     <View
-      accessible
-      role="slider"
+      {...createAdjustableProps(seekByStep)}
       aria-label="Trailer position"
       aria-valuemin={0}
       aria-valuemax={Math.floor(duration)}
       aria-valuenow={Math.floor(position)}
       aria-valuetext={`${formatPlaybackTime(position)} of ${formatPlaybackTime(duration)}`}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={seekByStep}
+
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}

@@ -20,7 +20,7 @@ export function ShareButton({title}: {title: Title}): ReactElement {
       );
       analytics.trackEvent('title_shared', title.id);
     } catch {
-      showToast({message: "Couldn't share this title", tone: 'warning'});
+      showToast({message: 'Couldn’t share this title', tone: 'warning'});
     }
   });
 

@@ -1,9 +1,9 @@
 import {CheckCircleIcon as CheckBoldIcon} from '@solar-icons/react-native/bold/check-circle';
-import {MoonStarsIcon} from '@solar-icons/react-native/bold/moon-stars';
 import {CheckCircleIcon} from '@solar-icons/react-native/linear/check-circle';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {AddToTonightButton} from '../../components/AddToTonightButton';
 import {Button} from '../../components/Button';
 import {StarRating} from '../../components/StarRating';
 import {Text} from '../../components/Text';
@@ -25,14 +25,7 @@ export function TitleActionPanel({title, source}: TitleActionPanelProps): ReactE
   return (
     <View style={styles.panel}>
       <View style={styles.buttons}>
-        <Button
-          label={isQueued ? 'Added to tonight' : 'Add to tonight'}
-          accessibilityLabel={isQueued ? 'Added to tonight. Remove' : undefined}
-          icon={MoonStarsIcon}
-          variant={isQueued ? 'selected' : 'main'}
-          onPress={toggleQueued}
-          style={styles.queueButton}
-        />
+        <AddToTonightButton isQueued={isQueued} onPress={toggleQueued} style={styles.queueButton} />
         <Button
           label="Watched"
           accessibilityLabel={isWatched ? 'Watched. Mark as not watched' : undefined}

@@ -6,6 +6,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {ErrorState} from '../../components/ErrorState';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
+import {ScrollPage} from '../../components/ScrollPage';
 import type {ScreenProps} from '../../navigation/routes';
 import {spacing, tints} from '../../styles/theme';
 import {HideButton} from './HideButton';
@@ -32,14 +33,20 @@ export function TitleDetailScreen({route, navigation}: ScreenProps<'TitleDetail'
       {/* A link to another title changes the params of this screen, so the key resets its state. */}
       {state.status === 'loaded' && <TitleContent key={id} title={state.title} source={source} />}
       {state.status === 'loading' && <TitleSkeleton />}
-      {state.status === 'failed' && <ErrorState error={state.error} onRetry={state.retry} />}
+      {state.status === 'failed' && (
+        <ScrollPage>
+          <ErrorState error={state.error} onRetry={state.retry} />
+        </ScrollPage>
+      )}
       {state.status === 'unavailable' && (
-        <EmptyState
-          icon={ClapperboardIcon}
-          message="Title unavailable"
-          detail="The link may be incomplete, or the title isn't in our catalog."
-          action={{label: 'Find something else', onPress: () => navigation.popToTop()}}
-        />
+        <ScrollPage>
+          <EmptyState
+            icon={ClapperboardIcon}
+            message="Title unavailable"
+            detail="The link may be incomplete, or the title isn’t in our catalog."
+            action={{label: 'Find something else', onPress: () => navigation.popToTop()}}
+          />
+        </ScrollPage>
       )}
     </Screen>
   );

@@ -54,7 +54,7 @@ export function TitleHero({title}: {title: Title}): ReactElement {
         fallback={
           !isHidden && (
             <View style={styles.fallback}>
-              <Glyph icon={ClapperboardIcon} size={48} color={colors.selected} />
+              <Glyph icon={ClapperboardIcon} size={48} color={colors.lilac} />
             </View>
           )
         }
@@ -74,31 +74,17 @@ export function TitleHero({title}: {title: Title}): ReactElement {
     if (trailerUrl === null || !isOnline) {
       return artwork;
     }
-    if (!isPlayableTrailerUrl(trailerUrl)) {
+    const isWebPage = !isPlayableTrailerUrl(trailerUrl);
+    if (isWebPage || trailerUrl === failedUrl) {
       return (
         <>
           {artwork}
           <Button
-            label="Watch trailer"
+            label={isWebPage ? 'Watch trailer' : 'Retry trailer'}
             icon={PlayIcon}
             variant="glass"
             compact
-            onPress={() => openUrl(trailerUrl)}
-            style={styles.button}
-          />
-        </>
-      );
-    }
-    if (trailerUrl === failedUrl) {
-      return (
-        <>
-          {artwork}
-          <Button
-            label="Retry trailer"
-            icon={PlayIcon}
-            variant="glass"
-            compact
-            onPress={() => setFailedUrl(null)}
+            onPress={() => (isWebPage ? openUrl(trailerUrl) : setFailedUrl(null))}
             style={styles.button}
           />
         </>

@@ -9,7 +9,7 @@ import {POSTER_WIDTH} from './TitleSummary';
 export function TitleSkeleton(): ReactElement {
   const heroSize = useHeroSize();
   return (
-    <View role="progressbar" aria-label="Loading title" style={styles.page}>
+    <View accessible role="progressbar" aria-label="Loading title" style={styles.page}>
       <Skeleton {...heroSize} radius={radii.lg} />
       <View style={styles.summary}>
         <Skeleton width={POSTER_WIDTH} height={POSTER_WIDTH / sizes.posterAspectRatio} />

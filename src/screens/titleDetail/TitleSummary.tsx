@@ -7,6 +7,7 @@ import {Poster} from '../../components/Poster';
 import {Text} from '../../components/Text';
 import {formatLength, joinFacts} from '../../domain/format';
 import type {Title} from '../../domain/title';
+import {useIsLayoutNarrow} from '../../hooks/useIsLayoutNarrow';
 import {colors, spacing} from '../../styles/theme';
 import {WatchOptions} from './WatchOptions';
 
@@ -14,14 +15,15 @@ export const POSTER_WIDTH = 84;
 const MAX_LARGE_NAME_LENGTH = 16;
 
 export function TitleSummary({title}: {title: Title}): ReactElement {
+  const hasLargeName = !useIsLayoutNarrow() && title.name.length <= MAX_LARGE_NAME_LENGTH;
   const rating = title.averageRating?.toFixed(1);
   return (
     <View style={styles.row}>
-      <Poster title={title} width={POSTER_WIDTH} hasBlurView />
+      <Poster title={title} width={POSTER_WIDTH} />
       <View style={styles.text}>
         <Text
           role="heading"
-          variant={title.name.length <= MAX_LARGE_NAME_LENGTH ? 'screenTitle' : 'cardTitle'}
+          variant={hasLargeName ? 'screenTitle' : 'cardTitle'}
           maxFontSizeMultiplier={1.5}>
           {title.name}
         </Text>

@@ -9,7 +9,7 @@ import {isOnServices} from '../../domain/exclusions';
 import type {Title} from '../../domain/title';
 import {SERVICE_NAMES} from '../../domain/vocabulary';
 import {useSettings} from '../../hooks/useUserData';
-import {colors, sizes} from '../../styles/theme';
+import {colors, sizes, spacing} from '../../styles/theme';
 import {useOpenUrl} from '../../hooks/useOpenUrl';
 
 /** The title's services, the viewer's own first. A service with a watch link opens it. */
@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     columnGap: 6,
   },
-  target: {minHeight: sizes.touchTarget, justifyContent: 'center'},
+  target: {minHeight: sizes.touchTarget, justifyContent: 'center', paddingVertical: spacing.xs},
 });

@@ -77,7 +77,7 @@ export function MoodSteps({previousRequest, onDeckLoaded}: MoodStepsProps): Reac
         initialValue={previousRequest?.guest}
         introduction={
           <StepHeading
-            heading="Now, your guest's"
+            heading="Now, your guest’s mood"
             description="The five will suit you both. Their swipes never change your taste profile."
           />
         }

@@ -85,7 +85,7 @@ export function TogetherResult({
   }
 
   const titles = (hasMatches ? matches : compromises).map(pick => pick.title);
-  const matchHeading = titles.length === 1 ? "It's a match" : `${titles.length} matches`;
+  const matchHeading = titles.length === 1 ? 'It’s a match' : `${titles.length} matches`;
   return (
     <DeckSummary
       key="titles"

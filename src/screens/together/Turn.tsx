@@ -21,15 +21,15 @@ const TURN_TEXTS = {
     name: 'Your turn',
     watermark: 'First',
     heading: 'You swipe first',
-    description: "Save anything you'd happily watch. Your guest looks away until you're done.",
+    description: 'Save anything you’d happily watch. Your guest looks away until you’re done.',
     startLabel: 'Start swiping',
   },
   guest: {
-    name: "Guest's turn",
+    name: 'Guest’s turn',
     watermark: 'Swap',
     heading: 'Pass the phone',
     description: 'Your guest gets the same cards. Your choices stay hidden until you match.',
-    startLabel: "I'm the guest",
+    startLabel: 'I’m the guest',
   },
 };
 

@@ -4,6 +4,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
 
+import {AiPanel} from '../../components/AiPanel';
 import {Button} from '../../components/Button';
 import {FadeIn} from '../../components/FadeIn';
 import {Glyph} from '../../components/Glyph';
@@ -15,14 +16,14 @@ import {clamp} from '../../domain/clamp';
 import {formatLength, joinFacts} from '../../domain/format';
 import type {Title} from '../../domain/title';
 import {formatEndTime} from '../../domain/watchTime';
-import {useAdapters} from '../../hooks/useAppContext';
 import {useOpenTitle} from '../../hooks/useOpenTitle';
-import {colors, glassSurface, gradients, radii, spacing, withOpacity} from '../../styles/theme';
+import {colors, radii, spacing, withOpacity} from '../../styles/theme';
 import {Laurel} from './Laurel';
 import {WatchAction} from './WatchAction';
 
 /** The height of everything on the screen but the poster. */
 const SURROUNDING_HEIGHT = 540;
+const MAX_LARGE_NAME_LENGTH = 36;
 
 interface ChosenTitleProps {
   title: Title;
@@ -33,7 +34,6 @@ interface ChosenTitleProps {
 }
 
 export function ChosenTitle({title, reason, now, onClearChoice}: ChosenTitleProps): ReactElement {
-  const {Gradient} = useAdapters();
   const openTitle = useOpenTitle();
   const posterWidth = Math.round(
     clamp((useSafeAreaFrame().height - SURROUNDING_HEIGHT) / 1.5, 128, 230),
@@ -41,10 +41,10 @@ export function ChosenTitle({title, reason, now, onClearChoice}: ChosenTitleProp
   return (
     <FadeIn>
       <Watermark text="Tonight" style={styles.watermark} />
-      <View style={styles.stage}>
+      <View style={styles.artwork}>
         <Laurel side="left" height={posterWidth} />
         <Touchable
-          aria-label={`Tonight's pick: ${title.name}`}
+          aria-label={`Tonight’s pick: ${title.name}`}
           onPress={() => openTitle(title)}
           style={styles.poster}>
           <Poster title={title} width={posterWidth} radius={radii.lg} />
@@ -54,12 +54,16 @@ export function ChosenTitle({title, reason, now, onClearChoice}: ChosenTitleProp
       <View style={styles.badge}>
         <Glyph icon={CrownMinimalisticIcon} size={16} color={colors.textOnLight} />
         <Text variant="label" color={colors.textOnLight}>
-          Tonight's pick
+          Tonight’s pick
         </Text>
       </View>
       <View style={styles.details}>
         <View style={styles.text}>
-          <Text role="heading" variant="screenTitle" centered numberOfLines={3}>
+          <Text
+            role="heading"
+            variant={title.name.length > MAX_LARGE_NAME_LENGTH ? 'cardTitle' : 'screenTitle'}
+            centered
+            numberOfLines={3}>
             {title.name}
           </Text>
           <Text variant="caption" color={colors.textSupporting} centered>
@@ -67,12 +71,12 @@ export function ChosenTitle({title, reason, now, onClearChoice}: ChosenTitleProp
           </Text>
         </View>
         {reason && (
-          <Gradient colors={gradients.aiPanel} direction="diagonal" style={styles.reason}>
+          <AiPanel style={styles.reason}>
             <Glyph icon={StarsIcon} size={18} color={colors.lilac} />
             <Text variant="caption" style={styles.reasonText}>
               {reason}
             </Text>
-          </Gradient>
+          </AiPanel>
         )}
         <WatchAction title={title} />
       </View>
@@ -89,7 +93,12 @@ export function ChosenTitle({title, reason, now, onClearChoice}: ChosenTitleProp
 
 const styles = StyleSheet.create({
   watermark: {marginTop: -spacing.sm, marginBottom: -spacing.lg},
-  stage: {flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center', gap: spacing.sm},
+  artwork: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
   poster: {borderRadius: radii.lg, boxShadow: `0 0 64px ${withOpacity(colors.warning, 0.3)}`},
   badge: {
     alignSelf: 'center',
@@ -105,14 +114,12 @@ const styles = StyleSheet.create({
   details: {gap: 12, paddingTop: 12, paddingHorizontal: spacing.md},
   text: {gap: spacing.xs},
   reason: {
-    ...glassSurface,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
     paddingHorizontal: 14,
     paddingVertical: 10,
     borderRadius: radii.lg,
-    overflow: 'hidden',
   },
   reasonText: {flex: 1},
   change: {alignSelf: 'center', marginTop: spacing.xs},

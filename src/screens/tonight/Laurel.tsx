@@ -13,7 +13,7 @@ const STEM_CENTER = {x: 142, y: 104};
 const LEAF_ANGLES = [-38, -27, -16, -5, 6, 17, 27];
 const TIP_ANGLE = 35;
 
-function placeOnStem(angle: number): string {
+function getStemTransform(angle: number): string {
   return `translate(${STEM_CENTER.x} ${STEM_CENTER.y}) rotate(${angle}) translate(${-STEM_RADIUS} 0)`;
 }
 
@@ -31,14 +31,14 @@ export function Laurel({side, height}: LaurelProps): ReactElement {
         height={height}
         viewBox={`0 0 ${VIEW_WIDTH} ${VIEW_HEIGHT}`}>
         {LEAF_ANGLES.map((angle, index) => (
-          <G key={angle} transform={`${placeOnStem(angle)} scale(${1 - index * 0.04})`}>
+          <G key={angle} transform={`${getStemTransform(angle)} scale(${1 - index * 0.04})`}>
             <Path d={LEAF_PATH} transform="rotate(-30)" fill={colors.warning} />
             <Path d={LEAF_PATH} transform="rotate(38)" fill={colors.warning} opacity={0.6} />
           </G>
         ))}
         <Path
           d={LEAF_PATH}
-          transform={`${placeOnStem(TIP_ANGLE)} scale(0.8)`}
+          transform={`${getStemTransform(TIP_ANGLE)} scale(0.8)`}
           fill={colors.warning}
         />
       </Svg>

@@ -19,7 +19,7 @@ import {useTonight} from './useTonight';
 
 function QueueSkeleton(): ReactElement {
   return (
-    <View role="progressbar" aria-label="Loading your queue" style={styles.skeletons}>
+    <View accessible role="progressbar" aria-label="Loading your queue" style={styles.skeletons}>
       <Skeleton width="100%" height={QUEUE_ROW_HEIGHT} radius={radii.lg} />
       <Skeleton width="100%" height={QUEUE_ROW_HEIGHT} radius={radii.lg} />
     </View>

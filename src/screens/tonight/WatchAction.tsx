@@ -1,25 +1,25 @@
 import {PlayIcon} from '@solar-icons/react-native/bold/play';
 import type {ReactElement} from 'react';
-import {Linking, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {Button} from '../../components/Button';
 import {ServicePill} from '../../components/ServicePill';
 import {Text} from '../../components/Text';
-import {useToast} from '../../components/Toast';
 import {findWatchService} from '../../domain/format';
 import type {Title} from '../../domain/title';
 import {SERVICE_NAMES} from '../../domain/vocabulary';
+import {useOpenUrl} from '../../hooks/useOpenUrl';
 import {useSettings} from '../../hooks/useUserData';
 import {colors, spacing} from '../../styles/theme';
 
 /** Names the service to watch `title` on, as a button where the catalog has a link to it. */
 export function WatchAction({title}: {title: Title}): ReactElement {
-  const showToast = useToast();
+  const openUrl = useOpenUrl();
   const service = findWatchService(title, useSettings().services);
   if (!service) {
     return (
       <Text color={colors.textSupporting} centered>
-        We don't know where this one streams.
+        We don’t know where this one streams.
       </Text>
     );
   }
@@ -34,14 +34,11 @@ export function WatchAction({title}: {title: Title}): ReactElement {
     );
   }
 
-  const serviceName = SERVICE_NAMES[service];
-  const reportFailure = (): void =>
-    showToast({message: `Couldn't open ${serviceName}`, tone: 'warning'});
   return (
     <Button
-      label={`Watch on ${serviceName}`}
+      label={`Watch on ${SERVICE_NAMES[service]}`}
       icon={PlayIcon}
-      onPress={() => Linking.openURL(link.url).catch(reportFailure)}
+      onPress={() => openUrl(link.url)}
     />
   );
 }

@@ -59,14 +59,14 @@ export function useTonight(): Tonight {
     setReason(choiceReason);
     playHapticTick();
     AccessibilityInfo.announceForAccessibility(
-      `Tonight's pick: ${title.name}. ${choiceReason ?? ''}`,
+      `Tonight’s pick: ${title.name}. ${choiceReason ?? ''}`,
     );
     analytics.trackEvent('title_chosen', title.id);
   }
 
   function chooseBestEntry(): void {
-    const verdict = decideForMe(titles, store.getData(), new Date());
-    chooseEntry(entries[titles.indexOf(verdict.title)], verdict.reason);
+    const recommendation = decideForMe(titles, store.getData(), new Date());
+    chooseEntry(entries[titles.indexOf(recommendation.title)], recommendation.reason);
   }
 
   function removeEntry({item, title}: QueueEntry): void {
