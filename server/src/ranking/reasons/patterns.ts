@@ -80,12 +80,7 @@ export const DETAIL_PATTERNS: ReasonPattern[] = [
     averageRating &&
     averageRating >= MIN_NOTABLE_RATING &&
     (voteCount ?? 0) >= MIN_NOTABLE_VOTE_COUNT
-      ? `${premise}. Rated ${averageRating.toFixed(1)}/10, and it brings the ${mood.noun}.`
-      : undefined,
-  // The premise of an unlabelled title may already name its director.
-  (premise, {mood, editorialTags, title: {kind, directors}}) =>
-    editorialTags && kind === 'movie' && directors.length === 1
-      ? `${premise}. ${capitalize(mood.noun)}, courtesy of ${directors[0].replace(/\.$/, '')}.`
+      ? `${premise}. Properly ${mood.adjective}, and rated ${averageRating.toFixed(1)}/10.`
       : undefined,
   (premise, {mood, title: {kind, runtimeMinutes}}) => {
     const maxMinutes = kind === 'movie' ? MAX_SHORT_MOVIE_MINUTES : MAX_SHORT_EPISODE_MINUTES;
