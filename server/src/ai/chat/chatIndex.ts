@@ -4,6 +4,7 @@ import type {EditorialLabel} from '../../ranking/indexing/editorialLabels.js';
 import {sortByScore} from '../../ranking/indexing/sortByScore.js';
 import {clamp} from '../../ranking/math.js';
 import {getMoodScore, isForChildren} from '../../ranking/titleTraits.js';
+import {COLLECTIONS} from './lexicon/collections.js';
 
 /** What chat derives from a catalog's ranking index. */
 export interface ChatIndex {
@@ -12,13 +13,15 @@ export interface ChatIndex {
   titlesByPrior: Uint32Array;
   /** 1 for a title with an editorial label. */
   labelFlags: Uint8Array;
-  /** The editorial labels that belong to a title of the catalog. */
-  listedLabels: Set<EditorialLabel | undefined>;
+  /** Lacks the labels that belong to no title of the catalog. */
+  titleIndexByLabel: Map<EditorialLabel, number>;
   /** "Recent" counts back from here, so that an older export still has recent titles. */
   latestYear: number;
 }
 
-const WEIGHTS = {acclaim: 0.55, renown: 0.45, distinctiveness: 0.12};
+const WEIGHTS = {acclaim: 0.55, renown: 0.45, distinctiveness: 0.12, collections: 0.12};
+/** A movie in this many collections answers many kinds of request. */
+const MAX_COLLECTION_COUNT = 6;
 /** Past this, more votes mean that the viewer has seen the title rather than that it is better. */
 const MAX_RENOWN = 0.87;
 /** People recommend a title for standing out, which these moods signal. */
@@ -37,6 +40,7 @@ const PENALTIES = {
   documentary: 0.08,
   noService: 0.05,
 };
+const MAX_PRIOR = 1.1;
 const LAST_OLD_YEAR = 1969;
 const MIN_FEATURE_MINUTES = 45;
 
@@ -51,6 +55,8 @@ function computePrior(catalog: Catalog, titleIndex: number): number {
     prior +=
       WEIGHTS.distinctiveness *
       Math.max(...DISTINCTIVE_MOODS.map(mood => getMoodScore(catalog, titleIndex, mood)));
+    const collectionCount = [...COLLECTIONS.values()].filter(movies => movies.has(label)).length;
+    prior += WEIGHTS.collections * Math.sqrt(Math.min(1, collectionCount / MAX_COLLECTION_COUNT));
     prior += label.tags.reduce((sum, tag) => sum + (BONUS_BY_TAG.get(tag) ?? 0), 0);
   }
   if (year <= LAST_OLD_YEAR) {
@@ -71,7 +77,7 @@ function computePrior(catalog: Catalog, titleIndex: number): number {
   if (quality.availability[titleIndex] < 1) {
     prior -= PENALTIES.noService;
   }
-  return clamp(prior, 0, 1);
+  return clamp(prior / MAX_PRIOR, 0, 1);
 }
 
 function buildChatIndex(catalog: Catalog): ChatIndex {
@@ -86,7 +92,9 @@ function buildChatIndex(catalog: Catalog): ChatIndex {
     priors,
     titlesByPrior: sortByScore(priors.length, titleIndex => priors[titleIndex]),
     labelFlags: new Uint8Array(catalog.ranking.labels.map(label => Number(label !== undefined))),
-    listedLabels: new Set(catalog.ranking.labels),
+    titleIndexByLabel: new Map(
+      catalog.ranking.labels.flatMap((label, titleIndex) => (label ? [[label, titleIndex]] : [])),
+    ),
     latestYear: Math.min(newestYear, new Date().getUTCFullYear()),
   };
 }

@@ -5,11 +5,15 @@ export const [FAMILY_TOPIC] = parseTopicTable(
   'family viewing / No family films | Family, cozy | ; kids, pixar | | family movie, family film, family friendly, whole family, family night, kid friendly, kids movie, kids film, kids show, childrens',
 );
 
+export const [ANIMATION_TOPIC] = parseTopicTable(
+  'genre',
+  'animation | Animation | | | animated, cartoon',
+);
+
 export const GENRE_TOPICS = parseTopicTable(
   'genre',
   `
 action | Action | action-packed; gunfights, martial arts, chase | | explosion, kick ass, kicks ass, ass kicking, shoot em up, action packed, action scene
-animation | Animation | | | animated, cartoon
 anime | Animation, JP | anime; studio ghibli, japan | manga | shonen
 comedy | Comedy, funny | | | comedic
 crime | Crime | ; gangsters, noir, gritty, heist, detective | | criminal, underworld

@@ -9,32 +9,37 @@ high school | | high school, teen; coming of age | high school, teenager, prom |
 college | | college; raunchy | college, university, fraternity | campus, frat
 parties | funny | party; raunchy, teen, college, stoner | | partying, house party, party movie, night out, clubbing, rave
 childhood | | childhood; coming of age, nostalgic | childhood | group of kids, kids on bikes, eyes of a child, being a kid, child protagonist
-friendship | | friendship; found family | friendship | bromance, best friend, group of friends, camaraderie, brotherhood, unlikely friendship, unlikely friends, male bonding
+friendship | | friendship; found family | friendship | bromance, best friend, group of friends, camaraderie, brotherhood, male bonding
+unlikely friendships | cozy | odd couple; friendship, mentor, found family, aging | | unlikely friends, unlikely bond, unexpected friendship, unlikely duo, odd couple, grumpy old man
 found family | cozy | found family; friendship | misfit | chosen family, ragtag, outcast
 family ties | | family; dysfunctional family, siblings | family relationships | about family, about a family, family drama, family dynamic
 dysfunctional families | | dysfunctional family; family | dysfunctional family | dysfunctional, broken family, broken home
 fathers | emotional | fatherhood; family | father son relationship, father daughter relationship, fatherhood | father, father and son, father son, father and daughter, father daughter, single dad, parenting, parenthood, father figure
 mothers | emotional | motherhood; family | mother daughter relationship, mother son relationship, motherhood, pregnancy | mother, mother and daughter, mother daughter, mother and son, single mom, pregnant
-siblings | | siblings; family | sibling, twins | brothers, sisters
+siblings | | siblings; family | sibling | brothers, sisters
 marriage | | marriage; divorce, infidelity | marriage, married couple | husband and wife, married life
-relationships | romantic | love story; marriage, bittersweet, dialogue-driven, indie | | relationship, dating, long distance, two strangers
-breakups | emotional | divorce; bittersweet, love story, marriage, melancholy | divorce, breakup | break up, broke up, broken up, breaking up, dumped, heartbreak, heartbroken, broken heart, my ex, moving on, falling apart, falling out of love, failing relationship, toxic relationship, dont end up together, unrequited, unrequited love, one that got away
+relationships | romantic | love story; marriage, bittersweet, dialogue-driven, indie | | relationship, dating, long distance
+breakups | emotional | divorce; bittersweet, love story, marriage, melancholy | divorce, breakup | break up, broke up, broken up, breaking up, dumped, heartbreak, heartbroken, broken heart, my ex, moving on, falling apart, falling out of love, failing relationship
+love that doesn't last / No sad love stories | romantic | ; bittersweet, tragic love, love story, melancholy | | dont end up together, doesnt end up together, do not end up together, doesnt get the girl, unrequited, unrequited love, one that got away, right person wrong time
+toxic relationships | dark | ; obsession, marriage, infidelity, psychological | | toxic, toxic love, abusive relationship, unhealthy relationship, dysfunctional relationship, obsessive love, gaslighting, codependent
 weddings | | wedding; romcom | wedding, bride |
+chance encounters | romantic | ; love story, dialogue-driven, bittersweet | | two strangers, strangers meet, chance meeting, brief encounter, walking and talking, walk and talk
 first love | romantic | first love; coming of age, teen | first love | young love, teen romance, crush, summer romance
 forbidden love | romantic | forbidden love; tragic love | forbidden love | star crossed, age gap, forbidden romance
 tragic love | romantic | tragic love; tearjerker | | doomed love, doomed romance, tragic romance, sad romance, sad love story
 love triangles | romantic | love triangle | love triangle |
 enemies to lovers | romantic | enemies to lovers, fake relationship; romcom | | fake dating, friends to lovers, opposites attract
 affairs | | infidelity; erotic, love triangle | infidelity, adultery, affair | cheating, cheats, unfaithful
-LGBTQ stories | | lgbtq | gay, lesbian, lgbt, transgender, homosexuality | lgbtq, queer, trans, sapphic, bisexual, coming out
+LGBTQ stories | | lgbtq | gay, lesbian, lgbt, transgender, homosexuality | lgbtq, queer, trans, sapphic, bisexual, coming out story
 grief | emotional | grief; tearjerker, melancholy | grief, mourning, loss of loved one | grieving, loss, losing someone, passed away, death, bereavement, coping
+doomed heroes | emotional | ; tearjerker, bleak, redemption | | main character dies, protagonist dies, hero dies, dies at the end, dies in the end, self sacrifice, sacrifices himself, last stand
 illness | emotional | illness; tearjerker, disability | cancer, terminal illness, dementia, alzheimer | terminally ill, dying, disease
 mental health | | mental illness; psychological | mental illness, schizophrenia, psychiatrist, mental institution, bipolar | mentally ill, mental disorder, asylum, psych ward, therapy, therapist, ptsd, trauma, ocd
 depression | emotional | mental illness, melancholy; loneliness, grief, character study | depression, suicide | depressed, suicidal, emptiness, numb, apathy
 losing one's mind | mind-bending | unreliable narrator; psychological, mental illness, obsession, surreal | insanity, madness, delusion | insane, going insane, goes insane, going crazy, goes crazy, going mad, goes mad, loses his mind, loses her mind, loses their mind, losing his mind, losing her mind, losing their mind, sanity, descent into madness, breakdown, mental breakdown, unravel, snaps, losing grip
 disability | inspiring | disability; autism | disability, autism, wheelchair, deaf | disabled, autistic, aspergers
-loneliness | | loneliness; melancholy, character study | loneliness, isolation, loner, alienation | lonely, solitude, isolated, introvert, introverted, socially awkward, social anxiety, feel alone, being alone, disconnected, shy
-finding yourself | thoughtful | midlife crisis; identity, coming of age, bittersweet, travel, character study, loneliness | self discovery, midlife crisis | find yourself, find myself, finding himself, finding themselves, feel lost, feeling lost, lost in life, aimless, directionless, purpose, in a rut, quarter life crisis, soul searching, starting over, fresh start, new life, hate my job, hates his job, quits, dead end job, doing with my life, do with my life, twenties, leave everything behind, leaves everything behind, slacker
+loneliness | | loneliness; melancholy, character study | loneliness, isolation, loner, alienation | lonely, solitude, isolated, introvert, introverted, socially awkward, social anxiety, feel alone, being alone, disconnected, shy, alone
+finding yourself | thoughtful | midlife crisis; identity, coming of age, bittersweet, travel, character study, loneliness | self discovery, midlife crisis | find yourself, find myself, finding himself, finding themselves, feel lost, feeling lost, lost in life, aimless, directionless, purpose, in a rut, quarter life crisis, soul searching, starting over, fresh start, new life, hate my job, hates his job, quits, dead end job, doing with my life, do with my life, twenties, leave everything behind, leaves everything behind, slacker, stuck in a rut, stuck in a dead end job, stuck in life, hating your life, hate my life, hates his life, quit your job, quit my job, quits his job, no direction, existential crisis
 growing old | emotional | aging; grief | old age, elderly, aging, retirement | ageing, getting old, getting older, old man, old people, passage of time
 identity | thoughtful | identity | identity crisis | double life
 obsession | dark | obsession; psychological, character study | obsession | obsessive, obsessed, perfectionism, perfectionist, perfection, greatness, be the best, at all costs, at any cost
@@ -52,10 +57,12 @@ women in the lead | | female lead; feminism | female protagonist, heroine | fema
 faith | thoughtful | religion; philosophical | religion, priest, christianity, church | religious, god, christian, atheism, atheist, bible, biblical, buddhism
 immigration | | immigration | immigrant, refugee | culture clash
 satire | funny | satire; social commentary, dark comedy, parody | satire | satirical
-parodies | funny | parody; silly, slapstick | parody, spoof | meta, self aware, fourth wall, 4th wall
+parodies | funny | parody; silly, slapstick | parody, spoof |
+fourth-wall breaks | quirky | ; parody, satire, witty | | meta, self aware, fourth wall, 4th wall, talks to the camera, talks to the audience
 mockumentaries | funny | mockumentary | mockumentary |
 sitcoms | funny | sitcom | sitcom |
-stand-up | funny | stand-up | stand-up comedy | comedy special, comedian
+stand-up | funny | stand-up | stand-up comedy | comedy special
+comedians playing it straight / No comedians playing it straight | | ; character study, bittersweet | | against type, serious role, dramatic role, comedian in a serious role, comedic actor, comedy actor
 sketch comedy | funny | sketch comedy | sketch comedy | sketch
 boxing | Sport | boxing; sports | boxing, boxer | mma, ufc, wrestling
 football | Sport | football, soccer; sports | football, soccer | nfl
@@ -93,5 +100,6 @@ Stephen King | | stephen king | stephen king |
 big casts | | ensemble | ensemble cast | ensemble, all star cast, star studded
 sequels | | sequel | sequel |
 remakes | | remake | remake | reboot
+all-time greats | | ; classic | | best movies of all time, greatest movies, greatest films, best movies ever, best films ever, before i die, before you die, before they die, everyone should see, everyone should watch, everyone must see, again for the first time, must see, must watch, perfect movie
 `,
 );

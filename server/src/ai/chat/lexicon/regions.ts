@@ -29,7 +29,7 @@ export const REGIONS: Region[] = [
   defineRegion('Indonesian', 'ID'),
   defineRegion('Filipino', 'PH'),
   defineRegion('Asian', 'KR JP CN HK TW TH ID PH VN'),
-  defineRegion('British', 'GB', 'british|uk|from (?:england|britain)|scottish'),
+  defineRegion('British', 'GB', 'british(?! humou?r)|uk|from (?:england|britain)|scottish'),
   defineRegion('Irish', 'IE', 'irish|from ireland'),
   defineRegion('French', 'FR', 'french(?! revolution)|from france'),
   defineRegion('German', 'DE AT', 'german(?! shepherd)|from germany'),

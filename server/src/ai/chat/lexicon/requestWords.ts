@@ -28,7 +28,8 @@ export const REQUEST_WORDS = new Set(
   ending endings beginning credits throughout overall level proper properly actual cliche cliches generic
   cheap budget standard benchmark category related regarding towards toward within along beyond besides
   though although however whether either neither several bunch couple ago until everyone everybody
-  top rent none sense different stand sucked hard tired happen part spend assume somewhere`.split(
-    /\s+/,
-  ),
+  top rent none sense different stand sucked hard tired happen part spend assume somewhere
+  set sets person persons year years month months week weeks end ends turns turn nobody limits least
+  question strong normal changes across finish capture captures becoming inducing wish poster lockdown
+  tried asleep fell role roles understood understand events second read middle hold`.split(/\s+/),
 );

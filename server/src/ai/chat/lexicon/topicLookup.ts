@@ -5,7 +5,7 @@ import {splitWords} from '../../../catalog/names/normalize.js';
 import {findTypoMatches} from '../../../catalog/names/typos.js';
 import {getWordRarity, isEnglishWord} from '../../../catalog/names/wordRarity.js';
 import {CONFLICT_TOPICS} from './conflictTopics.js';
-import {FAMILY_TOPIC, GENRE_TOPICS, LOOSE_GENRE_TOPICS} from './genreTopics.js';
+import {ANIMATION_TOPIC, FAMILY_TOPIC, GENRE_TOPICS, LOOSE_GENRE_TOPICS} from './genreTopics.js';
 import {LIFE_TOPICS} from './lifeTopics.js';
 import {MOOD_TOPICS, TONE_TOPICS} from './moodTopics.js';
 import {SPECULATIVE_TOPICS} from './speculativeTopics.js';
@@ -20,6 +20,7 @@ export interface TopicMatch {
 
 export const TOPICS: readonly Topic[] = [
   FAMILY_TOPIC,
+  ANIMATION_TOPIC,
   ...GENRE_TOPICS,
   ...LOOSE_GENRE_TOPICS,
   ...MOOD_TOPICS,
@@ -29,7 +30,7 @@ export const TOPICS: readonly Topic[] = [
   ...LIFE_TOPICS,
 ];
 
-const MAX_PHRASE_WORD_COUNT = 6;
+const MAX_PHRASE_WORD_COUNT = 7;
 /** Stems conflate frequent words with unrelated ones, such as "move" with "moving". */
 const MIN_STEMMED_WORD_RARITY = 5.2;
 const MIN_TYPO_LENGTH = 5;

@@ -32,6 +32,8 @@ const NEGATED_LIST =
 /** A run of capitalized words, which is a name that no index knows. */
 const UNKNOWN_NAME =
   /(?!I['’]|(?:Any|Best|Good|No|Not|Some|Need|Want|Like|Loved?|Liked|Seen|Just|Think|Movies?|Films?|Preferably|Also|Something|More|Nothing)\b)\p{Lu}[\p{Ll}'’]+(?: (?:(?:of|the|in|on|for|a) )*(?!I['’])\p{Lu}[\p{Ll}'’]+)+|(?<= )\p{Lu}\p{Ll}+['’]s(?= (?:movies|films|\d))/gu;
+/** A name that continues a list of titles is one, even if it reads as a topic: "Heat and Good Time". */
+const TITLE_LIST_END = new RegExp(`${TITLE_MARKER} +(?:,|and|or|&) $`);
 const MAX_PROSE_CAPITAL_SHARE = 0.6;
 const MAX_DESCRIPTOR_RARITY = 3;
 
@@ -42,7 +44,7 @@ const ASIDE = new RegExp(
     `\\b(?:my|our) ${RELATIVES} (?:is|was|are|were|works?|has|had|just|moved|got)\\b(?! (?:looking|into|a fan|a big|a huge|obsessed|\\d))`,
     '\\b(?:i am|im|i was|we are|i work as|as) an? (?!(?:\\w+ )?(?:fan|sucker|lover))',
     '\\b(?:i am|im) \\d\\d\\b',
-    '^(?:(?:but|so|and) )?(?:(?:i|we|ive|weve) )?(?:(?:have|had|just|recently|first|already|finally) )*(?:saw|seen|watched|rewatched|caught|found|finished|binged)\\b',
+    '^(?:(?:but|so|and) )?(?:(?:i|we|ive|weve) )?(?:(?:have|had|just|recently|first|already|finally) )*(?:saw|seen|watched|rewatched|caught|found(?! footage| family)|finished|binged)\\b',
     '\\b(?:when i was|years ago|i was born|i grew up|i start|i am from|im from|^work (?:in|as|at)|bonus|a plus|welcome|works? too|i live|i work|long time lurker|english is not|sorry for)\\b',
   ].join('|'),
 );
@@ -78,6 +80,11 @@ function expandSymbols(text: string): string {
     .replace(/\bdocu-?series\b/gi, 'documentary series')
     .replace(/\bshort episodes\b/gi, 'series up to 35 minutes')
     .replace(/\b(?:e\.g|i\.e)\.?/gi, 'like')
+    .replace(/\b\d\d? ?(?:\/|out of) ?10'?s\b|\b10 ?(?:\/|out of) ?10\b/gi, 'masterpiece')
+    .replace(
+      /(?<=\b(?:action|dialog|dialogue|plot|gore|romance|cgi))[ -]heavy\b|\bheavy (?=on\b)/gi,
+      '',
+    )
     .replace(/<=? ?(?=\d)(?!3\b)/g, ' under ')
     .replace(/>=? ?(?=\d)/g, ' over ')
     .replace(/(?<=\ds?)\+/g, ' or more')
@@ -101,9 +108,12 @@ function isKnownPhrase(name: string): boolean {
 function maskUnknownNames(sentence: string, isHeadline: boolean): string {
   const words = sentence.match(/\p{L}+/gu) ?? [];
   const capitalCount = words.filter(word => /^\p{Lu}/u.test(word)).length;
-  return isHeadline && capitalCount > MAX_PROSE_CAPITAL_SHARE * words.length
-    ? sentence
-    : sentence.replace(UNKNOWN_NAME, name => (isKnownPhrase(name) ? name : TITLE_MARKER));
+  const isTitleCase = isHeadline && capitalCount > MAX_PROSE_CAPITAL_SHARE * words.length;
+  return sentence.replace(UNKNOWN_NAME, (name, offset: number) =>
+    TITLE_LIST_END.test(sentence.slice(0, offset)) || (!isTitleCase && !isKnownPhrase(name))
+      ? TITLE_MARKER
+      : name,
+  );
 }
 
 function getClauseRole(text: string): ClauseRole {

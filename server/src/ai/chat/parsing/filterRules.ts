@@ -1,7 +1,8 @@
 import type {ContentRating, Service} from '../../../catalog/vocabulary.js';
 import type {Constraint} from '../constraints.js';
-import {FAMILY_TOPIC} from '../lexicon/genreTopics.js';
+import {ANIMATION_TOPIC, FAMILY_TOPIC} from '../lexicon/genreTopics.js';
 import {ENGLISH_SPEAKING_REGION, REGIONS, type Region} from '../lexicon/regions.js';
+import type {Topic} from '../lexicon/topic.js';
 import {TITLE_MARKER} from './clauses.js';
 import {defineRule, type FilterRule} from './filterRule.js';
 import {isNegatedPhrase, NEGATED_MARKER} from './negation.js';
@@ -38,6 +39,10 @@ function createRegion(region: Region, isNegated: boolean): Constraint {
   return {type: 'region', region, isNegated, isRequired: true, weight: 1};
 }
 
+function createExclusion(topic: Topic): Constraint {
+  return {type: 'topic', topic, weight: 1, isNegated: true, isRequired: true};
+}
+
 const AUDIENCE_RULES: FilterRule[] = [
   defineRule(
     '(?:for|with|my|our) (?:\\w+ ){0,3}?(\\d{1,2}|three|five|ten)(?: and \\d{1,2})? ?(?:years? olds?|yrs? olds?|yos?|y o)|(?:kids?|son|daughter|niece|nephew|children) (?:is|are|aged?|ages) (\\d{1,2})',
@@ -51,13 +56,9 @@ const AUDIENCE_RULES: FilterRule[] = [
     'pg ?13|(?:for|with) (?:my |our |a |the )?(?:teens?|teenagers?|tweens?)',
     ({isNegated}) => (isNegated ? null : createAudience('PG-13')),
   ),
-  defineRule('for (?:adults|grown ?ups)(?! (?:and|too|as well))', () => ({
-    type: 'topic',
-    topic: FAMILY_TOPIC,
-    weight: 1,
-    isNegated: true,
-    isRequired: true,
-  })),
+  defineRule('for (?:adults|grown ?ups)(?! (?:and|too|as well))', () =>
+    createExclusion(FAMILY_TOPIC),
+  ),
   defineRule('r rated|rated r', ({isNegated}) => (isNegated ? createAudience('PG-13') : null)),
   defineRule('g rated|rated g|toddlers?|preschoolers?', () => createAudience('G')),
   defineRule(
@@ -108,6 +109,9 @@ const RULES: FilterRule[] = [
       type: 'rating',
       min: HIGH_RATING,
     }),
+  ),
+  defineRule('(?<!(?:and|or) )live action(?! (?:or|and) anim)', ({isNegated}) =>
+    isNegated ? null : createExclusion(ANIMATION_TOPIC),
   ),
   ...YEAR_RULES,
   ...SERVICE_PATTERNS.map(([service, pattern]) =>

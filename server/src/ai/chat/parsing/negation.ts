@@ -1,5 +1,5 @@
 const NEGATOR =
-  '(?:no|not|non|nothing|none|never|without|less|minus|except|excluding|exclude|avoid|avoiding|skip|neither|nor|isnt|arent|dont|doesnt|didnt|cant stand|cant handle|cant do|cant watch|hates?|hated|dislikes?|(?:tired|sick|instead) of|(?:rather|other) than|(?:anything|everything) but|away from|low on|light on|little to no|too)';
+  '(?:no|not|non|nothing|none|never|without|less|minus|except|excluding|exclude|avoid|avoiding|skip|neither|nor|isnt|arent|dont|doesnt|didnt|cant stand|cant handle|cant do|cant watch|cant read|hates?|hated|dislikes?|(?:tired|sick|instead) of|(?:rather|other) than|(?:anything|everything) but|away from|low on|light on|little to no|too)';
 /** Words that may stand between a negator and its object. Any other word ends the negation. */
 const FILLER =
   '(?:a|an|as|the|any|too|so|very|really|that|thats|overly|super|much|too many|more|lots?|of|all|big|huge|fan|into|in|on|for|with|about|from|to|be|is|are|it|want|wanna|need|like|enjoy|care|looking|interested|mood|keen|(?:to|wanna) (?:watch|see)|have|has|involve|involving|contain|rely|relying|something|anything|movies?|films?|shows?|stuff|excessive|extreme|cheap|gratuitous|especially|particularly|please|or|nor|and|ruledout)';

@@ -64,9 +64,11 @@ function extractSubjects(
     const textAfter = words.slice(end).join(' ');
     const isNegated = isNegatedPhrase(textBefore, textAfter);
     words.fill(isNegated ? NEGATED_MARKER : CONSUMED_MARKER, start, end);
-    const isDoubtful = !isNegated && isDoubtfulPhrase(textBefore);
-    const weight = isDoubtful ? ASIDE_WEIGHT : getClauseWeight(clause);
-    const isRequest = clause.role === 'request' && !isDoubtful;
+    if (!isNegated && isDoubtfulPhrase(textBefore)) {
+      continue;
+    }
+    const weight = getClauseWeight(clause);
+    const isRequest = clause.role === 'request';
 
     if (match) {
       topics.push({type: 'topic', topic: match.topic, weight, isNegated, isRequired: isRequest});

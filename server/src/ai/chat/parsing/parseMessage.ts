@@ -31,6 +31,14 @@ const MAX_REQUIRED_TOPIC_COUNT = 2;
 const MAX_WORD_COUNT = 12;
 const REPETITION_WEIGHT = 0.4;
 const MAX_TOPIC_WEIGHT = 1.6;
+const COMFORT_TOPIC_NAMES = new Set(['feel-good', 'cozy']);
+const DISTRESS_TOPIC_NAMES = new Set([
+  'depression',
+  'mental health',
+  'grief',
+  'illness',
+  'thrilling',
+]);
 
 /** Sums repeated topics. One that is both asked for and ruled out ("horror, but no cheap horror") is asked for. */
 function mergeTopics(topics: TopicConstraint[]): TopicConstraint[] {
@@ -49,6 +57,16 @@ function mergeTopics(topics: TopicConstraint[]): TopicConstraint[] {
   return [...merged.values()];
 }
 
+/** In "something feel-good for a depressed person", depression is the reason for the request. */
+function omitViewerState(topics: TopicConstraint[]): TopicConstraint[] {
+  const isSeekingComfort = topics.some(
+    ({topic, isNegated}) => !isNegated && COMFORT_TOPIC_NAMES.has(topic.name),
+  );
+  return topics.filter(
+    ({topic, isNegated}) => isNegated || !isSeekingComfort || !DISTRESS_TOPIC_NAMES.has(topic.name),
+  );
+}
+
 /**
  * A terse message requires its genres and its first topics. The wordier a message, the likelier a topic is
  * incidental: a long post requires only its headline's one genre.
@@ -57,7 +75,7 @@ function selectTopics(
   clauses: ParsedClause[],
   {isLongPost, isTerse, hasAlternatives}: MessageShape,
 ): TopicConstraint[] {
-  const topics = mergeTopics(clauses.flatMap(clause => clause.topics));
+  const topics = omitViewerState(mergeTopics(clauses.flatMap(clause => clause.topics)));
   const requested = topics
     .filter(({isNegated}) => !isNegated)
     .sort((left, right) => right.weight - left.weight)
@@ -172,8 +190,9 @@ export function parseMessage(
       type: 'words',
       weightByWord,
       isRequired:
-        !isLongPost &&
-        (constraints.length === 0 || (shape.isTerse && isSubjectStated(text, weightByWord))),
+        (shape.isTerse && constraints.length === 0) ||
+        ((shape.isTerse || (!isLongPost && constraints.length === 0)) &&
+          isSubjectStated(text, weightByWord)),
     });
   }
   return {

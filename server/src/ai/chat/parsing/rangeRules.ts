@@ -1,4 +1,5 @@
 import type {RangeConstraint} from '../constraints.js';
+import {TITLE_MARKER} from './clauses.js';
 import {defineRule, type FilterRule} from './filterRule.js';
 
 const DECADE_NAMES = [
@@ -84,9 +85,9 @@ function createRuntime(min: number | null, max: number | null): RangeConstraint 
 }
 
 export const YEAR_RULES: FilterRule[] = [
-  // A setting or the writer's age is not a release date.
+  // A setting, the writer's age or an example's year is not the release date that is asked for.
   defineRule(
-    `(?:set|takes? place|taking place|based) (?:in|during) ${PERIOD}|(?:my|his|her|their|your|our) ${DECADE}|${DECADE} (?:style|vibes?|feel|aesthetic|music|soundtrack|nostalgia)`,
+    `(?:set|takes? place|taking place|based) (?:in|during) ${PERIOD}|(?:my|his|her|their|your|our) ${DECADE}|(?<=${TITLE_MARKER} )(?:came out|was released|back) in ${YEAR}|${DECADE} (?:style|vibes?|feel|aesthetic|music|soundtrack|nostalgia)`,
     () => null,
   ),
   defineRule(

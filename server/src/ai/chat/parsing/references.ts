@@ -38,7 +38,14 @@ const MAX_FAMILIAR_RANK = 6000;
 const MAX_SHORT_TEXT_LENGTH = 60;
 const SHORT_NAME = /^(?:the )?\S+$/i;
 const LIST_SEPARATOR = /(?:,|\band|\bor) $/;
+const MIN_ORIGINAL_RATING = 7;
+const SERIES_WORD = /\b(?:shows?|series|tv|episodes?|seasons?|binge)\b/i;
+const NEGATED_ALTERNATIVE = /\b(?:[Nn]ot|[Nn]o) (?:like )?(?:\p{Lu}\S* ){1,3}n?or $/u;
 const EXAMPLE_CUE = /\b(?:like|to|loved?|liked|enjoyed|hated?|not|seen|saw|watched|as|than)\W+$/i;
+
+/** Titles that are more often a day, a service or a saying. */
+const IDIOM =
+  /^(?:friday|friday night|saturday night|prime|max|date night|game night|last night|one day|stranger than fiction|based on a true story|the end of the world|in the mood|no spoilers|so bad it'?s good)$/i;
 
 /** Indexes the names of the labelled titles, since people cite favourites that a catalog lacks. */
 async function buildLabelCatalog(labels: EditorialLabel[]): Promise<NamedCatalog> {
@@ -67,7 +74,7 @@ function isEverydayPhrase(phrase: string): boolean {
     phrase === phrase.toLowerCase() &&
     splitWords(phrase).length <= 2 &&
     splitWords(phrase).every(word => getWordRarity(word) < MAX_PROSE_WORD_RARITY);
-  return isProse || findTopic(phrase) !== undefined;
+  return isProse || IDIOM.test(phrase) || findTopic(phrase) !== undefined;
 }
 
 /** An everyday phrase needs a cue or a list to be a title. */
@@ -130,10 +137,38 @@ function isSuperseded(
   return isOverlapping(listed, unlisted) && (lengthGap > 0 || (lengthGap === 0 && isBetterMatch));
 }
 
+/** A bare "Oldboy" means the original, also in a catalog that has only a weak remake or a spin-off series. */
+function findUnlistedOriginal(
+  catalog: Catalog,
+  text: string,
+  {titleIndex, start, end}: TitleMention,
+): EditorialLabel | undefined {
+  const {name, year, kind, averageRating} = catalog.titles[titleIndex];
+  const isUnlikely =
+    kind === 'series' ? !SERIES_WORD.test(text) : (averageRating ?? 0) < MIN_ORIGINAL_RATING;
+  const nameKey = getNameKey(name);
+  if (!isUnlikely || getNameKey(text.slice(start, end)) !== nameKey) {
+    return undefined;
+  }
+  const {titleIndexByLabel} = getChatIndex(catalog);
+  return LABELS.find(
+    label =>
+      label.nameKey === nameKey &&
+      label.kind === 'movie' &&
+      label.year < year &&
+      !titleIndexByLabel.has(label),
+  );
+}
+
+/** In "not James Bond or Mission Impossible", the negation reaches past a name that is no title. */
+function getExampleWeight(text: string, {start, sentiment}: TitleMention): number {
+  return SENTIMENT_WEIGHTS[NEGATED_ALTERNATIVE.test(text.slice(0, start)) ? 'disliked' : sentiment];
+}
+
 function findExamples(catalog: Catalog, text: string, isTitleList: boolean): ExampleMention[] {
-  const {listedLabels} = getChatIndex(catalog);
+  const {titleIndexByLabel} = getChatIndex(catalog);
   const allUnlisted = findTitleMentions(LABEL_CATALOG, text, {isTitleList}).filter(
-    ({titleIndex}) => !listedLabels.has(LABELS[titleIndex]),
+    ({titleIndex}) => !titleIndexByLabel.has(LABELS[titleIndex]),
   );
   const listed = findTitleMentions(catalog, text, {isTitleList}).filter(
     mention => !allUnlisted.some(other => isSuperseded(catalog, text, mention, other)),
@@ -141,21 +176,20 @@ function findExamples(catalog: Catalog, text: string, isTitleList: boolean): Exa
   const unlisted = allUnlisted.filter(
     mention => !listed.some(other => isOverlapping(mention, other)),
   );
+  const createExample = (mention: TitleMention, label?: EditorialLabel): ExampleMention => {
+    const {start, end, titleIndex} = mention;
+    const weight = getExampleWeight(text, mention);
+    return {
+      start,
+      end,
+      constraint: label
+        ? {type: 'unlistedTitle', label, weight}
+        : {type: 'title', titleIndex, weight},
+    };
+  };
   return [
-    ...listed.map(({start, end, titleIndex, sentiment}): ExampleMention => ({
-      start,
-      end,
-      constraint: {type: 'title', titleIndex, weight: SENTIMENT_WEIGHTS[sentiment]},
-    })),
-    ...unlisted.map(({start, end, titleIndex, sentiment}): ExampleMention => ({
-      start,
-      end,
-      constraint: {
-        type: 'unlistedTitle',
-        label: LABELS[titleIndex],
-        weight: SENTIMENT_WEIGHTS[sentiment],
-      },
-    })),
+    ...listed.map(mention => createExample(mention, findUnlistedOriginal(catalog, text, mention))),
+    ...unlisted.map(mention => createExample(mention, LABELS[mention.titleIndex])),
   ].sort((left, right) => left.start - right.start);
 }
 

@@ -20,6 +20,9 @@ export interface Criterion {
 const COPRODUCTION_STRENGTH = 0.45;
 const MIN_WORD_STRENGTH = 0.25;
 const VIOLENCE_TAGS = ['violent', 'gory'];
+const EROTIC_TAG = 'erotic';
+/** Titles with these tags often have sex scenes without being erotic. */
+const EXPLICIT_TAGS = ['raunchy', 'disturbing'];
 
 /** An American co-production is rarely what "French" means, though it often is what "British" means. */
 function createRegionScorer({titles}: Catalog, region: Region): TitleScorer {
@@ -45,19 +48,28 @@ function createRangeFilter(values: ArrayLike<number>, {min, max}: RangeConstrain
     values[titleIndex] >= (min ?? 0) && values[titleIndex] <= (max ?? Number.MAX_VALUE);
 }
 
+function narrowCriterion({constraint, isAllowed}: Criterion, isValid: TitlePredicate): Criterion {
+  return {
+    constraint,
+    isAllowed: titleIndex => isValid(titleIndex) && isAllowed?.(titleIndex) === true,
+  };
+}
+
 function createTopicCriterion(catalog: Catalog, constraint: TopicConstraint): Criterion {
   const {topic, isNegated} = constraint;
   const criterion = createMatchCriterion(constraint, createTopicMatcher(catalog, topic));
+  if (isNegated && topic.tags.includes(EROTIC_TAG)) {
+    const isTame: TitlePredicate = titleIndex =>
+      !catalog.ranking.labels[titleIndex]?.tags.some(tag => EXPLICIT_TAGS.includes(tag));
+    return narrowCriterion(criterion, isTame);
+  }
   if (!isNegated || !topic.tags.some(tag => VIOLENCE_TAGS.includes(tag))) {
     return criterion;
   }
   // Only a label vouches for the absence of violence; otherwise the age rating and genres must.
   const isKnownMild: TitlePredicate = titleIndex =>
     catalog.ranking.labels[titleIndex] !== undefined || isFamilySafe(catalog, titleIndex);
-  return {
-    constraint,
-    isAllowed: titleIndex => isKnownMild(titleIndex) && criterion.isAllowed?.(titleIndex) === true,
-  };
+  return narrowCriterion(criterion, isKnownMild);
 }
 
 function createMatchCriterion(

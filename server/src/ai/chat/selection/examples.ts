@@ -14,6 +14,7 @@ import type {Constraint, PersonConstraint} from '../constraints.js';
 export interface Example {
   /** Null for a title that the catalog lacks. */
   titleIndex: number | null;
+  label: EditorialLabel | undefined;
   kind: Kind;
   weight: number;
   /** A unit-length vector by tag id. */
@@ -43,8 +44,16 @@ function createListedExample(
     titleIndex * MOODS.length,
     (titleIndex + 1) * MOODS.length,
   );
-  const reliability = ranking.labels[titleIndex] ? 1 : UNLABELLED_RELIABILITY;
-  return {titleIndex, kind: titles[titleIndex].kind, weight: weight * reliability, tags, moods};
+  const label = ranking.labels[titleIndex];
+  const reliability = label ? 1 : UNLABELLED_RELIABILITY;
+  return {
+    titleIndex,
+    label,
+    kind: titles[titleIndex].kind,
+    weight: weight * reliability,
+    tags,
+    moods,
+  };
 }
 
 function createUnlistedExample(
@@ -65,6 +74,7 @@ function createUnlistedExample(
   const length = Math.hypot(...entries.map(([, value]) => value));
   return {
     titleIndex: null,
+    label,
     kind: label.kind,
     weight,
     tags: new Map(entries.map(([tagId, value]) => [tagId, value / length])),

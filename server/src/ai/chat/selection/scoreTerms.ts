@@ -17,7 +17,7 @@ const WEIGHTS = {
   requiredWords: 0.9,
   person: 0.25,
   region: 0.3,
-  childAudience: 0.4,
+  childAudience: 0.6,
   fame: -2.2,
   lightness: 0.5,
 };
@@ -32,10 +32,11 @@ const REQUIRED_TOPIC_FACTOR = 1.6;
 /** The share of its weight that a topic gains if all examples have it, or loses if none does. */
 const EXAMPLE_SUPPORT_SHARE = 0.5;
 const HEAVY_MOODS = new Set<Mood | undefined>(['scary', 'dark', 'emotional']);
+const DIFFICULT_MOODS: Mood[] = ['scary', 'dark', 'mind-bending'];
 const LESSER_KNOWN_TOPIC = 'lesser-known';
 /** About 100,000 votes. */
 const MAX_LESSER_KNOWN_RENOWN = 0.65;
-const KIND_WEIGHTS = {weak: 0.2, strong: 0.6};
+const KIND_WEIGHTS = {weak: 0.3, strong: 0.6};
 /** A limit from here up is meant for movies: nearly every episode is within it. */
 const MIN_MOVIE_RUNTIME_LIMIT = 65;
 
@@ -77,6 +78,14 @@ export function isForYoungAudience(constraint: Constraint): boolean {
   );
 }
 
+/** A title that was made for children suits them best if it is gentle and easy to follow. */
+function getChildAppeal(catalog: Catalog, titleIndex: number): number {
+  const difficulty = Math.max(
+    ...DIFFICULT_MOODS.map(mood => getMoodScore(catalog, titleIndex, mood)),
+  );
+  return isForChildren(catalog, titleIndex) ? 1 - difficulty : 0;
+}
+
 function createCriterionTerm(
   catalog: Catalog,
   {constraint, getStrength}: Criterion,
@@ -84,7 +93,7 @@ function createCriterionTerm(
   switch (constraint.type) {
     case 'audience':
       return isForYoungAudience(constraint)
-        ? [WEIGHTS.childAudience, titleIndex => Number(isForChildren(catalog, titleIndex))]
+        ? [WEIGHTS.childAudience, titleIndex => getChildAppeal(catalog, titleIndex)]
         : null;
     case 'person':
     case 'region':
@@ -142,7 +151,7 @@ export function createKindTerm(
   );
   const isSeries = !hasMovieLimit && liked.length > 0 && liked.every(({kind}) => kind === 'series');
   const kindMask = createMask(KINDS, [isSeries ? 'series' : 'movie']);
-  const isStrong = hasMovieLimit || (isLongPost && !isSeries);
+  const isStrong = hasMovieLimit || ((isLongPost || liked.length > 0) && !isSeries);
   return [
     KIND_WEIGHTS[isStrong ? 'strong' : 'weak'],
     titleIndex => Number(kindMasks[titleIndex] === kindMask),

@@ -11,6 +11,7 @@ import {createTaste} from '../../../ranking/taste.js';
 import type {TitleScorer} from '../../../ranking/vibeScore.js';
 import type {TasteProfile} from '../../../routes/schemas.js';
 import {getChatIndex} from '../chatIndex.js';
+import {scoreCollections} from './collectionScores.js';
 import type {Criterion} from './criteria.js';
 import {createLikenessScorer, listExamples, type Example} from './examples.js';
 import {createKindTerm, listCriterionTerms, type ScoreTerm} from './scoreTerms.js';
@@ -29,7 +30,8 @@ const MIN_CANDIDATE_COUNT = 400;
 const SHORTLIST_SIZE = 120;
 const MAX_COMPARED_EXAMPLE_COUNT = 4;
 const WEIGHTS = {
-  prior: 1,
+  prior: 1.1,
+  collections: 1,
   likeness: 1,
   similarity: 1.1,
   dislikedLikeness: -0.3,
@@ -93,7 +95,9 @@ export function scoreTitles(catalog: Catalog, request: ScoringRequest): ScoredTi
   } else {
     shortlistTerms.push([TASTE_WEIGHTS.specific, getAffinity]);
   }
+  const collectionScores = scoreCollections(catalog, constraints, liked);
   terms.push(
+    [WEIGHTS.collections, titleIndex => collectionScores.get(titleIndex) ?? 0],
     [WEIGHTS.prior, titleIndex => priors[titleIndex]],
     createKindTerm(catalog, constraints, liked, isLongPost),
   );

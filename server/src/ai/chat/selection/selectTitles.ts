@@ -26,15 +26,16 @@ export interface Selection {
 }
 
 export const CARD_COUNT = 5;
+const MIN_WELL_KNOWN_PRIOR = 0.5;
 /** When nothing matches, a constraint of an earlier type is given up first. */
 const RELAXATION_ORDER: Constraint['type'][] = [
   'runtime',
   'years',
   'rating',
   'services',
+  'words',
   'kind',
   'region',
-  'words',
   'topic',
   'person',
   'audience',
@@ -77,6 +78,30 @@ function findBlockingCriterion(
   );
 }
 
+/** Returns the last required topic other than a genre, if there are several. */
+function findSecondaryCriterion(criteria: Criterion[]): Criterion | undefined {
+  const topics = criteria.filter(
+    ({constraint, isAllowed}) =>
+      isAllowed &&
+      constraint.type === 'topic' &&
+      !constraint.isNegated &&
+      constraint.topic.category !== 'genre',
+  );
+  return topics.slice(1).at(-1);
+}
+
+function countWellKnownTitles(catalog: Catalog, scoredTitles: ScoredTitle[]): number {
+  const {priors} = getChatIndex(catalog);
+  return scoredTitles.filter(({titleIndex}) => priors[titleIndex] >= MIN_WELL_KNOWN_PRIOR).length;
+}
+
+function makeOptional(catalog: Catalog, criterion: Criterion): Criterion {
+  const {constraint} = criterion;
+  return constraint.type === 'topic'
+    ? createCriterion(catalog, {...constraint, isRequired: false})
+    : criterion;
+}
+
 /** "Like Paddington" and nothing else must not bring up adult horror. */
 function isLikeChildrensTitles(catalog: Catalog, constraints: Constraint[]): boolean {
   const liked = filterConstraints(constraints, 'title').filter(({weight}) => weight > 0);
@@ -117,10 +142,17 @@ function createBaseFilter(
     ...resolveTitleIds(catalog, preferences.tasteProfile?.likedTitleIds),
   ]);
   const isSuggestible = createTitleFilter(catalog, preferences);
+  // The remake of a named original is no discovery either.
+  const namedKeys = filterConstraints(query.constraints, 'unlistedTitle').map(
+    ({label}) => label.nameKey,
+  );
+  const isNamesake: TitlePredicate = titleIndex =>
+    namedKeys.includes(catalog.ranking.labels[titleIndex]?.nameKey ?? '');
   const isForFamily = isLikeChildrensTitles(catalog, query.constraints);
   return titleIndex =>
     isSuggestible(titleIndex) &&
     !skippedIndexes.has(titleIndex) &&
+    !isNamesake(titleIndex) &&
     (!isForFamily || isFamilySafe(catalog, titleIndex));
 }
 
@@ -149,6 +181,15 @@ export function selectTitles(
     });
 
   let scoredTitles = scoreMatches();
+  const secondary = findSecondaryCriterion(criteria);
+  if (secondary && countWellKnownTitles(catalog, scoredTitles) < CARD_COUNT) {
+    // The topic still orders the cards, so the few titles that have it come first.
+    criteria = criteria.map(criterion =>
+      criterion === secondary ? makeOptional(catalog, criterion) : criterion,
+    );
+    scoredTitles = scoreMatches();
+  }
+
   let blockingConstraint: Constraint | null = null;
   while (scoredTitles.length === 0) {
     const blocking = findBlockingCriterion(catalog, baseFilter, criteria);

@@ -5,6 +5,7 @@ import {getPhraseTerm} from '../../../ranking/indexing/termIndex.js';
 import {createMask} from '../../../ranking/indexing/titleAttributes.js';
 import type {TitleScorer} from '../../../ranking/vibeScore.js';
 import {getChatIndex} from '../chatIndex.js';
+import {COLLECTIONS} from '../lexicon/collections.js';
 import type {Topic} from '../lexicon/topic.js';
 import {cacheStrengths, STRENGTH_SCALE} from './strengthCache.js';
 
@@ -15,6 +16,9 @@ const MIN_GENRE_STRENGTH = 0.42;
 
 /** Related tags count for more where a topic has no tag of its own. */
 const TAG_STRENGTHS = {own: 0.85, related: 0.2, onlyRelated: 0.35};
+const COLLECTION_STRENGTH = 0.85;
+/** Feeds misapply these genres, so for a labelled title its label decides. */
+const LABEL_DEFINED_GENRES = new Set(['documentaries', 'romcoms', 'westerns']);
 /** The weights in a unit-length row from which a tag or a term is central to a title. */
 const CENTRAL_TAG_WEIGHT = 0.36;
 const CENTRAL_TERM_WEIGHT = 0.25;
@@ -22,10 +26,10 @@ const CENTRAL_TERM_WEIGHT = 0.25;
 const LABELLED_EVIDENCE = {tag: 1, term: 0.36};
 const UNLABELLED_EVIDENCE = {tag: 0.55, term: 0.7};
 
-/** By `titleIndex`, from 0 to `STRENGTH_SCALE`: how clearly tags and terms show the topic. */
+/** By `titleIndex`, from 0 to `STRENGTH_SCALE`: how clearly tags, terms and its collection show the topic. */
 function collectEvidence(catalog: Catalog, topic: Topic): Uint8Array {
   const {tags, terms} = catalog.ranking;
-  const {labelFlags} = getChatIndex(catalog);
+  const {labelFlags, titleIndexByLabel} = getChatIndex(catalog);
   const evidence = new Uint8Array(labelFlags.length);
   const addEvidence = (titleIndex: number, strength: number): void => {
     evidence[titleIndex] += (STRENGTH_SCALE - evidence[titleIndex]) * strength;
@@ -59,6 +63,12 @@ function collectEvidence(catalog: Catalog, topic: Topic): Uint8Array {
       );
     });
   }
+  for (const label of COLLECTIONS.get(topic.name)?.keys() ?? []) {
+    const titleIndex = titleIndexByLabel.get(label);
+    if (titleIndex !== undefined) {
+      addEvidence(titleIndex, COLLECTION_STRENGTH);
+    }
+  }
   return evidence;
 }
 
@@ -69,7 +79,9 @@ function createTopicScorer(catalog: Catalog, topic: Topic): TitleScorer {
   const genreMask = createMask(GENRES, topic.genres);
   const moodIndex = topic.mood ? MOODS.indexOf(topic.mood) : -1;
   const hasTrait = genreMask !== 0 || moodIndex >= 0;
+  const {labelFlags} = getChatIndex(catalog);
   const {category, country} = topic;
+  const isLabelDefined = LABEL_DEFINED_GENRES.has(topic.name);
   const moodShare = topic.tags.length > 0 ? 0.5 : 1;
 
   return titleIndex => {
@@ -78,8 +90,10 @@ function createTopicScorer(catalog: Catalog, topic: Topic): TitleScorer {
     const sharedGenres = genreMasks[titleIndex] & genreMask;
     if (category === 'genre') {
       const hasGenres =
-        sharedGenres === genreMask &&
-        (!country || catalog.titles[titleIndex].countries.includes(country));
+        isLabelDefined && labelFlags[titleIndex]
+          ? shown >= TOPIC_THRESHOLD
+          : sharedGenres === genreMask &&
+            (!country || catalog.titles[titleIndex].countries.includes(country));
       if (!hasGenres) {
         return 0.3 * Math.max(shown, mood);
       }

@@ -11,7 +11,7 @@ import {createTopicMatcher, TOPIC_THRESHOLD} from '../selection/topicMatcher.js'
 
 /** What is true of every card. */
 export interface CardDescription {
-  /** A plural noun phrase such as "tense Korean thrillers under 100 minutes", or null if it would only say "picks". */
+  /** A plural noun phrase such as "tense Korean thrillers under 100 minutes", or null if it would only say "titles". */
   nounPhrase: string | null;
   theme: string | null;
 }
@@ -56,7 +56,8 @@ function describeGenres(genres: Topic[], kindNoun: string): string {
   const forms = genres.map(({name}) => GENRE_FORMS[name] ?? [name]);
   const pluralForm = kindNoun === 'series' ? undefined : forms.findLast(form => form.length > 1);
   const modifiers = forms.filter(form => form !== pluralForm).map(([modifier]) => modifier);
-  return [...modifiers, pluralForm?.[1] ?? kindNoun].join(' ');
+  const noun = kindNoun === 'titles' && modifiers.length > 0 ? 'movies and series' : kindNoun;
+  return [...modifiers, pluralForm?.[1] ?? noun].join(' ');
 }
 
 function describeYears({min, max}: RangeConstraint): string {
@@ -120,10 +121,15 @@ export function describeCards(
   titleIndexes: number[],
 ): CardDescription {
   const kinds = new Set(titleIndexes.map(titleIndex => catalog.titles[titleIndex].kind));
-  const kindNoun = kinds.size > 1 ? 'picks' : kinds.has('series') ? 'series' : 'movies';
+  const kindNoun = kinds.size > 1 ? 'titles' : kinds.has('series') ? 'series' : 'movies';
   const topics = listSharedTopics(catalog, constraints, titleIndexes);
+  const genres = topics.filter(({category}) => category === 'genre');
+  // "Funny" adds nothing to "comedies".
   const adjectives = topics
-    .filter(({category}) => category === 'mood' || category === 'tone')
+    .filter(
+      ({category, mood}) =>
+        category === 'tone' || (category === 'mood' && !genres.some(genre => genre.mood === mood)),
+    )
     .slice(0, MAX_ADJECTIVE_COUNT);
   const regions = filterConstraints(constraints, 'region').filter(
     ({isRequired, isNegated, region}) =>
@@ -135,10 +141,7 @@ export function describeCards(
   const nounPhrase = [
     adjectives.map(({name}) => name).join(', '),
     ...regions.map(({region}) => region.label),
-    describeGenres(
-      topics.filter(({category}) => category === 'genre'),
-      kindNoun,
-    ),
+    describeGenres(genres, kindNoun),
     ...qualifiers.slice(-MAX_QUALIFIER_COUNT),
   ]
     .filter(part => part !== '')

@@ -12,6 +12,17 @@ export interface OpeningFacts extends CardDescription {
   hasConstraints: boolean;
 }
 
+/** Themes that name a form or a setting. A title cannot be "about" one of these. */
+const FORM_THEMES = new Set(
+  `mystery, noir, true crime, whodunits, stoner comedy, period drama, true stories, biopics, one location,
+  intertwined stories, unreliable narrators, swordplay, shootouts, chases, snow, Marvel, comic books,
+  cyberpunk, cult classics, folk horror, slashers, body horror, found footage, gothic tales, high fantasy,
+  fairy tales, Studio Ghibli, Pixar, Disney films, stop motion, adult animation, LGBTQ stories,
+  enemies to lovers, social commentary, women in the lead, satire, parodies, mockumentaries, sitcoms,
+  stand-up, sketch comedy, musicals, book adaptations, Stephen King, big casts, sequels, remakes,
+  New York, Los Angeles, London, Paris, Japan, India, Italy`.split(/,\s+/),
+);
+
 function listRequestOpenings({
   count,
   nounPhrase,
@@ -19,28 +30,29 @@ function listRequestOpenings({
   examples,
   hasConstraints,
 }: OpeningFacts): string[] {
-  const cards = `${count} ${nounPhrase ?? 'picks'}`;
+  const cards = nounPhrase ? `${count} ${nounPhrase}` : count;
   if (examples) {
     return [
       `If you liked ${examples}, try these ${cards}.`,
-      `For a fan of ${examples}, I’d suggest these ${cards}.`,
-      `${capitalize(cards)} in the spirit of ${examples}.`,
-      `Going by ${examples}, I’d line up these ${cards}.`,
+      `Here are ${cards} in the spirit of ${examples}.`,
+      `These ${cards} should go down well after ${examples}.`,
+    ];
+  }
+  if (theme && FORM_THEMES.has(theme)) {
+    return [
+      `In the mood for ${theme}? Try these ${cards}.`,
+      `If you’re after ${theme}, these ${cards} should do it.`,
     ];
   }
   if (theme) {
-    return [
-      `For ${theme}, I’d go with these ${cards}.`,
-      `When it comes to ${theme}, these ${cards} deliver.`,
-      ...(nounPhrase ? [] : [`${capitalize(theme)}, ${count} ways.`]),
-    ];
+    const stories = `${count} ${nounPhrase ?? 'stories'} about ${theme}`;
+    return [`Here are ${stories}.`, `I’ve got ${stories} for you.`, `Try these ${stories}.`];
   }
   if (nounPhrase && nounPhrase !== 'movies') {
     return [
       `Here are ${cards}.`,
       `${capitalize(cards)}, coming right up.`,
       `I’ve got ${cards} for you.`,
-      `You could do a lot worse than these ${cards}.`,
     ];
   }
   return hasConstraints
@@ -55,7 +67,7 @@ function listRequestOpenings({
 /** The sentences that can introduce the cards. */
 export function listOpenings(facts: OpeningFacts): string[] {
   const {intent, count, nounPhrase, hasPreviousPicks} = facts;
-  const noun = nounPhrase ?? 'picks';
+  const noun = nounPhrase ?? 'titles';
   if (intent === 'more') {
     return hasPreviousPicks
       ? [
