@@ -24,9 +24,11 @@ whodunits | Mystery | whodunit; detective, murder, twist | whodunit, murder myst
 murder | Crime | murder; whodunit, serial killer | murder, homicide | murderer, killer
 serial killers | dark | serial killer; detective, psychological | serial killer | serial murderer, profiler
 psychopaths | dark | ; antihero, psychological, serial killer, character study, obsession, disturbing | psychopath, sociopath | psycho, psychotic, psychopathic, sociopathic, manipulative, manipulation, manipulator, narcissist, deranged, unhinged
-great villains | dark | ; serial killer, psychological, tense, antihero | | villain, bad guy, antagonist, evil, great villain, best villain, memorable villain
+great villains | dark | ; serial killer, psychological, tense, antihero | | villain, bad guy, antagonist, great villain, best villain, memorable villain
+sympathetic villains | | ; antihero, vigilante | | bad guy has a point, villain has a point, villain is right, villain was right, bad guy is right, root for the villain, root for the bad guy, relatable villain
+falls from grace | dark | ; antihero, corruption, character study | | becomes the villain, become the villain, becomes the bad guy, becomes evil, turns evil, gets corrupted, corruption arc, fall from grace, downfall, hero to villain, villain origin
 villains who win | dark | ; bleak, twist | | villain wins, bad guy wins, antagonist wins, evil wins, killer wins, hero loses, good guy loses, protagonist loses, gets away with it, get away with it
-antiheroes | dark | antihero; character study | anti hero | morally grey, morally gray, morally ambiguous, unlikeable, unlikable, terrible person, bad person, asshole, flawed, villain protagonist, is the villain, is the bad guy
+antiheroes | dark | antihero; character study | anti hero | morally grey, morally gray, morally ambiguous, unlikeable, unlikable, terrible person, bad person, asshole, flawed, villain protagonist, is the villain, is the bad guy, nobody is a good guy, no good guys, everyone is bad, everyone is terrible
 kidnappings | thrilling | kidnapping; hostages | kidnapping, abduction, hostage, ransom, missing person, disappearance | kidnapped, abducted, goes missing, missing child, captive, captivity, disappears
 conspiracies | thrilling | conspiracy; corruption, politics, spy | conspiracy, cover up, paranoia | paranoid, whistleblower, trust no one, cant trust, scandal
 corruption | | corruption; politics, conspiracy | corruption | corrupt, injustice
@@ -55,11 +57,12 @@ money and business | | business, money; workplace | wall street, entrepreneur, f
 gambling | | gambling; las vegas | gambling, poker, casino, gambler | vegas, blackjack
 royalty | | royalty; period drama | monarchy, royal family | royal, king, queen
 period drama | | period drama; royalty, based on a book | 19th century, 18th century | period piece, period film, period movie, costume drama, regency, austen, jane austen, 1800s, period romance
-the Middle Ages / Nothing medieval | | medieval; swords, vikings | medieval, knight, viking, middle ages | castle, crusades, dark ages
+the Middle Ages / Nothing medieval | | medieval; swords, vikings | medieval, knight, middle ages | castle, crusades, dark ages
+Vikings | | vikings; medieval, swords, mythology | viking | norse, norse mythology
 the ancient world / No ancient world | | ancient world; epic, swords, mythology | ancient rome, roman empire, ancient greece, ancient egypt | ancient, roman, sword and sandal
 true stories | | true story; biopic | true story, based on true story | true event, real event, real story, real life, really happened, actually happened, based on real, based on true, stranger than fiction
 biopics | | biopic; true story | biography | biographical, real person, real people, life story
-survival | thrilling | survival; wilderness, disaster | survival, stranded, shipwreck, castaway | survive, surviving, against nature, man vs nature, against the elements, plane crash
+survival | thrilling | survival; wilderness, disaster | survival, stranded, shipwreck, castaway | survive, surviving, against nature, man vs nature, against the elements, plane crash, nature is the antagonist, nature is the villain, nature is the enemy, man versus nature
 the wilderness / No wilderness | | wilderness; nature, survival | wilderness, jungle, hiking, mountain | woods, forest, outdoors, camping, mountaineering, climbing, off the grid, the wild
 the sea / Nothing at sea | | sea; island | ocean, underwater, sailing, submarine | sea, ship, boat, naval, deep sea, nautical
 sharks | | sharks; sea | shark |
@@ -75,11 +78,16 @@ one location | | claustrophobic; dialogue-driven, psychological | single locatio
 sparse dialogue / Plenty of dialogue | | ; atmospheric, slow burn, silent film | | minimal dialogue, little dialogue, no dialogue, little to no dialogue, little or no dialogue, without dialogue, no talking, silent protagonist, quiet protagonist, barely speaks, few words, visual storytelling
 one night | | ; fast-paced, dialogue-driven, ensemble | one night, one day | single night, single day, crazy night, wild night, 24 hours, real time, course of a day, course of a night, one night together, over a night, one evening, one crazy day
 intertwined stories | | nonlinear, anthology; ensemble | multiple storylines, anthology, interlinked stories | storylines, intertwine, intertwined, intertwining, interconnected, interwoven, intersecting, multiple stories, different stories, separate stories, several stories, vignette, come together, comes together
+genre shifts | | ; twist, absurd | | genre shift, genre switch, genre change, changes genre, change genre, switches genre, switch genre, one genre, genre bending, goes off the rails, left turn
+long takes | | ; visually stunning, arthouse | | continuous shot, one shot, single shot, one take, single take, tracking shot
+practical effects | | ; body horror, monsters, cult classic | | no cgi, without cgi, animatronics
 unreliable narrators | mind-bending | unreliable narrator; twist, psychological | unreliable narrator | split personality, multiple personality, all in his head, all in their head, turns out to be the villain, turns out to be the bad guy, turns out to be the killer, bad guy all along, villain all along, killer all along, dead all along
 the city at night / No city nights | | ; noir, stylish, atmospheric, loneliness, gritty | nightlife | city at night, at night, nighttime, nocturnal, big city, urban, late night, city lights, neon city, rainy night, night driving, night drive, neon lit, neon soaked
 people pushed too far | dark | ; vigilante, revenge, antihero, character study, midlife crisis | | pushed too far, pushed over the edge, pushed to the edge, pushed to the limit, nothing to lose, nothing left to lose, had enough, breaking point, fed up, rampage, loses everything, lost everything, goes berserk, berserk
-plans gone wrong | Crime | ; dark comedy, heist, noir, con artists, tense, kidnapping | | goes wrong, go wrong, gone wrong, out of control, out of hand, over his head, over their heads, from bad to worse, wrong place, escalate, escalates
+plans gone wrong | Crime | ; dark comedy, heist, noir, con artists, tense, kidnapping | | goes wrong, go wrong, gone wrong, out of control, out of hand, over his head, over their heads, from bad to worse, wrong place, escalate, escalates, in too deep
 smooth talkers | | ; con artists, witty, antihero, business, dialogue-driven | | smooth talker, smooth talking, fast talker, silver tongued, charismatic, charisma, suave, talks his way, cocky, arrogant, cunning
+consummate professionals | | ; procedural, workplace, heist | | competence porn, competent, competence, good at their job, good at his job, smart decisions, professionalism
+last stands | Action | ; military, underdog, samurai, survival | siege | outnumbered, holds off, hold off, overwhelming odds
 battles of wits | thrilling | ; twist, psychological, con artists, detective, genius | | battle of wits, outwit, outwits, interrogation, strategy, strategic, tactical, cat and mouse
 `,
 );

@@ -11,7 +11,9 @@ parties | funny | party; raunchy, teen, college, stoner | | partying, house part
 childhood | | childhood; coming of age, nostalgic | childhood | group of kids, kids on bikes, eyes of a child, being a kid, child protagonist
 friendship | | friendship; found family | friendship | bromance, best friend, group of friends, camaraderie, brotherhood, male bonding
 unlikely friendships | cozy | odd couple; friendship, mentor, found family, aging | | unlikely friends, unlikely bond, unexpected friendship, unlikely duo, odd couple, grumpy old man
-found family | cozy | found family; friendship | misfit | chosen family, ragtag, outcast
+found family | cozy | found family; friendship | | chosen family, ragtag
+outsiders | quirky | ; loneliness, bullying, coming of age, identity | outcast, misfit | fit in, didnt fit in, dont fit in, doesnt fit in, weirdo, nerd, geek, loser
+hanging out | | ; slice of life, friendship, dialogue-driven, stoner | | hangout, hangout movie, just vibes
 family ties | | family; dysfunctional family, siblings | family relationships | about family, about a family, family drama, family dynamic
 dysfunctional families | | dysfunctional family; family | dysfunctional family | dysfunctional, broken family, broken home
 fathers | emotional | fatherhood; family | father son relationship, father daughter relationship, fatherhood | father, father and son, father son, father and daughter, father daughter, single dad, parenting, parenthood, father figure
@@ -32,7 +34,7 @@ enemies to lovers | romantic | enemies to lovers, fake relationship; romcom | | 
 affairs | | infidelity; erotic, love triangle | infidelity, adultery, affair | cheating, cheats, unfaithful
 LGBTQ stories | | lgbtq | gay, lesbian, lgbt, transgender, homosexuality | lgbtq, queer, trans, sapphic, bisexual, coming out story
 grief | emotional | grief; tearjerker, melancholy | grief, mourning, loss of loved one | grieving, loss, losing someone, passed away, death, bereavement, coping
-doomed heroes | emotional | ; tearjerker, bleak, redemption | | main character dies, protagonist dies, hero dies, dies at the end, dies in the end, self sacrifice, sacrifices himself, last stand
+doomed heroes | emotional | ; tearjerker, bleak, redemption | | main character dies, protagonist dies, hero dies, dies at the end, dies in the end, self sacrifice, sacrifices himself
 illness | emotional | illness; tearjerker, disability | cancer, terminal illness, dementia, alzheimer | terminally ill, dying, disease
 mental health | | mental illness; psychological | mental illness, schizophrenia, psychiatrist, mental institution, bipolar | mentally ill, mental disorder, asylum, psych ward, therapy, therapist, ptsd, trauma, ocd
 depression | emotional | mental illness, melancholy; loneliness, grief, character study | depression, suicide | depressed, suicidal, emptiness, numb, apathy
@@ -74,7 +76,8 @@ great soundtracks | | ; music, stylish, nostalgic | | soundtrack, great music, g
 dance | | dance | dancer, ballet | dancing
 art | | art; writers | painter, artist, painting | creativity, creative process
 writers | | writers | writer, novelist, screenwriter, poet | author, writers block
-filmmaking | | hollywood, filmmaking | filmmaking, movie star, film director | movies about movies, making movies, film industry, show business, showbiz, fame, celebrity
+filmmaking | | hollywood, filmmaking | filmmaking, movie star, film director | movies about movies, making movies, film industry, show business, showbiz
+fame | | ; hollywood, music, biopic | fame, celebrity | stardom, getting famous
 food | | food | chef, cooking, restaurant, baking | cook, culinary, foodie, hungry, kitchen
 fashion | | fashion | fashion | modeling
 the workplace / No workplace | | workplace; business | workplace, office, coworker | cubicle, 9 to 5
@@ -86,6 +89,7 @@ nature | | nature; wilderness, animals | environment | climate change, environme
 road trips | | road trip; travel | road trip, road movie | on the road, cross country, hitchhiking
 travel | adventurous | travel; road trip | backpacking | traveling, travelling, wanderlust, abroad, see the world, vacation, exotic
 summer | cozy | ; coming of age, nostalgic, first love, teen | summer, summer camp | summertime, summery
+autumn | cozy | ; nostalgic, small town, college, halloween | autumn | autumnal, fall vibes, fall movie, fall weather
 small towns | | small town | small town, rural | countryside, village, americana, southern gothic, deep south, backwoods, midwest
 suburbia | | suburbia | suburb | suburban
 New York | | new york | new york, manhattan, brooklyn | nyc

@@ -31,5 +31,7 @@ export const REQUEST_WORDS = new Set(
   top rent none sense different stand sucked hard tired happen part spend assume somewhere
   set sets person persons year years month months week weeks end ends turns turn nobody limits least
   question strong normal changes across finish capture captures becoming inducing wish poster lockdown
-  tried asleep fell role roles understood understand events second read middle hold`.split(/\s+/),
+  tried asleep fell role roles understood understand events second read middle hold hate rest reason
+  requesting original finished blown driven flew non exact opposite point becomes screen usual later
+  experience total convince hits view`.split(/\s+/),
 );

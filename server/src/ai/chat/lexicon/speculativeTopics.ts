@@ -4,7 +4,8 @@ import {parseTopicTable} from './topic.js';
 export const SPECULATIVE_TOPICS = parseTopicTable(
   'theme',
   `
-superheroes | | superhero; comic book, marvel, dc | superhero | superpower, super power, cape, caped
+superheroes | | superhero; comic book, marvel, dc | superhero | cape, caped
+superpowers | | psychic; superhero, supernatural | superpower, telekinesis | super power, special powers, special abilities, supernatural powers, supernatural abilities
 Marvel | | marvel | marvel comic | mcu
 comic books | | comic book | based on comic, graphic novel | comic
 space | Science Fiction | space; aliens | astronaut, spaceship, spacecraft, outer space, space travel | space exploration, space opera, space station, other planets, planet, galaxy, cosmos, mars, nasa, the universe
@@ -44,7 +45,7 @@ cults | dark | cult; folk horror | sect, commune, cult leader | secret society, 
 cult classics | quirky | cult classic | cult film | cult movie, cult following, midnight movie
 folk horror | scary | folk horror; cult, witches | pagan | folklore
 slashers | Horror | slasher; serial killer | slasher | final girl, masked killer
-body horror | Horror | body horror; gory | mutation | practical effects
+body horror | Horror | body horror; gory | mutation |
 found footage | Horror | found footage; mockumentary | found footage | handheld
 home invasion | thrilling | home invasion; claustrophobic, slasher, tense | home invasion, intruder | break in, breaks into, stalker, stalked, stalking
 deadly games | thrilling | death game; competition, claustrophobic, survival, dystopia | deadly game | death game, survival game, fight to the death, escape room, last man standing, kill each other, sick game, twisted game
@@ -52,7 +53,7 @@ gothic tales / Nothing gothic | | gothic; haunted house, vampires | gothic | vic
 magic | Fantasy | magic; high fantasy, witches | wizard, sorcerer, magic | sorcery, spell
 high fantasy | Fantasy | high fantasy; quest, swords, dragons, magic | elves | epic fantasy, sword and sorcery, fantasy world, world building, dungeons and dragons, dnd
 fairy tales | Fantasy | fairy tale; whimsical, magic | fairy tale | fable, princess, dark fantasy
-mythology | | mythology; ancient world | mythology | myth, greek gods, norse
+mythology | | mythology; ancient world | mythology | myth, greek gods
 dragons | Fantasy | dragons | dragon |
 the afterlife / No afterlife | | afterlife; ghosts, philosophical | afterlife, heaven, reincarnation, purgatory | life after death, immortality, immortal
 Studio Ghibli | | studio ghibli; anime | | ghibli

@@ -33,7 +33,10 @@ const NEGATED_LIST =
 const UNKNOWN_NAME =
   /(?!I['’]|(?:Any|Best|Good|No|Not|Some|Need|Want|Like|Loved?|Liked|Seen|Just|Think|Movies?|Films?|Preferably|Also|Something|More|Nothing)\b)\p{Lu}[\p{Ll}'’]+(?: (?:(?:of|the|in|on|for|a) )*(?!I['’])\p{Lu}[\p{Ll}'’]+)+|(?<= )\p{Lu}\p{Ll}+['’]s(?= (?:movies|films|\d))/gu;
 /** A name that continues a list of titles is one, even if it reads as a topic: "Heat and Good Time". */
-const TITLE_LIST_END = new RegExp(`${TITLE_MARKER} +(?:,|and|or|&) $`);
+const LISTED_NAME = new RegExp(
+  `(?<=${TITLE_MARKER} +(?:,|and|or|&) )(?!I\\b|No|Please|Preferably)\\p{Lu}\\p{Ll}+(?: (?:(?:of|the|in|or|a) )*\\p{Lu}\\p{Ll}+)+`,
+  'gu',
+);
 const MAX_PROSE_CAPITAL_SHARE = 0.6;
 const MAX_DESCRIPTOR_RARITY = 3;
 
@@ -41,7 +44,7 @@ const RELATIVES =
   '(?:wife|husband|girlfriend|boyfriend|gf|bf|partner|mom|mum|mother|dad|father|brother|sister|friend|roommate|son|daughter|family|parents|dog|cat)s?';
 const ASIDE = new RegExp(
   [
-    `\\b(?:my|our) ${RELATIVES} (?:is|was|are|were|works?|has|had|just|moved|got)\\b(?! (?:looking|into|a fan|a big|a huge|obsessed|\\d))`,
+    `\\b(?:my|our) ${RELATIVES} (?:is|was|are|were|works?|has|had|just|moved|came|got)\\b(?! (?:looking|into|a fan|a big|a huge|obsessed|\\d))`,
     '\\b(?:i am|im|i was|we are|i work as|as) an? (?!(?:\\w+ )?(?:fan|sucker|lover))',
     '\\b(?:i am|im) \\d\\d\\b',
     '^(?:(?:but|so|and) )?(?:(?:i|we|ive|weve) )?(?:(?:have|had|just|recently|first|already|finally) )*(?:saw|seen|watched|rewatched|caught|found(?! footage| family)|finished|binged)\\b',
@@ -49,7 +52,7 @@ const ASIDE = new RegExp(
   ].join('|'),
 );
 const CONCESSION =
-  /\b(?:(?:is|are) (?:also |totally |all )?(?:fine|ok|okay|optional)|(?:dont|do not|wouldnt) (?:really )?(?:mind|care(?! for))|open to|(?:fine|ok|okay) with|(?:doesnt|dont|does not|do not) (?:really |necessarily )?(?:matter|have to|need)|not necessarily|not required|anything goes|can be|or not$)\b/;
+  /\b(?:(?:is|are) (?:also |totally |all )?(?:fine|ok|okay|optional)|(?:dont|do not|wouldnt) (?:really )?(?:mind|care(?! for))|open to|(?:fine|ok|okay) with|(?:doesnt|dont|does not|do not) (?:really |necessarily )?(?:matter|have to|need)|not necessarily|not required|anything goes|normally watch|can be|or not$)\b/;
 
 function maskReferences(text: string, {examples, people}: References): string {
   const markers = [
@@ -78,6 +81,9 @@ function expandSymbols(text: string): string {
   return text
     .replace(/\bk[ -]?dramas?\b/gi, 'korean series')
     .replace(/\bdocu-?series\b/gi, 'documentary series')
+    .replace(/\b(your|their) (?:early |mid |late )?20'?s\b/gi, '$1 twenties')
+    .replace(/\bi (?:get )?scared? easily\b/gi, 'not scary')
+    .replace(/(?<=[\p{L}\d] *)\((?:19|20)\d\d\)/gu, ' ')
     .replace(/\bshort episodes\b/gi, 'series up to 35 minutes')
     .replace(/\b(?:e\.g|i\.e)\.?/gi, 'like')
     .replace(/\b\d\d? ?(?:\/|out of) ?10'?s\b|\b10 ?(?:\/|out of) ?10\b/gi, 'masterpiece')
@@ -108,12 +114,10 @@ function isKnownPhrase(name: string): boolean {
 function maskUnknownNames(sentence: string, isHeadline: boolean): string {
   const words = sentence.match(/\p{L}+/gu) ?? [];
   const capitalCount = words.filter(word => /^\p{Lu}/u.test(word)).length;
-  const isTitleCase = isHeadline && capitalCount > MAX_PROSE_CAPITAL_SHARE * words.length;
-  return sentence.replace(UNKNOWN_NAME, (name, offset: number) =>
-    TITLE_LIST_END.test(sentence.slice(0, offset)) || (!isTitleCase && !isKnownPhrase(name))
-      ? TITLE_MARKER
-      : name,
-  );
+  const masked = sentence.replace(LISTED_NAME, TITLE_MARKER);
+  return isHeadline && capitalCount > MAX_PROSE_CAPITAL_SHARE * words.length
+    ? masked
+    : masked.replace(UNKNOWN_NAME, name => (isKnownPhrase(name) ? name : TITLE_MARKER));
 }
 
 function getClauseRole(text: string): ClauseRole {

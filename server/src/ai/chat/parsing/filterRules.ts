@@ -29,6 +29,9 @@ const MAX_AGE_BY_RATING: [ContentRating, number][] = [
   ['PG-13', 16],
 ];
 const MOVIE_WORD = /\b(?:movies?|films?|flicks?)\b/;
+/** "The Irish mob" and "an Italian summer" say nothing about the country of production. */
+const STORY_NOUN =
+  'mob|mafia|gangs?|spy(?! movie| film| thriller)|soldiers?|girl|boy|man|woman|guy|people|immigrants?|summer|countryside|dream|accents?|history';
 const HIGH_RATING = 7.5;
 
 function createAudience(maxContentRating: ContentRating): Constraint {
@@ -60,7 +63,7 @@ const AUDIENCE_RULES: FilterRule[] = [
     createExclusion(FAMILY_TOPIC),
   ),
   defineRule('r rated|rated r', ({isNegated}) => (isNegated ? createAudience('PG-13') : null)),
-  defineRule('g rated|rated g|toddlers?|preschoolers?', () => createAudience('G')),
+  defineRule('g rated|rated g|(?<!about )toddlers?|preschoolers?', () => createAudience('G')),
   defineRule(
     'pg|(?:for|with) (?:my |our |the )?(?:little |young |small )?(?:kids|children)|for (?:my|our|a) (?:kid|child)|all ages|(?:kid|child|family) (?:safe|appropriate)',
     ({isNegated}) => (isNegated ? null : createAudience('PG')),
@@ -92,7 +95,9 @@ const REGION_RULES: FilterRule[] = [
     isNegated ? createRegion(ENGLISH_SPEAKING_REGION, false) : null,
   ),
   ...REGIONS.map(region =>
-    defineRule(region.pattern, ({isNegated}) => createRegion(region, isNegated)),
+    defineRule(`(?:${region.pattern})(?! (?:${STORY_NOUN})\\b)`, ({isNegated}) =>
+      createRegion(region, isNegated),
+    ),
   ),
 ];
 

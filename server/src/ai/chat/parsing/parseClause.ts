@@ -5,7 +5,7 @@ import {REQUEST_WORDS} from '../lexicon/requestWords.js';
 import {matchTopics} from '../lexicon/topicLookup.js';
 import {PERSON_MARKER, TITLE_MARKER, type Clause} from './clauses.js';
 import {CONSUMED_MARKER, extractFilters} from './filterRules.js';
-import {isDoubtfulPhrase, isNegatedPhrase, NEGATED_MARKER} from './negation.js';
+import {isDoubtfulPhrase, isNegatedPhrase, isQualifiedPhrase, NEGATED_MARKER} from './negation.js';
 
 export interface ParsedClause {
   filters: Constraint[];
@@ -27,7 +27,12 @@ const MARKER = new RegExp(
 );
 /** "My sister" is company on the sofa, not a subject. */
 const COMPANION =
-  /\b(?:my|our) (?:\w+ )?(?:mother|father|sisters|brothers|siblings?|dog|pet|best friend|teacher|professor|school|college|therapist|doctor|office|coworkers?)\b|\b(?:im|i am|i was|i get|we are) (?:so |really |a bit |kinda |just )?(?:obsessed|thinking|talking|confused|terrified|dying|trapped|stuck in)\b/g;
+  /\b(?:my|our) (?:\w+ )?(?:mother|father|sisters|brothers|siblings?|dog|pet|best friend|teacher|professor|school|college|therapist|doctor|office|coworkers?)\b|\b(?:im|i am|i was|i get|we are) (?:so |really |a bit |kinda |just )?(?:obsessed|thinking|talking|confused|terrified|dying|trapped|stuck in)\b|\bstop thinking\b/g;
+/** Where and why the writer watches is no subject either. */
+const OCCASION = new RegExp(
+  `(?<=(?:${TITLE_MARKER}|\\bit) )on (?:a|the) (?:plane|train)\\b|\\b(?:for|in) (?:a|my|our) (?:\\w+ ){0,2}(?:class|course|project|essay)\\b`,
+  'g',
+);
 const STYLE_CUE_BEFORE =
   /\b(?:like|similar to|style of|vein of|think|love|adore|fan of|seen|watched)(?: \w+){0,2} ?$/;
 const STYLE_CUE_AFTER = /^(?:s )?(?:style|esque|ish|like|vibes?|type)\b/;
@@ -64,7 +69,7 @@ function extractSubjects(
     const textAfter = words.slice(end).join(' ');
     const isNegated = isNegatedPhrase(textBefore, textAfter);
     words.fill(isNegated ? NEGATED_MARKER : CONSUMED_MARKER, start, end);
-    if (!isNegated && isDoubtfulPhrase(textBefore)) {
+    if (isNegated ? isQualifiedPhrase(textAfter) : isDoubtfulPhrase(textBefore)) {
       continue;
     }
     const weight = getClauseWeight(clause);
@@ -115,7 +120,10 @@ export function parseClause(
     return {filters: [], topics: [], people: [], words: [], weight: 0, clause};
   }
   const {filters, remainingText} = extractFilters(clause.text, latestYear);
-  const words = remainingText.replace(COMPANION, CONSUMED_MARKER).split(' ');
+  const words = remainingText
+    .replace(OCCASION, CONSUMED_MARKER)
+    .replace(COMPANION, CONSUMED_MARKER)
+    .split(' ');
   return {
     filters: clause.role === 'request' ? filters : [],
     ...extractSubjects(words, clause, mentions),

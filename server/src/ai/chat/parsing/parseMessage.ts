@@ -143,10 +143,23 @@ function measureShape(message: string, clauses: ParsedClause[]): MessageShape {
 
 /** Whether `text` presents one of the words as its subject, as in "a thriller about a lighthouse". */
 function isSubjectStated(text: string, weightByWord: Map<string, number>): boolean {
-  const subject = /\b(?:about|involving|featuring|set (?:in|on|at)) (?:an? |the )?(\w+)/.exec(
-    text,
-  )?.[1];
+  const subject =
+    /\b(?:about|involving|featuring|set (?:in|on|at)) (?:an? |the )?(\w+)\b(?! or )/.exec(
+      text,
+    )?.[1];
   return subject !== undefined && weightByWord.has(subject);
+}
+
+/** Only a few words with nothing else, or a stated subject, are sure to describe a plot. */
+function areWordsRequired(
+  {isTerse, isLongPost}: MessageShape,
+  hasOtherConstraints: boolean,
+  isSubject: boolean,
+): boolean {
+  if (hasOtherConstraints) {
+    return isTerse && isSubject;
+  }
+  return isTerse || (!isLongPost && isSubject);
 }
 
 /** Reads one message on its own. With `isTitleList`, a bare word may be a title. */
@@ -189,10 +202,11 @@ export function parseMessage(
     constraints.push({
       type: 'words',
       weightByWord,
-      isRequired:
-        (shape.isTerse && constraints.length === 0) ||
-        ((shape.isTerse || (!isLongPost && constraints.length === 0)) &&
-          isSubjectStated(text, weightByWord)),
+      isRequired: areWordsRequired(
+        shape,
+        constraints.length > 0,
+        isSubjectStated(text, weightByWord),
+      ),
     });
   }
   return {

@@ -87,7 +87,7 @@ function createRuntime(min: number | null, max: number | null): RangeConstraint 
 export const YEAR_RULES: FilterRule[] = [
   // A setting, the writer's age or an example's year is not the release date that is asked for.
   defineRule(
-    `(?:set|takes? place|taking place|based) (?:in|during) ${PERIOD}|(?:my|his|her|their|your|our) ${DECADE}|(?<=${TITLE_MARKER} )(?:came out|was released|back) in ${YEAR}|${DECADE} (?:style|vibes?|feel|aesthetic|music|soundtrack|nostalgia)`,
+    `(?:set|takes? place|taking place|based|life|was like|living|growing up) (?:in|during) ${PERIOD}(?: (?:or|and|to) ${PERIOD})?|(?:my|his|her|their|your|our) ${DECADE}|(?<=${TITLE_MARKER} )(?:came out|was released|back) in ${YEAR}|${DECADE} (?:style|vibes?|feel|aesthetic|music|soundtrack|nostalgia)`,
     () => null,
   ),
   defineRule(
@@ -132,7 +132,7 @@ export const YEAR_RULES: FilterRule[] = [
   ),
   defineRule('(?:from|of) (?:this|last) year', ({latestYear}) => createYears(latestYear - 1, null)),
   defineRule(
-    'recent(?! (?:favou?rite|break))|latest|new releases?|brand new',
+    'recent(?! (?:favou?rite|break))|(?:made|released) recently|latest|new releases?|brand new',
     ({isNegated, latestYear}) =>
       isNegated ? null : createYears(latestYear - RECENT_YEAR_COUNT, null),
   ),

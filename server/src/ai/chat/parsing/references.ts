@@ -41,6 +41,7 @@ const LIST_SEPARATOR = /(?:,|\band|\bor) $/;
 const MIN_ORIGINAL_RATING = 7;
 const SERIES_WORD = /\b(?:shows?|series|tv|episodes?|seasons?|binge)\b/i;
 const NEGATED_ALTERNATIVE = /\b(?:[Nn]ot|[Nn]o) (?:like )?(?:\p{Lu}\S* ){1,3}n?or $/u;
+const CONTRAST_CUE = /\bpal[ae]tt?e cleanser\b|\b(?:exact|complete|polar|total) opposite\b/i;
 const EXAMPLE_CUE = /\b(?:like|to|loved?|liked|enjoyed|hated?|not|seen|saw|watched|as|than)\W+$/i;
 
 /** Titles that are more often a day, a service or a saying. */
@@ -160,9 +161,10 @@ function findUnlistedOriginal(
   );
 }
 
-/** In "not James Bond or Mission Impossible", the negation reaches past a name that is no title. */
+/** Also reads "not James Bond or Mission Impossible" and "a palate cleanser after Se7en" as dislikes. */
 function getExampleWeight(text: string, {start, sentiment}: TitleMention): number {
-  return SENTIMENT_WEIGHTS[NEGATED_ALTERNATIVE.test(text.slice(0, start)) ? 'disliked' : sentiment];
+  const isUnwanted = NEGATED_ALTERNATIVE.test(text.slice(0, start)) || CONTRAST_CUE.test(text);
+  return SENTIMENT_WEIGHTS[isUnwanted ? 'disliked' : sentiment];
 }
 
 function findExamples(catalog: Catalog, text: string, isTitleList: boolean): ExampleMention[] {
@@ -193,6 +195,12 @@ function findExamples(catalog: Catalog, text: string, isTitleList: boolean): Exa
   ].sort((left, right) => left.start - right.start);
 }
 
+/** "Helms" in "Helms Deep" starts another name. */
+function isNamePrefix(text: string, {start, end}: TextSpan): boolean {
+  const isOneWord = !text.slice(start, end).includes(' ');
+  return isOneWord && /^ (?!Movie|Film|Style|Type)\p{Lu}\p{Ll}/u.test(text.slice(end));
+}
+
 /** Finds the titles and people that `text` names. With `isTitleList`, a bare word may be a title. */
 export function findReferences(catalog: Catalog, text: string, isTitleList = false): References {
   const mentions = findExamples(catalog, text, isTitleList);
@@ -203,6 +211,7 @@ export function findReferences(catalog: Catalog, text: string, isTitleList = fal
   const people = findPersonMentions(catalog, text).filter(
     person =>
       !findTopic(text.slice(person.start, person.end)) &&
+      !isNamePrefix(text, person) &&
       !examples.some(example => isOverlapping(example, person)),
   );
   return {examples, people};

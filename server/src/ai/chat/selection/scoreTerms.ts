@@ -32,6 +32,7 @@ const REQUIRED_TOPIC_FACTOR = 1.6;
 /** The share of its weight that a topic gains if all examples have it, or loses if none does. */
 const EXAMPLE_SUPPORT_SHARE = 0.5;
 const HEAVY_MOODS = new Set<Mood | undefined>(['scary', 'dark', 'emotional']);
+const KIDS_TAG_BONUS = 0.3;
 const DIFFICULT_MOODS: Mood[] = ['scary', 'dark', 'mind-bending'];
 const LESSER_KNOWN_TOPIC = 'lesser-known';
 /** About 100,000 votes. */
@@ -83,7 +84,8 @@ function getChildAppeal(catalog: Catalog, titleIndex: number): number {
   const difficulty = Math.max(
     ...DIFFICULT_MOODS.map(mood => getMoodScore(catalog, titleIndex, mood)),
   );
-  return isForChildren(catalog, titleIndex) ? 1 - difficulty : 0;
+  const bonus = catalog.ranking.labels[titleIndex]?.tags.includes('kids') ? KIDS_TAG_BONUS : 0;
+  return isForChildren(catalog, titleIndex) ? 1 + bonus - difficulty : 0;
 }
 
 function createCriterionTerm(
