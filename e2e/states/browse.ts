@@ -1,13 +1,12 @@
 import type {Settings} from '../../src/domain/records';
-import {createSwipe, createUserData} from '../../test/support/factories';
+import {createSwipe, createUserData, createVibeSession} from '../../test/support/factories';
 import type {Device} from '../support/device';
-import type {ScreenState} from '../support/screenState';
+import {LONG_NAME, type ScreenState} from '../support/screenState';
 import {getTitleButtons} from '../support/titleLists';
 
 const LIST_PATH = /^\/titles/;
 const POSTER_PATH = /^\/posters/;
 const DAY_MS = 24 * 60 * 60 * 1000;
-const LONG_NAME = 'Dr. Strangelove or: How I Learned to Stop Worrying and Love the Bomb';
 const NO_MATCH_SETTINGS: Partial<Settings> = {services: ['starz'], maxContentRating: 'G'};
 
 async function launchWithSettings(device: Device, settings: Partial<Settings> = {}) {
@@ -35,18 +34,7 @@ async function openReturningHome(device: Device, {hasChoice = false, name = ''} 
     swipes: titles.map(({id, genres}, index) =>
       createSwipe({titleId: id, genres, createdAt: createdAt + index}),
     ),
-    vibeSessions: [
-      {
-        id: 'session-1',
-        energy: 2,
-        mood: name ? 'mind-bending' : 'cozy',
-        recentText: '',
-        kind: null,
-        maxRuntimeMinutes: null,
-        picks: [],
-        createdAt,
-      },
-    ],
+    vibeSessions: [createVibeSession({mood: name ? 'mind-bending' : 'cozy', createdAt})],
     lastChoice: hasChoice ? {titleId: titles[3].id, day: '2020-01-01'} : null,
   });
   await device.launchApp({data, cachedTitles: titles});
@@ -205,6 +193,8 @@ export const resultsStates: ScreenState[] = [
     name: 'results-saved',
     async open(device) {
       await openResults(device, 'Mind-bending');
+      // A click on a moving button is retried after a scroll.
+      await device.waitUntilSettled();
       await device.pressButton('Add to tonight');
     },
   },

@@ -1,5 +1,5 @@
 import type {Settings} from '../../src/domain/records';
-import {createUserData} from '../../test/support/factories';
+import {createUserData, createVibeSession} from '../../test/support/factories';
 import {
   dragTopCard,
   pressButtons,
@@ -8,10 +8,9 @@ import {
   submitVibeCheck,
 } from '../support/deckFlows';
 import type {Device} from '../support/device';
-import type {ScreenState} from '../support/screenState';
+import {LONG_NAME, type ScreenState} from '../support/screenState';
 
 const PICKS_PATH = /^\/ai\/picks/;
-const LONG_NAME = 'Dr. Strangelove or: How I Learned to Stop Worrying and Love the Bomb, Restored';
 const LONG_REASON =
   'A wonderfully overwrought war-room farce where everybody means well and absolutely nobody is up to the job.';
 
@@ -36,17 +35,7 @@ async function editPicks({page}: Device, edit: (reply) => object) {
 
 /** Repeats the last vibe from Home, where the deck makes its own request, after `prepare`. */
 async function openRepeatedDeck(device: Device, prepare: () => Promise<void>) {
-  const session = {
-    id: 'last',
-    mood: 'cozy',
-    energy: 2,
-    recentText: '',
-    kind: null,
-    maxRuntimeMinutes: null,
-    picks: [],
-    createdAt: Date.now(),
-  } as const;
-  await device.launchApp({data: createUserData({vibeSessions: [{...session, picks: []}]})});
+  await device.launchApp({data: createUserData({vibeSessions: [createVibeSession()]})});
   await prepare();
   await device.pressButton(/^Repeat last vibe/);
 }

@@ -3,7 +3,7 @@ import type {Title} from '../../src/domain/title';
 import {createUserData} from '../../test/support/factories';
 import {openDetail} from '../support/detailFlows';
 import type {Device} from '../support/device';
-import type {ScreenState} from '../support/screenState';
+import {LONG_NAME, type ScreenState} from '../support/screenState';
 
 /** Includes the lists: Home loads behind the detail, and would put the title in the cache. */
 const TITLE_PATH = /^\/titles/;
@@ -100,7 +100,7 @@ export const titleDetailStates: ScreenState[] = [
     name: 'detail-long-text',
     open: device =>
       openCachedDetail(device, {
-        name: 'Dr. Strangelove or: How I Learned to Stop Worrying and Love the Bomb',
+        name: LONG_NAME,
         genres: ['Science Fiction', 'Adventure', 'Documentary', 'Comedy', 'War'],
         services: ['netflix', 'prime', 'paramount', 'crunchyroll'],
         watchLinks: [{service: 'netflix', url: 'https://example.com/watch'}],

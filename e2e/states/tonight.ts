@@ -1,9 +1,7 @@
 import type {Title} from '../../src/domain/title';
 import {createQueuedData} from '../../test/support/queuedData';
 import type {Device} from '../support/device';
-import type {ScreenState} from '../support/screenState';
-
-const LONG_NAME = 'Dr. Strangelove or: How I Learned to Stop Worrying and Love the Bomb, Restored';
+import {LONG_NAME, type ScreenState} from '../support/screenState';
 
 async function openQueue(device: Device, overrides: Partial<Title> = {}) {
   const evening = new Date();

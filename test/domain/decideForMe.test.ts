@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import {decideForMe} from '../../src/domain/decideForMe';
-import {createTitle, createUserData} from '../support/factories';
+import {createTitle, createUserData, createVibeSession} from '../support/factories';
 
 const EVENING = new Date(2027, 0, 8, 19);
 const comedy = createTitle({id: 'comedy', genres: ['Comedy'], runtimeMinutes: 90});
@@ -9,15 +9,8 @@ const epic = createTitle({id: 'epic', genres: ['War'], runtimeMinutes: 180});
 
 function createData({fits = {}, genreWeights = {}, rankedAt = EVENING}) {
   const picks = Object.entries<number>(fits).map(([titleId, fit]) => ({titleId, fit, reason: ''}));
-  const vibe = {
-    mood: 'cozy',
-    energy: 3,
-    recentText: '',
-    kind: null,
-    maxRuntimeMinutes: null,
-  } as const;
   const data = createUserData({
-    vibeSessions: [{...vibe, id: 'session', picks, createdAt: rankedAt.getTime()}],
+    vibeSessions: [createVibeSession({picks, createdAt: rankedAt.getTime()})],
   });
   return {...data, tasteProfile: {...data.tasteProfile, genreWeights}};
 }

@@ -1,4 +1,5 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
+import {Dimensions, StyleSheet} from 'react-native';
 
 import {advanceTime, pressControl, renderApp, STUB_TITLES} from '../support/renderApp';
 import {
@@ -59,4 +60,15 @@ test('a failed page keeps the titles and can be retried', async () => {
   await advanceTime(100);
 
   expect(getListedNames(TRENDING)).toHaveLength(12);
+});
+
+test('an open grid changes to two columns when the text becomes large', async () => {
+  const initialWindow = Dimensions.get('window');
+  await openGrid('Comedy');
+
+  await act(async () => Dimensions.set({window: {...initialWindow, width: 390, fontScale: 2}}));
+  const tileStyle = screen.getByRole('button', {name: /^Chef/}).props.style;
+  await act(async () => Dimensions.set({window: initialWindow}));
+
+  expect(StyleSheet.flatten(tileStyle).width).toBe((390 - 2 * 16 - 8) / 2);
 });

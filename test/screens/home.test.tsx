@@ -1,6 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import {createSwipe, createTitle, createUserData} from '../support/factories';
+import {createSwipe, createTitle, createUserData, createVibeSession} from '../support/factories';
 import {advanceTime, pressControl, renderApp, STUB_TITLES} from '../support/renderApp';
 import {createServerError, getListedNames} from '../support/titleLists';
 
@@ -16,20 +16,6 @@ async function renderHome(options) {
 
 function createPastSwipe(title, dayCount) {
   return createSwipe({titleId: title.id, createdAt: Date.now() - dayCount * DAY_MS});
-}
-
-function createSession(overrides) {
-  return {
-    id: 'session',
-    energy: 3,
-    mood: 'cozy',
-    recentText: '',
-    kind: null,
-    maxRuntimeMinutes: null,
-    picks: [],
-    createdAt: 0,
-    ...overrides,
-  };
 }
 
 function createTasteData(genreWeights, settings = {}) {
@@ -49,8 +35,8 @@ describe('repeating the last vibe', () => {
 
   test('requests picks for the newest vibe, without its recent titles', async () => {
     const vibeSessions = [
-      createSession({}),
-      createSession({mood: 'dark', energy: 5, kind: 'movie', recentText: 'Dune'}),
+      createVibeSession(),
+      createVibeSession({mood: 'dark', energy: 5, kind: 'movie', recentText: 'Dune'}),
     ];
     const {backend} = await renderHome({data: createUserData({vibeSessions})});
 

@@ -116,6 +116,15 @@ describe('Watched and hidden', () => {
     expect(await readStoredData()).toMatchObject({watched: [], ratings: []});
   });
 
+  test('the removal of the rating is reported', async () => {
+    await renderSettings({data: createRatedData()});
+
+    await pressControl('Watched and hidden, 1');
+    await pressControl('Restore Paddington 2');
+
+    expect(screen.getByText('Restored Paddington 2 and removed your rating')).toBeOnTheScreen();
+  });
+
   test('undo brings back the mark, the rating and the weights', async () => {
     const data = createRatedData();
     const {readStoredData} = await renderSettings({data});

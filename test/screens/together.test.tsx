@@ -1,4 +1,5 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
+import {BackHandler, Platform} from 'react-native';
 
 import {getTopCardName, pressButtons} from '../support/deckFlows';
 import {createUserData} from '../support/factories';
@@ -35,6 +36,20 @@ test("Back on the guest's step returns to the owner's mood", async () => {
   await enterMoods();
 
   await pressControl('Back');
+
+  expect(screen.getByRole('radio', {name: 'Cozy'})).toBeChecked();
+});
+
+test("Android's back button on the guest's step returns to the owner's mood", async () => {
+  await renderApp();
+  await pressControl('Pick together');
+  await pressControl('Cozy', 'radio');
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await pressControl('Next');
+
+  await act(async () => addListener.mock.lastCall[1]());
+  platform.restore();
 
   expect(screen.getByRole('radio', {name: 'Cozy'})).toBeChecked();
 });

@@ -1,9 +1,10 @@
 import {
-  createEmptyUserData,
   type ChatMessage,
+  createEmptyUserData,
   type Settings,
   type Swipe,
   type UserData,
+  type VibeSession,
 } from '../../src/domain/records';
 import type {Title} from '../../src/domain/title';
 
@@ -42,6 +43,20 @@ export function createSwipe(overrides: Partial<Swipe> = {}): Swipe {
     mood: 'cozy',
     genres: ['Family', 'Comedy'],
     decisionMs: 2000,
+    createdAt: Date.now(),
+    ...overrides,
+  };
+}
+
+export function createVibeSession(overrides: Partial<VibeSession> = {}): VibeSession {
+  return {
+    id: 'session-1',
+    energy: 3,
+    mood: 'cozy',
+    recentText: '',
+    kind: null,
+    maxRuntimeMinutes: null,
+    picks: [],
     createdAt: Date.now(),
     ...overrides,
   };

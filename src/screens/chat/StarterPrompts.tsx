@@ -30,6 +30,7 @@ interface StarterPromptsProps {
 
 export function StarterPrompts({bottomClearance, onSelect}: StarterPromptsProps): ReactElement {
   const {height, fontScale} = useWindowDimensions();
+  const hasIllustration = height / fontScale >= MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION;
   return (
     <ScrollView
       keyboardDismissMode="on-drag"
@@ -37,10 +38,8 @@ export function StarterPrompts({bottomClearance, onSelect}: StarterPromptsProps)
       showsVerticalScrollIndicator={false}
       contentContainerStyle={[styles.content, {paddingBottom: bottomClearance}]}>
       <FadeIn style={styles.introduction}>
-        <Watermark text="Ask away" style={styles.watermark} />
-        {height / fontScale >= MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION && (
-          <Illustration icon={StarsIcon} />
-        )}
+        <Watermark text="Ask away" style={hasIllustration && styles.watermark} />
+        {hasIllustration && <Illustration icon={StarsIcon} />}
         <Text color={colors.textSupporting} centered style={styles.hint}>
           Name a feeling, a film you loved, an actor or how long you have.
         </Text>

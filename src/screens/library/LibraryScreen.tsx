@@ -67,7 +67,7 @@ export function LibraryScreen({navigation}: ScreenProps<'Library'>): ReactElemen
       <EmptyState
         icon={ForbiddenCircleIcon}
         message="Nothing hidden yet"
-        detail="Titles you mark “Not for me” are listed here."
+        detail="Titles you mark “Not for me” go here."
         action={{label: 'Back to Settings', onPress: () => navigation.goBack()}}
       />
     );

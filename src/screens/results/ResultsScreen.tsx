@@ -14,7 +14,7 @@ import {useBottomClearance} from '../../hooks/useBottomClearance';
 import {useOpenTitle} from '../../hooks/useOpenTitle';
 import {useTitleList} from '../../hooks/useTitleList';
 import type {ScreenProps} from '../../navigation/routes';
-import {moodColors, spacing} from '../../styles/theme';
+import {moodColors} from '../../styles/theme';
 import {ResultRow} from './ResultRow';
 import {ResultsSkeleton} from './ResultsSkeleton';
 import {TopResult} from './TopResult';
@@ -48,6 +48,7 @@ export function ResultsScreen({route}: ScreenProps<'Results'>): ReactElement {
       <ScreenHeader title={MOOD_NAMES[mood]} />
       <FlatList
         role="group"
+        tabIndex={0}
         aria-label={`${MOOD_NAMES[mood]} picks`}
         data={otherPicks}
         keyExtractor={pick => pick.title.id}
