@@ -27,7 +27,8 @@ function ServicesPreview(): ReactElement {
 export function ServicesPage(): ReactElement {
   const updateSettings = useUpdateSettings();
   const {services} = useSettings();
-  const hasPreview = useWindowDimensions().height >= MIN_HEIGHT_FOR_PREVIEW;
+  const {height, fontScale} = useWindowDimensions();
+  const hasPreview = height / fontScale >= MIN_HEIGHT_FOR_PREVIEW;
   return (
     <QuestionPage
       question="Where do you watch?"
