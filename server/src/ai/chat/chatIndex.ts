@@ -15,6 +15,8 @@ export interface ChatIndex {
   labelFlags: Uint8Array;
   /** Lacks the labels that belong to no title of the catalog. */
   titleIndexByLabel: Map<EditorialLabel, number>;
+  /** The same titles, by their label's `nameKey`. */
+  titleIndexByNameKey: Map<string, number>;
   /** "Recent" counts back from here, so that an older export still has recent titles. */
   latestYear: number;
 }
@@ -88,12 +90,16 @@ function buildChatIndex(catalog: Catalog): ChatIndex {
     (left, right) => Math.max(left, right),
     0,
   );
+  const titleIndexByLabel = new Map(
+    catalog.ranking.labels.flatMap((label, titleIndex) => (label ? [[label, titleIndex]] : [])),
+  );
   return {
     priors,
     titlesByPrior: sortByScore(priors.length, titleIndex => priors[titleIndex]),
     labelFlags: new Uint8Array(catalog.ranking.labels.map(label => Number(label !== undefined))),
-    titleIndexByLabel: new Map(
-      catalog.ranking.labels.flatMap((label, titleIndex) => (label ? [[label, titleIndex]] : [])),
+    titleIndexByLabel,
+    titleIndexByNameKey: new Map(
+      [...titleIndexByLabel].map(([{nameKey}, titleIndex]) => [nameKey, titleIndex]),
     ),
     latestYear: Math.min(newestYear, new Date().getUTCFullYear()),
   };

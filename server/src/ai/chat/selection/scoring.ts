@@ -41,7 +41,6 @@ const WEIGHTS = {
 const TASTE_WEIGHTS = {specific: 0.12, open: 0.5};
 /** The best title's final score. `diversify` scales scores, so this sets how much variety costs. */
 const TOP_SCORE = 1.2;
-const MIN_SCORE = 0.001;
 
 function collectCandidates(catalog: Catalog, isAllowed: TitlePredicate): number[] {
   const {titlesByPrior} = getChatIndex(catalog);
@@ -133,9 +132,10 @@ export function scoreTitles(catalog: Catalog, request: ScoringRequest): ScoredTi
       score: getScore(titleIndex),
     })),
   );
-  const offset = TOP_SCORE - shortlist[0].score;
+  // `diversify` needs positive scores, and a floor would tie all titles far behind the best.
+  const bestScore = shortlist[0].score;
   return shortlist.map(({titleIndex, score}) => ({
     titleIndex,
-    score: Math.max(MIN_SCORE, score + offset),
+    score: TOP_SCORE * Math.exp((score - bestScore) / TOP_SCORE),
   }));
 }

@@ -131,28 +131,26 @@ function isChildFriendlyRequest(
   );
 }
 
-/** The filter that no constraint and no relaxation can lift. A title already liked is no discovery. */
+/** The filter that no constraint and no relaxation can lift. A liked title or its remake is no discovery. */
 function createBaseFilter(
   catalog: Catalog,
   query: ChatQuery,
   preferences: Preferences,
 ): TitlePredicate {
+  const {titleIndexByNameKey} = getChatIndex(catalog);
+  const remakeIndexes = filterConstraints(query.constraints, 'unlistedTitle').flatMap(
+    ({label}) => titleIndexByNameKey.get(label.nameKey) ?? [],
+  );
   const skippedIndexes = new Set([
     ...query.skippedIndexes,
+    ...remakeIndexes,
     ...resolveTitleIds(catalog, preferences.tasteProfile?.likedTitleIds),
   ]);
   const isSuggestible = createTitleFilter(catalog, preferences);
-  // The remake of a named original is no discovery either.
-  const namedKeys = filterConstraints(query.constraints, 'unlistedTitle').map(
-    ({label}) => label.nameKey,
-  );
-  const isNamesake: TitlePredicate = titleIndex =>
-    namedKeys.includes(catalog.ranking.labels[titleIndex]?.nameKey ?? '');
   const isForFamily = isLikeChildrensTitles(catalog, query.constraints);
   return titleIndex =>
     isSuggestible(titleIndex) &&
     !skippedIndexes.has(titleIndex) &&
-    !isNamesake(titleIndex) &&
     (!isForFamily || isFamilySafe(catalog, titleIndex));
 }
 
