@@ -49,6 +49,6 @@ export function rateTitle(data: UserData, title: Title, stars: number, now: Date
   return recomputeGenreWeights(markWatched({...data, ratings}, title.id, now));
 }
 
-export function removeRating(data: UserData, titleId: string): UserData {
+function removeRating(data: UserData, titleId: string): UserData {
   return recomputeGenreWeights({...data, ratings: omitTitle(data.ratings, titleId)});
 }

@@ -9,7 +9,7 @@ export function getCurrentQueue(queue: QueueItem[], now: Date): QueueItem[] {
   return queue.filter(item => item.day >= today);
 }
 
-export function isQueued(queue: QueueItem[], titleId: string, now: Date): boolean {
+function isQueued(queue: QueueItem[], titleId: string, now: Date): boolean {
   return getCurrentQueue(queue, now).some(item => item.titleId === titleId);
 }
 

@@ -18,7 +18,7 @@ import {
 
 export type Person = 'owner' | 'guest';
 
-export const PERSON_NAMES: Record<Person, string> = {owner: 'You', guest: 'Your guest'};
+const PERSON_NAMES: Record<Person, string> = {owner: 'You', guest: 'Your guest'};
 
 const PEOPLE: Person[] = ['owner', 'guest'];
 const HALO_DIAMETERS = [116, 88];
