@@ -5,11 +5,10 @@ import {resolveTitleIds} from '../../ranking/filters.js';
 import type {RankedPick} from '../../ranking/lists.js';
 import type {PicksRequest} from '../../routes/ai.contract.js';
 import {selectPicks} from '../picks.js';
+import {MAX_REASON_LENGTH} from '../../ranking/reasons/reasonWriter.js';
 import type {LanguageModelClient} from './client.js';
 import {acceptText, clampPercentage, listMentionedTitles, namesOnlyTitles} from './modelOutput.js';
 import {CANDIDATE_COUNT, describeCandidate, describeTaste} from './promptData.js';
-
-const MAX_REASON_LENGTH = 140;
 
 const PICKS_TASK = {
   name: 'picks',

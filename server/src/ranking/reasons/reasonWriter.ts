@@ -32,7 +32,7 @@ interface ReasonContext {
   taste?: Taste;
 }
 
-const MAX_REASON_LENGTH = 110;
+export const MAX_REASON_LENGTH = 110;
 /** A pattern is not used again until this many other reasons have been written. */
 const PATTERN_REPEAT_DISTANCE = 4;
 const MIN_RELATED_TAG_COSINE = 0.4;
