@@ -152,13 +152,16 @@ function findUnlistedOriginal(
     return undefined;
   }
   const {titleIndexByLabel} = getChatIndex(catalog);
-  return LABELS.find(
-    label =>
-      label.nameKey === nameKey &&
-      label.kind === 'movie' &&
-      label.year < year &&
-      !titleIndexByLabel.has(label),
-  );
+  const namesakes = LABEL_CATALOG.names.aliasesByKey.get(nameKey) ?? [];
+  return namesakes
+    .map(alias => LABELS[alias.titleIndex])
+    .find(
+      label =>
+        label.nameKey === nameKey &&
+        label.kind === 'movie' &&
+        label.year < year &&
+        !titleIndexByLabel.has(label),
+    );
 }
 
 /** Also reads "not James Bond or Mission Impossible" and "a palate cleanser after Se7en" as dislikes. */
