@@ -42,7 +42,7 @@ const RELAXATION_ORDER: Constraint['type'][] = [
 ];
 
 function combineFilters(baseFilter: TitlePredicate, criteria: Criterion[]): TitlePredicate {
-  const filters = [...criteria.flatMap(({isAllowed}) => isAllowed ?? []), baseFilter];
+  const filters = [baseFilter, ...criteria.flatMap(({isAllowed}) => isAllowed ?? [])];
   return titleIndex => {
     for (const isAllowed of filters) {
       if (!isAllowed(titleIndex)) {
