@@ -19,7 +19,7 @@ export function TitleSummary({title}: {title: Title}): ReactElement {
   const rating = title.averageRating?.toFixed(1);
   return (
     <View style={styles.row}>
-      <Poster title={title} width={POSTER_WIDTH} />
+      <Poster title={title} width={POSTER_WIDTH} hasBlurView />
       <View style={styles.text}>
         <Text
           role="heading"
