@@ -27,6 +27,13 @@ export interface ScoringRequest {
 const HEAD_LENGTH = 1900;
 /** Where filters leave fewer than this in the head, the long tail fills up. */
 const MIN_CANDIDATE_COUNT = 400;
+/** Each stage reads on, by descending prior, until there are `candidateCount` candidates in all. */
+const SCAN_STAGES = [
+  {end: HEAD_LENGTH, candidateCount: HEAD_LENGTH},
+  {end: 10_000, candidateCount: MIN_CANDIDATE_COUNT},
+  // Titles this little known are worth a scan only to fill the cards.
+  {end: Infinity, candidateCount: 30},
+];
 const SHORTLIST_SIZE = 120;
 const MAX_COMPARED_EXAMPLE_COUNT = 4;
 const WEIGHTS = {
@@ -44,10 +51,16 @@ const TOP_SCORE = 1.2;
 
 function collectCandidates(catalog: Catalog, isAllowed: TitlePredicate): number[] {
   const {titlesByPrior} = getChatIndex(catalog);
-  const head = takeAllowed(titlesByPrior.subarray(0, HEAD_LENGTH), isAllowed, HEAD_LENGTH);
-  return head.concat(
-    takeAllowed(titlesByPrior.subarray(HEAD_LENGTH), isAllowed, MIN_CANDIDATE_COUNT - head.length),
-  );
+  let candidates: number[] = [];
+  let start = 0;
+  for (const {end, candidateCount} of SCAN_STAGES) {
+    const stage = titlesByPrior.subarray(start, end);
+    candidates = candidates.concat(
+      takeAllowed(stage, isAllowed, candidateCount - candidates.length),
+    );
+    start = end;
+  }
+  return candidates;
 }
 
 function sumTerms(terms: ScoreTerm[]): TitleScorer {

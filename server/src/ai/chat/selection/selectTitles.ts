@@ -41,8 +41,19 @@ const RELAXATION_ORDER: Constraint['type'][] = [
   'audience',
 ];
 
+/** People and words reject the most titles at the least cost, so they come first; topics come last. */
 function combineFilters(baseFilter: TitlePredicate, criteria: Criterion[]): TitlePredicate {
-  const filters = [baseFilter, ...criteria.flatMap(({isAllowed}) => isAllowed ?? [])];
+  const listFilters = (isIncluded: (type: Constraint['type']) => boolean): TitlePredicate[] =>
+    criteria.flatMap(({constraint, isAllowed}) =>
+      isAllowed && isIncluded(constraint.type) ? isAllowed : [],
+    );
+  const isLookup = (type: Constraint['type']): boolean => type === 'person' || type === 'words';
+  const filters = [
+    ...listFilters(isLookup),
+    baseFilter,
+    ...listFilters(type => !isLookup(type) && type !== 'topic'),
+    ...listFilters(type => type === 'topic'),
+  ];
   return titleIndex => {
     for (const isAllowed of filters) {
       if (!isAllowed(titleIndex)) {
