@@ -1,7 +1,7 @@
 import type {Logger} from 'pino';
 
 import {createAssistant} from './ai/assistant.js';
-import {createLanguageModelClient} from './ai/model/client.js';
+import type {LanguageModelClient} from './ai/model/client.js';
 import {createApp} from './app.js';
 import {createTitleLoader, openCatalogStore, type TitleLoader} from './catalog/catalogStore.js';
 import type {ServerConfig} from './config.js';
@@ -15,6 +15,19 @@ import type {App} from './routes/dependencies.js';
 export interface Service {
   app: App;
   close(): Promise<void>;
+}
+
+/** Imports the client only when a model is configured, since its SDK costs start-up time and memory. */
+async function loadLanguageModel(
+  {AI_BASE_URL: baseUrl, AI_API_KEY: apiKey, AI_MODEL: model}: ServerConfig,
+  logger: Logger,
+  reserveCall: () => Promise<boolean>,
+): Promise<LanguageModelClient | null> {
+  if (!baseUrl || !apiKey || !model) {
+    return null;
+  }
+  const {createLanguageModelClient} = await import('./ai/model/client.js');
+  return createLanguageModelClient({baseUrl, apiKey, model, logger, reserveCall});
 }
 
 /** Connects the app to PostgreSQL and the language model. Resolves once the catalog is in memory. */
@@ -41,13 +54,9 @@ export async function startService(
     );
   }
 
-  const {AI_BASE_URL: baseUrl, AI_API_KEY: apiKey, AI_MODEL: model} = config;
-  const languageModel =
-    baseUrl && apiKey && model
-      ? createLanguageModelClient({baseUrl, apiKey, model, logger, reserveCall})
-      : null;
+  const languageModel = await loadLanguageModel(config, logger, reserveCall);
   logger.info(
-    {model},
+    {model: config.AI_MODEL},
     languageModel ? 'Language model active' : 'No language model; the ranker answers',
   );
   if (catalogStore.getSnapshot().catalog.titles.length === 0) {
