@@ -16,12 +16,7 @@ async function renderPreview(): Promise<void> {
   // In an iframe, window dimensions and modals have the size of the phone.
   createRoot(container).render(
     window.innerWidth > MAX_PHONE_WIDTH ? (
-      <iframe
-        className="phone-frame"
-        title="Duskreel"
-        src={location.href}
-        allow="autoplay; web-share"
-      />
+      <iframe className="phone-frame" title="Duskreel" src={location.href} />
     ) : (
       <App adapters={browserAdapters} apiBaseUrl={apiBaseUrl} />
     ),

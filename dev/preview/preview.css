@@ -38,6 +38,6 @@ textarea {
   height: min(844px, 100vh - 64px);
   margin: auto;
   border: 8px solid #1c1b24;
-  border-radius: 44px;
+  border-radius: 32px;
   box-shadow: 0 0 160px #2a0a55;
 }
